@@ -1,3 +1,10 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module:react-native-dotenv', { quiet: true }],
+    // zod 4 uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
 };
