@@ -1,9 +1,7 @@
-import { z } from 'zod';
 import type { KeyValueStorage } from '../../src/services/device/keyValueStorage';
-import type { TokenStorage } from '../../src/services/device/tokenStorage';
+import { sessionTokensSchema, type TokenStorage } from '../../src/services/device/tokenStorage';
 
 const TOKENS_KEY = 'fake-keychain';
-const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 
 export function createMemoryStorage(): KeyValueStorage {
   const items = new Map<string, string>();
@@ -22,7 +20,7 @@ export function createFakeTokenStorage(storage: KeyValueStorage): TokenStorage {
   return {
     getTokens: async () => {
       const json = await storage.getItem(TOKENS_KEY);
-      return json === null ? null : tokensSchema.parse(JSON.parse(json));
+      return json === null ? null : sessionTokensSchema.parse(JSON.parse(json));
     },
     saveTokens: tokens => storage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
     clearTokens: () => storage.removeItem(TOKENS_KEY),

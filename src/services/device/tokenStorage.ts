@@ -1,7 +1,8 @@
-export interface SessionTokens {
-  accessToken: string;
-  refreshToken: string;
-}
+import { z } from 'zod';
+
+export const sessionTokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+
+export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
 export interface TokenStorage {
   getTokens: () => Promise<SessionTokens | null>;
