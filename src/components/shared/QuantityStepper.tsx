@@ -1,0 +1,145 @@
+import { type ReactElement, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors } from '../../theme/colors';
+import { radii, sizes } from '../../theme/spacing';
+import { fonts } from '../../theme/typography';
+import { AppPressable } from './AppPressable';
+import { AppTextInput } from './AppTextInput';
+import { Icon, type IconName } from './Icon';
+
+export const MAX_QUANTITY = 9999;
+const SIZES = {
+  small: { height: 36, buttonWidth: 28, inputWidth: 38, fontSize: 14, borderRadius: radii.control },
+  medium: { height: 40, buttonWidth: 36, inputWidth: 44, fontSize: 16, borderRadius: radii.notice },
+  large: { height: sizes.button, buttonWidth: 38, inputWidth: 44, fontSize: 16, borderRadius: radii.button },
+} as const;
+
+interface QuantityStepperProps {
+  value: number;
+  onChange: (value: number) => void;
+  /** What is counted, for screen readers: "Increase quantity of {label}". */
+  label: string;
+  min?: number;
+  max?: number;
+  size?: keyof typeof SIZES;
+  /** Shows a bin in place of the minus when the next step removes the item. */
+  isRemovable?: boolean;
+  isDisabled?: boolean;
+  /** Reports each keystroke. Otherwise typed text is reported when the input loses focus. */
+  isLive?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function QuantityStepper({
+  value,
+  onChange,
+  label,
+  min = 0,
+  max = MAX_QUANTITY,
+  size = 'medium',
+  isRemovable = false,
+  isDisabled = false,
+  isLive = false,
+  style,
+}: QuantityStepperProps): ReactElement {
+  const [draft, setDraft] = useState<string | null>(null);
+  const { height, buttonWidth, inputWidth, fontSize, borderRadius } = SIZES[size];
+  const currentValue = draft ? Number(draft) : value;
+
+  function reportValue(nextValue: number): void {
+    const clampedValue = Math.min(max, Math.max(min, nextValue));
+    if (clampedValue !== value) {
+      onChange(clampedValue);
+    }
+  }
+
+  function commitValue(nextValue: number): void {
+    setDraft(null);
+    reportValue(nextValue);
+  }
+
+  function changeDraft(text: string): void {
+    // Dropping other characters would turn "1.5" into 15.
+    if (/^\d*$/.test(text)) {
+      setDraft(text);
+      if (isLive && text !== '') {
+        reportValue(Number(text));
+      }
+    }
+  }
+
+  const isRemoval = isRemovable && currentValue === 1;
+  return (
+    <View
+      style={[
+        styles.stepper,
+        { height, borderRadius, width: inputWidth + 2 * buttonWidth },
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      <StepButton
+        icon={isRemoval ? 'trash-can-outline' : 'minus'}
+        label={isRemoval ? `Remove ${label}` : `Decrease quantity of ${label}`}
+        width={buttonWidth}
+        isDisabled={isDisabled || currentValue <= min}
+        onPress={() => commitValue(currentValue - 1)}
+      />
+      <AppTextInput
+        aria-label={`Quantity of ${label}`}
+        value={draft ?? String(value)}
+        onChangeText={changeDraft}
+        onBlur={() => draft !== null && commitValue(currentValue)}
+        editable={!isDisabled}
+        inputMode="numeric"
+        enterKeyHint="done"
+        maxLength={String(MAX_QUANTITY).length}
+        maxFontSizeMultiplier={1.1}
+        selectTextOnFocus
+        style={[styles.input, { fontSize }]}
+      />
+      <StepButton
+        icon="plus"
+        label={`Increase quantity of ${label}`}
+        width={buttonWidth}
+        isDisabled={isDisabled || currentValue >= max}
+        onPress={() => commitValue(currentValue + 1)}
+      />
+    </View>
+  );
+}
+
+interface StepButtonProps {
+  icon: IconName;
+  label: string;
+  width: number;
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
+function StepButton({ icon, label, width, isDisabled, onPress }: StepButtonProps): ReactElement {
+  return (
+    <AppPressable
+      feedback="dim"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      hitSlop={(sizes.touchTarget - width) / 2}
+      style={[styles.button, { width }]}
+    >
+      <Icon name={icon} size={18} color={isDisabled ? 'outline' : 'brandText'} />
+    </AppPressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    borderWidth: 1.5,
+    borderColor: colors.brand,
+    backgroundColor: colors.brandTintLight,
+  },
+  disabled: { borderColor: colors.outlineLight, backgroundColor: colors.neutralTint },
+  button: { alignItems: 'center', justifyContent: 'center' },
+  input: { marginHorizontal: -3, fontFamily: fonts.bold, fontVariant: ['tabular-nums'], textAlign: 'center' },
+});

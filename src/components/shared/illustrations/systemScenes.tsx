@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+import { colors, illustrationColors } from '../../../theme/colors';
+import { Parcel } from './shapes';
+
+export function CameraScene(): ReactElement {
+  return (
+    <>
+      <Path d="M36 46V34q0-8 8-8h12M144 26h12q8 0 8 8v12" stroke={colors.brand} strokeWidth={4} />
+      <Path d="M76 62l7-15q1-3 5-3h24q4 0 5 3l7 15Z" fill={colors.surface} />
+      <Rect x={42} y={60} width={116} height={78} rx={14} fill={colors.brand} />
+      <Circle cx={100} cy={99} r={28} fill={colors.surface} />
+      <Circle cx={100} cy={99} r={18} fill={illustrationColors.blue} />
+      <Path d="M90 98q1-8 9-9" stroke={colors.surface} strokeWidth={3} />
+      <Rect x={134} y={70} width={14} height={10} rx={3} fill={illustrationColors.gold} />
+    </>
+  );
+}
+
+export function OfflineScene(): ReactElement {
+  return (
+    <>
+      <Path d="M62 100a23 23 0 0 1-2-46 36 36 0 0 1 69-8 27 27 0 0 1 9 54Z" fill={colors.surface} />
+      <Path d="M76 66q22-20 44 0M86 77q12-11 24 0" stroke={colors.outlineLight} strokeWidth={5} />
+      <Circle cx={98} cy={87} r={3.5} fill={colors.outlineLight} stroke="none" />
+      <Path d="M80 48l38 42" stroke={colors.brand} strokeWidth={5} />
+      <Path d="M42 136c14 0 10-13 28-13M158 136c-14 0-8-13-26-13M88 118h8M88 128h8" strokeWidth={3} />
+      <Path d="M88 111v24h-8a12 12 0 0 1 0-24Z" fill={colors.brand} />
+      <Path d="M112 111v24h8a12 12 0 0 0 0-24Z" fill={illustrationColors.gold} />
+    </>
+  );
+}
+
+export function ErrorScene(): ReactElement {
+  return (
+    <>
+      <G transform="rotate(-14 70 110)">
+        <Parcel x={42} y={80} width={62} height={52} />
+      </G>
+      <Path d="M52 62l-7-9M68 56l-1-12M84 56l6-9" stroke={colors.brand} strokeWidth={3} />
+      <Path d="M121 42q1-4 5-4h4q4 0 5 4l23 86H98Z" fill={colors.brand} />
+      <Path d="M115 65h26l5 18h-36ZM106 99h44l4 15h-52Z" fill={colors.surface} />
+      <Rect x={88} y={128} width={80} height={10} rx={4} fill={colors.brand} />
+    </>
+  );
+}
