@@ -1,0 +1,10 @@
+import type { ServerContext } from '../../src/context.js';
+import { taxRates } from '../../src/features/tax/tax.tables.js';
+import { SAMPLE_TAX_RATES } from './sampleTaxRates.js';
+import { seedAccounts } from './seedAccounts.js';
+
+export async function seedDemoData(context: ServerContext): Promise<void> {
+  console.log('Seeding the demo data…');
+  await context.database.insert(taxRates).values(SAMPLE_TAX_RATES);
+  await seedAccounts(context);
+}

@@ -1,0 +1,327 @@
+CREATE TABLE "businesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"premium_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"closed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"user_id" uuid,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"roles" text[] NOT NULL,
+	"status" text NOT NULL,
+	"approval_limit_cents" bigint,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "members_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "members_businessId_email_unique" UNIQUE("business_id","email")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"lines" text NOT NULL,
+	"city" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"region_code" text NOT NULL,
+	"contact_name" text,
+	"contact_phone" text,
+	"delivery_instructions" text,
+	"consolidated_weekday" text DEFAULT 'monday' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "addresses_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"predecessor_id" uuid,
+	"access_token_hash" text NOT NULL,
+	"access_expires_at" timestamp (3) with time zone NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "session_tokens_accessTokenHash_unique" UNIQUE("access_token_hash"),
+	CONSTRAINT "session_tokens_refreshTokenHash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cart_lines" (
+	"member_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" integer NOT NULL,
+	"unit_price_cents" bigint NOT NULL,
+	"position" bigserial NOT NULL,
+	CONSTRAINT "cart_lines_member_id_product_id_pk" PRIMARY KEY("member_id","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "carts" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"address_id" uuid,
+	"notices" text[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "categories_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sku" text NOT NULL,
+	"title" text NOT NULL,
+	"brand" text,
+	"category_id" uuid NOT NULL,
+	"description" text,
+	"unit_label" text,
+	"gtin" text,
+	"image_ids" text[] DEFAULT '{}' NOT NULL,
+	"base_price_cents" bigint NOT NULL,
+	"price_tiers" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"stock" integer DEFAULT 0 NOT NULL,
+	"tax_exempt_eligible" boolean DEFAULT false NOT NULL,
+	"requires_credential" text,
+	"is_active" boolean DEFAULT true NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"rating_star_sum" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "products_sku_unique" UNIQUE("sku"),
+	CONSTRAINT "products_stock_check" CHECK ("products"."stock" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "cost_centres" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"monthly_budget_cents" bigint,
+	"archived_at" timestamp (3) with time zone,
+	CONSTRAINT "cost_centres_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" date
+);
+--> statement-breakpoint
+CREATE TABLE "tax_exemptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"region_code" text NOT NULL,
+	"status" text NOT NULL,
+	"expires_at" date NOT NULL,
+	CONSTRAINT "tax_exemptions_businessId_id_unique" UNIQUE("business_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"discount_pct" integer NOT NULL,
+	"region_code" text NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_events" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text,
+	"note" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"sku" text NOT NULL,
+	"title" text NOT NULL,
+	"unit_label" text,
+	"image_url" text,
+	"category_id" uuid NOT NULL,
+	"category" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"base_price_cents" bigint NOT NULL,
+	"unit_price_cents" bigint NOT NULL,
+	"tax_cents" bigint NOT NULL,
+	"is_tax_exempt" boolean NOT NULL,
+	"received_qty" integer DEFAULT 0 NOT NULL,
+	"credited_qty" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_orderId_position_unique" UNIQUE("order_id","position"),
+	CONSTRAINT "order_lines_quantity_check" CHECK ("order_lines"."received_qty" + "order_lines"."credited_qty" <= "order_lines"."quantity")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" integer GENERATED ALWAYS AS IDENTITY (sequence name "orders_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"business_id" uuid NOT NULL,
+	"business_name" text NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"buyer_name" text NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"status" text NOT NULL,
+	"address_id" uuid NOT NULL,
+	"address" jsonb NOT NULL,
+	"delivery_pref" text NOT NULL,
+	"estimated_delivery_date" date NOT NULL,
+	"cost_centre_id" uuid,
+	"cost_centre" text,
+	"purchase_order_number" text,
+	"line_count" integer NOT NULL,
+	"image_urls" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"subtotal_cents" bigint NOT NULL,
+	"savings_cents" bigint NOT NULL,
+	"tax_rate_ppm" integer NOT NULL,
+	"tax_cents" bigint NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"refunded_cents" bigint DEFAULT 0 NOT NULL,
+	"tax_exemption_id" uuid,
+	"payment_method_id" uuid NOT NULL,
+	"payment_kind" text NOT NULL,
+	"payment_ref" text NOT NULL,
+	"approval_reasons" jsonb NOT NULL,
+	"routed_approver_ids" uuid[],
+	"approver_id" uuid,
+	"approver_name" text,
+	"approval_note" text,
+	"expires_at" timestamp (3) with time zone,
+	"reminder_count" integer DEFAULT 0 NOT NULL,
+	"synced_to_accounting" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"placed_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_sequenceNumber_unique" UNIQUE("sequence_number"),
+	CONSTRAINT "orders_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "orders_buyerId_idempotencyKey_unique" UNIQUE("buyer_id","idempotency_key"),
+	CONSTRAINT "orders_refunded_cents_check" CHECK ("orders"."refunded_cents" between 0 and "orders"."total_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"payment_method_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount_cents" bigint NOT NULL,
+	"payment_ref" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payment_methods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"credit_limit_cents" bigint DEFAULT 0 NOT NULL,
+	"balance_cents" bigint DEFAULT 0 NOT NULL,
+	"held_cents" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "payment_methods_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "payment_methods_businessId_kind_unique" UNIQUE("business_id","kind"),
+	CONSTRAINT "payment_methods_held_cents_check" CHECK ("payment_methods"."held_cents" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "approval_rules" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"threshold_amount_cents" bigint NOT NULL,
+	"approver_ids" uuid[] NOT NULL,
+	CONSTRAINT "approval_rules_businessId_thresholdAmountCents_unique" UNIQUE("business_id","threshold_amount_cents")
+);
+--> statement-breakpoint
+CREATE TABLE "policies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"category_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"reason" text,
+	"preferred_product_ids" uuid[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "policies_businessId_categoryId_unique" UNIQUE("business_id","category_id")
+);
+--> statement-breakpoint
+CREATE TABLE "tax_rates" (
+	"region_code" text PRIMARY KEY NOT NULL,
+	"region_name" text NOT NULL,
+	"rate_ppm" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "addresses" ADD CONSTRAINT "addresses_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_member_id_carts_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."carts"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carts" ADD CONSTRAINT "carts_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "carts" ADD CONSTRAINT "carts_address_id_fk" FOREIGN KEY ("business_id","address_id") REFERENCES "public"."addresses"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cost_centres" ADD CONSTRAINT "cost_centres_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_exemptions" ADD CONSTRAINT "tax_exemptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "offers" ADD CONSTRAINT "offers_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_buyer_id_fk" FOREIGN KEY ("business_id","buyer_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_approver_id_fk" FOREIGN KEY ("business_id","approver_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_address_id_fk" FOREIGN KEY ("business_id","address_id") REFERENCES "public"."addresses"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_cost_centre_id_fk" FOREIGN KEY ("business_id","cost_centre_id") REFERENCES "public"."cost_centres"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_tax_exemption_id_fk" FOREIGN KEY ("business_id","tax_exemption_id") REFERENCES "public"."tax_exemptions"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_payment_method_id_fk" FOREIGN KEY ("business_id","payment_method_id") REFERENCES "public"."payment_methods"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payment_method_id_fk" FOREIGN KEY ("business_id","payment_method_id") REFERENCES "public"."payment_methods"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approval_rules" ADD CONSTRAINT "approval_rules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "policies" ADD CONSTRAINT "policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "policies" ADD CONSTRAINT "policies_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "members_user_id_index" ON "members" USING btree ("user_id") WHERE "members"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "session_tokens_access_expires_at_index" ON "session_tokens" USING btree ("access_expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin");--> statement-breakpoint
+CREATE UNIQUE INDEX "cost_centres_name_index" ON "cost_centres" USING btree ("business_id",lower("name")) WHERE "cost_centres"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "credentials_member_id_index" ON "credentials" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--> statement-breakpoint
+CREATE INDEX "offers_region_code_ends_at_index" ON "offers" USING btree ("region_code","ends_at");--> statement-breakpoint
+CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "orders_business_id_sequence_number_index" ON "orders" USING btree ("business_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_business_id_status_sequence_number_index" ON "orders" USING btree ("business_id","status","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_business_id_placed_at_index" ON "orders" USING btree ("business_id","placed_at");--> statement-breakpoint
+CREATE INDEX "orders_buyer_id_sequence_number_index" ON "orders" USING btree ("buyer_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_status_sequence_number_index" ON "orders" USING btree ("status","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_cost_centre_id_placed_at_index" ON "orders" USING btree ("cost_centre_id","placed_at") WHERE "orders"."cost_centre_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btree ("business_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';

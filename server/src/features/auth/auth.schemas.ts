@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { ALL_ROLES, BUSINESS_TYPES } from '../accounts/accounts.tables.js';
+
+export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
+
+export const signedInMemberSchema = z
+  .object({
+    id: z.string(),
+    businessId: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    roles: z.array(roleSchema),
+    approvalLimitCents: z.int().nullable(),
+    business: z.object({
+      id: z.string(),
+      name: z.string(),
+      type: z.enum(BUSINESS_TYPES),
+      timeZone: z.string(),
+      plan: z.enum(['standard', 'premium']),
+      currency: z.string(),
+    }),
+  })
+  .meta({ id: 'SignedInMember' });
+
+export const sessionSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string(), member: signedInMemberSchema })
+  .meta({ id: 'Session' });
+
+export type SignedInMember = z.input<typeof signedInMemberSchema>;
+export type Session = z.input<typeof sessionSchema>;

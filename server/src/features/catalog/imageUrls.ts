@@ -1,0 +1,3 @@
+export function getImageUrl(imageId: string, size: 'tile' | 'detail'): string {
+  return `/images/${imageId}/${size}`;
+}

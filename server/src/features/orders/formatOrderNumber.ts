@@ -1,0 +1,3 @@
+export function formatOrderNumber(sequenceNumber: number): string {
+  return `TC-${sequenceNumber}`;
+}

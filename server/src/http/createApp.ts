@@ -1,0 +1,30 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { ServerContext } from '../context.js';
+import { routes } from '../routes.js';
+import { ApiError } from './apiError.js';
+import { createErrorHandler } from './handleError.js';
+import { createRequestLogger } from './logRequests.js';
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '100kb' }));
+
+  // Express matches in order, so `/products/suggestions` must precede `/products/{id}`.
+  const getSortKey = (path: string): string => path.replaceAll('{', '\uffff');
+  const sortedRoutes = routes.toSorted((left, right) => (getSortKey(left.path) < getSortKey(right.path) ? -1 : 1));
+  for (const route of sortedRoutes) {
+    app[route.method](route.path.replace(/\{(\w+)\}/g, ':$1'), (request, response) => {
+      response.setHeader('Cache-Control', 'no-store');
+      return route.serve(context, request, response);
+    });
+  }
+
+  app.use(request => {
+    throw new ApiError(404, 'route_not_found', `No route matches ${request.method} ${request.path}.`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

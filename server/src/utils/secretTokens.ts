@@ -1,0 +1,10 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+export function createSecretToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+/** Tokens have 256 bits of entropy, so a fast unsalted hash protects them at rest. */
+export function hashSecretToken(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}

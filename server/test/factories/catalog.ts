@@ -1,0 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { getOnlyRow, type Database } from '../../src/database/database.js';
+import { categories, products, type Product } from '../../src/features/catalog/catalog.tables.js';
+
+export async function createCategory(database: Database, name = `Category ${randomUUID().slice(0, 8)}`) {
+  return getOnlyRow(await database.insert(categories).values({ name }).returning());
+}
+
+/** A product at 10.00 with a stock of 1,000, in a category of its own unless `categoryId` is given. */
+export async function createProduct(database: Database, values: Partial<Product> = {}) {
+  const categoryId = values.categoryId ?? (await createCategory(database)).id;
+  const defaults = { sku: `SKU-${randomUUID().slice(0, 8)}`, title: 'Copy Paper', basePriceCents: 1000, stock: 1000 };
+  return getOnlyRow(
+    await database
+      .insert(products)
+      .values({ ...defaults, ...values, categoryId })
+      .returning(),
+  );
+}
