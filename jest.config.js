@@ -20,5 +20,6 @@ module.exports = {
     // The React Native build of axios needs XMLHttpRequest; the Node build reaches the tests' loopback API.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
+  maxWorkers: '50%',
   testTimeout: 30_000,
 };

@@ -1,5 +1,5 @@
-import type { ApiResponse } from './api';
+import type { ApiSchema } from './api';
 
-export type Session = ApiResponse<'login'>;
-export type Member = Session['member'];
-export type Role = Member['roles'][number];
+export type Session = ApiSchema<'Session'>;
+export type Member = ApiSchema<'SignedInMember'>;
+export type Role = ApiSchema<'Role'>;

@@ -3,7 +3,7 @@ import type { Member, Session } from '../../types/member';
 import { apiClient } from '../core/apiClient';
 import { publicClient } from '../core/publicClient';
 
-export async function createSession(credentials: ApiBody<'login'>): Promise<Session> {
+export async function createSession(credentials: ApiBody<'signIn'>): Promise<Session> {
   const { data } = await publicClient.post<Session>('/auth/login', credentials);
   return data;
 }

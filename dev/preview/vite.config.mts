@@ -1,0 +1,33 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
+
+const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+
+const apiPort = process.env.API_PORT ?? '3000';
+const previewPort = process.env.PREVIEW_PORT ?? '5173';
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  cacheDir: '../../.cache/vite',
+  clearScreen: false,
+  plugins: [createWorkletsPlugin(), react()],
+  define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, plugins: [createWorkletsPlugin()] } },
+  server: {
+    host: '127.0.0.1',
+    port: Number(previewPort),
+    strictPort: true,
+    proxy: { '/api/': { target: `http://127.0.0.1:${apiPort}`, rewrite: path => path.slice('/api'.length) } },
+  },
+  preview: { port: Number(previewPort) },
+  build: {
+    outDir: `../../.cache/preview-${previewPort}`,
+    emptyOutDir: true,
+    minify: false,
+    rolldownOptions: { checks: { pluginTimings: false } },
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+  },
+}));

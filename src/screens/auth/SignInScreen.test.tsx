@@ -1,0 +1,48 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildSession } from '../../../test/factories/member';
+import { buildErrorReply } from '../../../test/support/loopbackApi';
+import { renderScreen } from '../../../test/support/renderScreen';
+import { SignInScreen } from './SignInScreen';
+
+function submitCredentials(email: string) {
+  fireEvent.changeText(screen.getByLabelText('Work e-mail'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+}
+
+test('signing in stores the tokens in the keychain', async () => {
+  const { device } = await renderScreen(SignInScreen, { member: null, routes: { 'POST /auth/login': buildSession() } });
+
+  submitCredentials(' dana@example.com ');
+
+  await waitFor(async () => expect(await device.tokenStorage.getTokens()).toMatchObject({ refreshToken: 'refresh-1' }));
+});
+
+test('a malformed e-mail address is explained beside its field', async () => {
+  await renderScreen(SignInScreen, { member: null });
+
+  submitCredentials('dana');
+
+  expect(await screen.findByText('Enter an e-mail like you@company.com.')).toBeOnTheScreen();
+});
+
+test("a refusal shows the server's message and keeps the input", async () => {
+  const refusal = buildErrorReply(401, 'invalid_credentials', "That e-mail and password don't match.");
+  await renderScreen(SignInScreen, { member: null, routes: { 'POST /auth/login': refusal } });
+
+  submitCredentials('dana@example.com');
+
+  expect(await screen.findByText("That e-mail and password don't match.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('dana@example.com');
+});
+
+test.each([
+  ['Forgot password?', 'ForgotPassword'],
+  ['Create a business account', 'CreateAccount'],
+])('"%s" opens %s', async (label, routeName) => {
+  const { navigationActions } = await renderScreen(SignInScreen, { member: null });
+
+  fireEvent.press(screen.getByRole('button', { name: label }));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: routeName } }]);
+});

@@ -1,0 +1,52 @@
+import { buildMember } from '../../../test/factories/member';
+import { startServices } from '../../../test/support/startServices';
+import { usePreferencesStore } from '../../store/preferences.store';
+import { useSessionStore } from '../../store/session.store';
+import { restoreSession, signOut } from './session';
+
+test('a stored session is restored without a network', async () => {
+  const member = buildMember();
+  const { device } = await startServices({ member });
+  device.network.setConnected(false);
+
+  await restoreSession();
+
+  expect(useSessionStore.getState().session?.member).toEqual(member);
+});
+
+test('tokens that outlived an uninstall are not a session', async () => {
+  const { device } = await startServices({ member: null });
+  await device.tokenStorage.saveTokens({ accessToken: 'access-1', refreshToken: 'refresh-1' });
+
+  await restoreSession();
+
+  expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('sign-out clears the keychain even without a network', async () => {
+  const { device } = await startServices();
+  device.network.setConnected(false);
+
+  await signOut();
+
+  expect(await device.tokenStorage.getTokens()).toBeNull();
+});
+
+test("sign-out deletes the member's downloaded files", async () => {
+  const member = buildMember();
+  const { device } = await startServices({ member });
+  const clearFiles = jest.spyOn(device.files, 'clearFiles');
+
+  await signOut();
+
+  expect(clearFiles).toHaveBeenCalledWith(member.id);
+});
+
+test("sign-out forgets the member's searches", async () => {
+  await startServices();
+  usePreferencesStore.getState().addRecentSearch('toner');
+
+  await signOut();
+
+  expect(usePreferencesStore.getState().recentSearches).toEqual([]);
+});
