@@ -10,7 +10,14 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     displayName: 'Dana Brooks',
     roles: ['buyer', 'approver', 'admin'],
     approvalLimitCents: null,
-    business: { id: businessId, name: 'Northgate Studio', type: 'company', timeZone: 'America/Los_Angeles', plan: 'premium', currency: 'USD' },
+    business: {
+      id: businessId,
+      name: 'Northgate Studio',
+      type: 'company',
+      timeZone: 'America/Los_Angeles',
+      plan: 'premium',
+      currency: 'USD',
+    },
     ...overrides,
   };
 }

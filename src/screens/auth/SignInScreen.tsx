@@ -37,5 +37,11 @@ export function SignInScreen({ navigation }: AppScreenProps<'SignIn'>): ReactEle
 const styles = StyleSheet.create({
   content: { gap: spacing.xl, paddingHorizontal: 0, paddingTop: 0 },
   body: { gap: spacing.lg, paddingHorizontal: spacing.xxl },
-  signUp: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xs, marginTop: spacing.xs },
+  signUp: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    marginTop: spacing.xs,
+  },
 });

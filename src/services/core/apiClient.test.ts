@@ -99,7 +99,9 @@ test('a request is never repeated as a member who signed in meanwhile', async ()
 });
 
 test("a refusal carries the server's code, message and details", async () => {
-  await startServices({ routes: { 'POST /orders': buildErrorReply(409, 'out_of_stock', 'Only 2 left.', { stock: 2 }) } });
+  await startServices({
+    routes: { 'POST /orders': buildErrorReply(409, 'out_of_stock', 'Only 2 left.', { stock: 2 }) },
+  });
 
   await expect(apiClient.post('/orders')).rejects.toMatchObject({
     status: 409,

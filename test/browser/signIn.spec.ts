@@ -1,0 +1,33 @@
+import { createBusiness, createMember, createUser } from '../../server/test/factories/accounts.js';
+import { expect, test } from './support/fixtures.js';
+import { submitCredentials } from './support/signInSteps.js';
+
+test('a member stays signed in after a restart', async ({ page, database }) => {
+  const member = await createMember(database, await createBusiness(database));
+  await page.goto('/');
+  await submitCredentials(page, member.email);
+  await expect(page.getByRole('tab', { name: 'Orders' })).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByRole('tab', { name: 'Orders' })).toBeVisible();
+});
+
+test('an account without a business is refused', async ({ page, database }) => {
+  const user = await createUser(database);
+  await page.goto('/');
+
+  await submitCredentials(page, user.email);
+
+  await expect(page.getByRole('alert')).toContainText("isn't part of a business");
+});
+
+test('a member whose session was revoked returns to Sign-in with an explanation', async ({ page, app, database }) => {
+  const member = await createMember(database, await createBusiness(database));
+  await app.signIn(member);
+  await database.$client.query('delete from sessions where member_id = $1', [member.id]);
+
+  await page.reload();
+
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+});

@@ -1,0 +1,5 @@
+import { startServers } from './startServers.js';
+
+export default function startEmptyServers() {
+  return startServers({ isSeeded: false });
+}

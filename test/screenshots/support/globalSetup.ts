@@ -1,0 +1,5 @@
+import { startServers } from '../../browser/support/startServers.js';
+
+export default function startSeededServers() {
+  return startServers({ isSeeded: true });
+}
