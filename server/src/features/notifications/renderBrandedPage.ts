@@ -1,0 +1,59 @@
+import { html, type Html } from '../../utils/html.js';
+
+export const PAGE_COLORS = {
+  brand: '#D63C00',
+  text: '#16181D',
+  textSecondary: '#5B6472',
+  page: '#F6F7F9',
+  surface: '#FFFFFF',
+  divider: '#E6E9EE',
+};
+
+const FONT_FAMILY = 'Inter, -apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
+
+interface BrandedPage {
+  baseUrl: string;
+  title: string;
+  body: string;
+  /** Markup between the body and the button. */
+  details?: Html;
+  button: { label: string; url: string };
+  footnote?: string;
+  footer: string;
+}
+
+/** The layout of e-mails and of the link fallback page. Mail clients need tables and inline styles. */
+export function renderBrandedPage({ baseUrl, title, body, details, button, footnote, footer }: BrandedPage): string {
+  const { brand, text, textSecondary, page, surface, divider } = PAGE_COLORS;
+  const smallText = `font-size:13px;line-height:19px;color:${textSecondary}`;
+  const buttonStyle = `display:block;padding:16px;border-radius:14px;background:${brand};color:${surface};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
+  const cardStyle = `padding:24px;border:1px solid ${divider};border-radius:16px;background:${surface}`;
+  const tableStyle = `width:100%;max-width:520px;margin:0 auto;table-layout:fixed;font-family:${FONT_FAMILY};color:${text};overflow-wrap:break-word`;
+
+  // prettier-ignore
+  return html`<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1">
+    <meta name="color-scheme" content="light">
+    <title>${title}</title>
+  </head>
+  <body style="margin:0;padding:32px 16px;background:${page}">
+    <table role="presentation" cellpadding="0" cellspacing="0" style="${tableStyle}">
+      <tr><td style="padding-bottom:20px;font-size:22px;font-weight:700">
+        <img src="${baseUrl}/brand/logo.png" alt="" width="36" height="36" style="margin-right:6px;vertical-align:middle">
+        <span style="vertical-align:middle">Tallycrate</span>
+      </td></tr>
+      <tr><td style="${cardStyle}">
+        <h1 style="margin:0 0 12px;font-size:24px;line-height:30px">${title}</h1>
+        <p style="margin:0 0 24px;font-size:16px;line-height:24px;white-space:pre-line">${body}</p>
+        ${details}
+        <a href="${button.url}" style="${buttonStyle}">${button.label}</a>
+        ${footnote && html`<p style="margin:16px 0 0;${smallText}">${footnote}</p>`}
+      </td></tr>
+      <tr><td style="padding-top:20px;text-align:center;${smallText}">${footer}</td></tr>
+    </table>
+  </body>
+</html>`.markup;
+}

@@ -1,0 +1,33 @@
+import type { MailMessage } from '../../adapters/mail/mailer.js';
+import type { Config } from '../../config.js';
+import { html, type Html } from '../../utils/html.js';
+import type { Message } from './notifications.schemas.js';
+import { PAGE_COLORS, renderBrandedPage } from './renderBrandedPage.js';
+
+function renderDetails(details: NonNullable<Message['details']>): Html | undefined {
+  if (details.length === 0) return undefined;
+  const cellStyle = `padding:10px 0;border-top:1px solid ${PAGE_COLORS.divider};font-size:14px;vertical-align:top`;
+  const rows = details.map(
+    ({ label, value }) =>
+      html`<tr>
+        <td style="${cellStyle};width:40%;color:${PAGE_COLORS.textSecondary}">${label}</td>
+        <td style="${cellStyle};text-align:right;font-weight:600">${value}</td>
+      </tr>`,
+  );
+  return html`<table cellpadding="0" cellspacing="0" style="width:100%;margin-bottom:16px;table-layout:fixed">
+    ${rows}
+  </table>`;
+}
+
+export function renderMail(message: Message, config: Config): Omit<MailMessage, 'to'> {
+  const { title, body, details = [], footnote } = message;
+  const baseUrl = config.PUBLIC_BASE_URL;
+  const button = { label: message.buttonLabel ?? 'Open in Tallycrate', url: baseUrl + message.path };
+  const footer = `${config.SELLER_NAME} · ${config.SELLER_ADDRESS}`;
+  const detailLines = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
+  return {
+    subject: title.replace(/\s+/g, ' '),
+    html: renderBrandedPage({ baseUrl, title, body, details: renderDetails(details), button, footnote, footer }),
+    text: [title, body, detailLines, `${button.label}: ${button.url}`, footnote, footer].filter(Boolean).join('\n\n'),
+  };
+}
