@@ -24,7 +24,7 @@ const TILES = [
 export function ProductCollage(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <View aria-hidden style={[styles.collage, { paddingTop: insets.top + spacing.xs }]}>
+    <View aria-hidden style={styles.collage}>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="collageFade" x1="0" y1="0" x2="0" y2="1">
@@ -34,7 +34,7 @@ export function ProductCollage(): ReactElement {
         </Defs>
         <Rect width="100%" height="100%" fill="url(#collageFade)" />
       </Svg>
-      <View style={styles.stage}>
+      <View style={[styles.stage, { marginTop: insets.top + spacing.xs }]}>
         {TILES.map(({ source, size, left, top, rotate }) => (
           <View
             key={left}
