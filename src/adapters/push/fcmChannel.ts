@@ -3,7 +3,7 @@ import NativeFcmAndroid from '../specs/NativeFcmAndroid';
 import { pushMessageSchema, type PushChannel } from './pushChannel';
 
 /** Must equal TASK_KEY in PushMessageTaskService.kt. */
-export const PUSH_MESSAGE_TASK_KEY = 'PushMessage';
+const PUSH_MESSAGE_TASK_KEY = 'PushMessage';
 
 export const fcmChannel: PushChannel = {
   // Reading the token on each return to the foreground covers both a rotated token and an earlier network failure.
