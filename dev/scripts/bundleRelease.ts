@@ -29,7 +29,15 @@ async function buildBundle(platform: 'ios' | 'android'): Promise<string[]> {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
-  await runCommand(HERMES_COMPILER, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
+  await runCommand(HERMES_COMPILER, [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
 
   const { sources: sourcePaths }: { sources: string[] } = JSON.parse(await readFile(sourceMapPath, 'utf8'));
   const { size: bytecodeBytes } = await stat(bytecodePath);

@@ -79,7 +79,12 @@ test("appends a multipart part in React Native's shape", async () => {
   const formData = new FormData();
   const append = jest.spyOn(formData, 'append').mockImplementation(() => undefined);
 
-  await files.appendMultipartPart(formData, 'photo', { uri: 'file:///a', name: 'a', mimeType: 'image/jpeg', sizeBytes: 1 });
+  await files.appendMultipartPart(formData, 'photo', {
+    uri: 'file:///a',
+    name: 'a',
+    mimeType: 'image/jpeg',
+    sizeBytes: 1,
+  });
 
   expect(append).toHaveBeenCalledWith('photo', { uri: 'file:///a', name: 'a', type: 'image/jpeg' });
 });

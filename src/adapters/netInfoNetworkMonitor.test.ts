@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createNetInfoNetworkMonitor } from './netInfoNetworkMonitor';
 
-jest.mock('@react-native-community/netinfo', () => jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
 
 test("probes the app's own server for reachability", () => {
   createNetInfoNetworkMonitor('https://api.example.com');
@@ -17,7 +19,9 @@ test.each([
   { isConnected: null, expected: true },
 ])('reports isConnected=$isConnected as $expected', ({ isConnected, expected }) => {
   const listener = jest.fn();
-  jest.spyOn(NetInfo, 'addEventListener').mockImplementationOnce(jest.fn().mockImplementation(emit => emit({ isConnected })));
+  jest
+    .spyOn(NetInfo, 'addEventListener')
+    .mockImplementationOnce(jest.fn().mockImplementation(emit => emit({ isConnected })));
 
   createNetInfoNetworkMonitor('https://api.example.com').subscribe(listener);
 

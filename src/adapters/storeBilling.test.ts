@@ -62,7 +62,11 @@ const purchase: Purchase = {
   quantity: 1,
   transactionDate: 0,
 };
-const storePurchase = { store: 'app_store', productId: 'premium_monthly', purchaseToken: 'signed-transaction' } as const;
+const storePurchase = {
+  store: 'app_store',
+  productId: 'premium_monthly',
+  purchaseToken: 'signed-transaction',
+} as const;
 
 function setPurchaseSheetOutcome(emitOutcome: () => void) {
   jest.mocked(requestPurchase).mockImplementation(async () => {
@@ -96,7 +100,10 @@ test('passes the business id as the account token of both stores', async () => {
 });
 
 test('returns the purchase that the store reports', async () => {
-  expect(await createStoreBilling().purchasePremium(BUSINESS_ID)).toEqual({ status: 'purchased', purchase: storePurchase });
+  expect(await createStoreBilling().purchasePremium(BUSINESS_ID)).toEqual({
+    status: 'purchased',
+    purchase: storePurchase,
+  });
 });
 
 test('reports an unpaid purchase as pending', async () => {

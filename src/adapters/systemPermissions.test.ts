@@ -9,9 +9,11 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 const { IOS, ANDROID } = PERMISSIONS;
 
 function setSystemStatuses(platform: 'ios' | 'android', statuses: Partial<Record<Permission, PermissionStatus>>) {
-  const readStatuses = jest.fn().mockImplementation(async (permissions: Permission[]) =>
-    Object.fromEntries(permissions.map(permission => [permission, statuses[permission]])),
-  );
+  const readStatuses = jest
+    .fn()
+    .mockImplementation(async (permissions: Permission[]) =>
+      Object.fromEntries(permissions.map(permission => [permission, statuses[permission]])),
+    );
   jest.replaceProperty(Platform, 'OS', platform);
   jest.mocked(checkMultiple).mockImplementation(readStatuses);
   jest.mocked(requestMultiple).mockImplementation(readStatuses);
@@ -35,7 +37,10 @@ test('denies the microphone on iOS when speech recognition is refused', async ()
 });
 
 test('accepts an approximate location on Android', async () => {
-  setSystemStatuses('android', { [ANDROID.ACCESS_COARSE_LOCATION]: 'granted', [ANDROID.ACCESS_FINE_LOCATION]: 'denied' });
+  setSystemStatuses('android', {
+    [ANDROID.ACCESS_COARSE_LOCATION]: 'granted',
+    [ANDROID.ACCESS_FINE_LOCATION]: 'denied',
+  });
 
   expect(await createSystemPermissions(createMemoryStorage()).requestPermission('location')).toBe('granted');
 });

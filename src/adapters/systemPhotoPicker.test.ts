@@ -26,7 +26,9 @@ test('scales a large photo down until it fits the size limit', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [createAsset('image/jpeg', 1_000_001)] });
   mockLoadFromFile.mockResolvedValue(createMockImage(1600, 1200, 0.75));
 
-  expect(await picker.pickPhotos('library', 1)).toMatchObject([{ uri: 'file:///tmp/1280x960.jpg', sizeBytes: 921_600 }]);
+  expect(await picker.pickPhotos('library', 1)).toMatchObject([
+    { uri: 'file:///tmp/1280x960.jpg', sizeBytes: 921_600 },
+  ]);
 });
 
 test('converts a HEIC photo to JPEG', async () => {

@@ -15,7 +15,9 @@ test('shares a link with its title', async () => {
 test('shares a file with its type', async () => {
   await shareSheet.shareFile({ uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 });
 
-  expect(Share.open).toHaveBeenLastCalledWith(expect.objectContaining({ url: 'file:///a.pdf', type: 'application/pdf' }));
+  expect(Share.open).toHaveBeenLastCalledWith(
+    expect.objectContaining({ url: 'file:///a.pdf', type: 'application/pdf' }),
+  );
 });
 
 test('does not treat a dismissed sheet as a failure', async () => {

@@ -3,7 +3,18 @@ import { waitFor } from '@testing-library/react-native';
 import { AppState, Platform, type AppStateStatus } from 'react-native';
 import { createNotifeeNotifications } from './notifeeNotifications';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => ({
+  ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  __esModule: true,
+  default: {
+    createChannel: jest.fn(),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+  },
+}));
 
 const message = { title: 'Order shipped', body: 'It is on its way.', path: '/app/orders/1' };
 const notification = { id: 'notification-1', data: { path: message.path } };

@@ -6,7 +6,9 @@ import { DeviceProvider } from '../../services/device/DeviceProvider';
 import { usePermission } from './usePermission';
 
 async function renderCameraPermission(device: FakeDevice) {
-  const wrapper = ({ children }: { children: ReactNode }) => <DeviceProvider device={device}>{children}</DeviceProvider>;
+  const wrapper = ({ children }: { children: ReactNode }) => (
+    <DeviceProvider device={device}>{children}</DeviceProvider>
+  );
   const { result } = renderHook(() => usePermission('camera'), { wrapper });
   await waitFor(() => expect(result.current.status).toBeDefined());
   return result;
