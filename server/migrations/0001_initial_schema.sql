@@ -345,6 +345,16 @@ CREATE TABLE "policies" (
 	CONSTRAINT "policies_businessId_categoryId_unique" UNIQUE("business_id","category_id")
 );
 --> statement-breakpoint
+CREATE TABLE "daily_spend" (
+	"business_id" uuid NOT NULL,
+	"dimension" text NOT NULL,
+	"date" date NOT NULL,
+	"key_id" uuid NOT NULL,
+	"total_cents" bigint NOT NULL,
+	"savings_cents" bigint NOT NULL,
+	CONSTRAINT "daily_spend_business_id_dimension_date_key_id_pk" PRIMARY KEY("business_id","dimension","date","key_id")
+);
+--> statement-breakpoint
 CREATE TABLE "tax_rates" (
 	"region_code" text PRIMARY KEY NOT NULL,
 	"region_name" text NOT NULL,
@@ -392,6 +402,7 @@ ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_business_id_busine
 ALTER TABLE "approval_rules" ADD CONSTRAINT "approval_rules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_spend" ADD CONSTRAINT "daily_spend_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounting_syncs_business_id_status_last_attempt_at_index" ON "accounting_syncs" USING btree ("business_id","status","last_attempt_at");--> statement-breakpoint
 CREATE INDEX "accounting_syncs_business_id_next_attempt_at_index" ON "accounting_syncs" USING btree ("business_id","next_attempt_at") WHERE "accounting_syncs"."status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "members_user_id_index" ON "members" USING btree ("user_id") WHERE "members"."status" = 'active';--> statement-breakpoint
