@@ -12,6 +12,7 @@ const VARIANT_COLORS = {
   primary: { content: 'textInverse', fill: 'brand', border: 'brand' },
   secondary: { content: 'text', fill: 'surface', border: 'outlineLight' },
   tinted: { content: 'brandText', fill: 'brandTintLight', border: 'brand' },
+  success: { content: 'textInverse', fill: 'success', border: 'success' },
   destructive: { content: 'textInverse', fill: 'error', border: 'error' },
   text: { content: 'brandText', fill: 'transparent', border: 'transparent' },
 } as const satisfies Record<string, Record<'content' | 'fill' | 'border', ColorName>>;
