@@ -288,7 +288,6 @@ CREATE TABLE "orders" (
 	"tax_exemption_id" uuid,
 	"payment_method_id" uuid NOT NULL,
 	"payment_kind" text NOT NULL,
-	"payment_ref" text NOT NULL,
 	"approval_reasons" jsonb NOT NULL,
 	"routed_approver_ids" uuid[],
 	"approver_id" uuid,

@@ -25,3 +25,10 @@ export function getRowOrNotFound<Row>(rows: Row[], subject: string): Row {
   if (row === undefined) throw createNotFoundError(subject);
   return row;
 }
+
+/** Refuses to add an item to a collection that already holds `maxCount` of them. */
+export function assertBelowLimit(count: number, maxCount: number, pluralSubject: string): void {
+  if (count >= maxCount) {
+    throw new ApiError(409, 'limit_reached', `You can have at most ${maxCount} ${pluralSubject}. Remove one first.`);
+  }
+}

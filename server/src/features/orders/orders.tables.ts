@@ -89,7 +89,6 @@ export const orders = pgTable(
     taxExemptionId: uuid(),
     paymentMethodId: uuid().notNull(),
     paymentKind: text({ enum: PAYMENT_METHOD_KINDS }).notNull(),
-    paymentRef: text().notNull(),
     approvalReasons: jsonb().$type<ApprovalReason[]>().notNull(),
     /** The members who may decide. Null if the order needed no approval. */
     routedApproverIds: uuid().array(),

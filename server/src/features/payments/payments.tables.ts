@@ -36,7 +36,7 @@ export const ledgerEntries = pgTable(
     paymentMethodId: uuid().notNull(),
     kind: text({ enum: LEDGER_ENTRY_KINDS }).notNull(),
     amountCents: createCentsColumn().notNull(),
-    /** An order's `paymentRef`, or the operator's reference for a payment or deposit. */
+    /** An order's number, or the operator's reference for a payment or deposit. */
     paymentRef: text().notNull(),
     createdAt: createTimeColumn().notNull(),
   },

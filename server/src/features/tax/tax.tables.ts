@@ -6,3 +6,5 @@ export const taxRates = pgTable('tax_rates', {
   regionName: text().notNull(),
   ratePpm: integer().notNull(),
 });
+
+export type TaxRate = typeof taxRates.$inferSelect;

@@ -1,0 +1,32 @@
+import { eq, or, sql, type SQL } from 'drizzle-orm';
+import type { Member } from '../accounts/accounts.tables.js';
+import { orders, type Order } from './orders.tables.js';
+import { canTransition } from './transitionOrder.js';
+
+export function matchRoutedOrders(member: Member): SQL {
+  return sql`${orders.routedApproverIds} @> array[${member.id}::uuid]`;
+}
+
+/** Buyers see their own orders, approvers also those routed to them, and admins all of the business's. */
+export function matchVisibleOrders(member: Member): SQL {
+  const isInBusiness = eq(orders.businessId, member.businessId);
+  if (member.roles.includes('admin')) return isInBusiness;
+  const isRouted = member.roles.includes('approver') ? matchRoutedOrders(member) : undefined;
+  return sql`${isInBusiness} and ${or(eq(orders.buyerId, member.id), isRouted)}`;
+}
+
+export function isOrderOwner(member: Member, order: Order): boolean {
+  return order.buyerId === member.id || member.roles.includes('admin');
+}
+
+export function canCancelOrder(member: Member, order: Order): boolean {
+  return isOrderOwner(member, order) && canTransition(order, 'cancelled');
+}
+
+export function isRoutedTo(member: Member, order: Order): boolean {
+  return order.routedApproverIds?.includes(member.id) ?? false;
+}
+
+export function hasExpired(order: Order, now: Date): boolean {
+  return order.status === 'pending_approval' && order.expiresAt !== null && order.expiresAt <= now;
+}
