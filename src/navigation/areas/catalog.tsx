@@ -1,11 +1,16 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CategoryListScreen } from '../../screens/catalog/CategoryListScreen';
+import { ProductDetailScreen } from '../../screens/catalog/ProductDetailScreen';
+import { SearchScreen } from '../../screens/catalog/SearchScreen';
 import { Stack, Tab } from '../navigators';
 
 export type CatalogParamList = {
   Categories: undefined;
-  Search: { query?: string; categoryId?: string; categoryName?: string; startVoice?: boolean } | undefined;
+  Search:
+    | { query?: string; categoryId?: string; categoryName?: string; preferredOnly?: boolean; startVoice?: boolean }
+    | undefined;
   ProductDetail: { productId: string };
   Offers: { regionCode: string };
 };
@@ -23,5 +28,11 @@ export function renderHomeTab(): ReactElement {
 }
 
 export function renderCatalogScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Categories" component={CategoryListScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+    </Stack.Group>
+  );
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { resolveFileUrl } from '../../services/core/fileUrl';
+import { useDevice } from '../../services/device/DeviceProvider';
+import { showToast } from '../../store/toast.store';
+import type { ProductSummary } from '../../types/catalog';
+import { IconButton } from '../shared/IconButton';
+
+export function ProductActions({ product }: { product: ProductSummary }): ReactElement {
+  const { shareSheet } = useDevice();
+
+  // Business prices are private, so a shared product is only its title and link.
+  function shareProduct(): void {
+    shareSheet
+      .shareLink({ title: product.title, url: resolveFileUrl(`/app/products/${product.id}`) })
+      .catch(() => showToast("The share sheet didn't open. Please try again.", { tone: 'error' }));
+  }
+
+  return <IconButton icon="export-variant" label="Share" onPress={shareProduct} />;
+}

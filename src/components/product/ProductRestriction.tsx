@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { ProductSummary } from '../../types/catalog';
+import { Notice } from '../shared/Notice';
+
+/** Why the product cannot be bought, or why buying it needs approval. */
+export function ProductRestriction({ product }: { product: ProductSummary }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { policyStatus, policyReason, requiresCredential, category, categoryId } = product;
+  if (policyStatus === 'blocked') {
+    return (
+      <Notice
+        tone="error"
+        icon="cancel"
+        title={`Your business blocks ${category}`}
+        message={policyReason ?? 'Ask an admin if you need this product.'}
+      />
+    );
+  }
+  if (!product.isActive) {
+    return <Notice tone="neutral" title="No longer sold" message="This product has left the catalogue." />;
+  }
+  if (requiresCredential && product.isCredentialMissing) {
+    return (
+      <Notice
+        tone="warning"
+        icon="card-account-details-outline"
+        title="Needs a professional credential"
+        message={`You can buy this once your credential is approved: ${requiresCredential}.`}
+        action={{
+          label: 'Add a credential',
+          onPress: () => navigation.navigate('Credentials', { type: requiresCredential }),
+        }}
+      />
+    );
+  }
+  if (policyStatus === 'non_preferred') {
+    return (
+      <Notice
+        tone="warning"
+        icon="shield-alert-outline"
+        title="An order with this product needs approval"
+        message={policyReason || `Your business prefers other products in ${category}.`}
+        action={{
+          label: 'See preferred products',
+          onPress: () => navigation.push('Search', { categoryId, categoryName: category, preferredOnly: true }),
+        }}
+      />
+    );
+  }
+  return null;
+}

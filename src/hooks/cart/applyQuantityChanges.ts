@@ -1,0 +1,38 @@
+import type { QuantityChange } from '../../store/pendingQuantities.store';
+import type { Cart, CartLine } from '../../types/cart';
+import { getUnitPriceCents } from '../../utils/pricing';
+
+function buildLine(change: QuantityChange, confirmedLine: CartLine | undefined): CartLine {
+  const { quantity } = change;
+  const product = confirmedLine?.product ?? change.product;
+  const unitPriceCents = getUnitPriceCents(product.priceTiers, quantity);
+  return {
+    productId: product.id,
+    product,
+    quantity,
+    unitPriceCents,
+    previousUnitPriceCents: null,
+    totalCents: quantity * unitPriceCents,
+    savingsCents: quantity * Math.max(0, product.basePriceCents - unitPriceCents),
+    problem: confirmedLine?.problem ?? null,
+    preferredAlternative: confirmedLine?.preferredAlternative ?? null,
+  };
+}
+
+/** Predicts the cart that the server returns once it has accepted `changes`. */
+export function applyQuantityChanges(cart: Cart, changes: ReadonlyMap<string, QuantityChange>): Cart {
+  if (changes.size === 0) {
+    return cart;
+  }
+  const linesByProductId = new Map(cart.lines.map(line => [line.productId, line]));
+  changes.forEach((change, productId) =>
+    linesByProductId.set(productId, buildLine(change, linesByProductId.get(productId))),
+  );
+  const lines = [...linesByProductId.values()].filter(line => line.quantity > 0);
+  return {
+    ...cart,
+    lines,
+    subtotalCents: lines.reduce((sum, line) => sum + line.totalCents, 0),
+    savingsCents: lines.reduce((sum, line) => sum + line.savingsCents, 0),
+  };
+}

@@ -1,0 +1,24 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { getProduct, listRelatedProducts } from '../../services/api/catalog.service';
+import type { Product, ProductSummary } from '../../types/catalog';
+import { CATALOG_QUERY_KEY, getProductSummaryKey } from './catalogKeys';
+
+export function useProductQuery(productId: string): UseQueryResult<Product> {
+  return useQuery({
+    queryKey: [...CATALOG_QUERY_KEY, 'product', productId],
+    queryFn: ({ signal }) => getProduct(productId, signal),
+    staleTime: 0,
+  });
+}
+
+/** The summary that `useOpenProduct` stored. A link opens the screen without one. */
+export function useCachedProductSummary(productId: string): ProductSummary | undefined {
+  return useQueryClient().getQueryData<ProductSummary>(getProductSummaryKey(productId));
+}
+
+export function useRelatedProductsQuery(productId: string): UseQueryResult<ProductSummary[]> {
+  return useQuery({
+    queryKey: [...CATALOG_QUERY_KEY, 'related', productId],
+    queryFn: ({ signal }) => listRelatedProducts(productId, signal),
+  });
+}
