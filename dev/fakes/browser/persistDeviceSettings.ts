@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { PERMISSION_NAMES } from '../../../src/services/device/permissions';
+import { PERMISSION_NAMES, PERMISSION_STATUSES } from '../../../src/services/device/permissions';
 import type { FakeDevice } from '../fakeDevice';
 
 const SETTINGS_KEY = 'fake-device-settings';
 
 const settingsSchema = z.object({
   isConnected: z.boolean(),
-  permissions: z.record(z.enum(PERMISSION_NAMES), z.enum(['undetermined', 'granted', 'denied'])),
+  permissions: z.record(z.enum(PERMISSION_NAMES), z.enum(PERMISSION_STATUSES)),
   pushToken: z.object({ platform: z.enum(['ios', 'android']), token: z.string() }),
 });
 

@@ -5,7 +5,9 @@ export const PERMISSION_NAMES = ['camera', 'microphone', 'location', 'notificati
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** `undetermined` means that the user has not answered the system prompt yet. */
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
+export const PERMISSION_STATUSES = ['undetermined', 'granted', 'denied'] as const;
+
+export type PermissionStatus = (typeof PERMISSION_STATUSES)[number];
 
 export interface Permissions {
   checkPermission: (name: PermissionName) => Promise<PermissionStatus>;
