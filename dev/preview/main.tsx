@@ -1,6 +1,8 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createBrowserDevice } from '../fakes/browser/browserDevice';
+import { exposePreviewBridge } from '../panel/previewBridge';
+import { PreviewPage } from '../panel/PreviewPage';
 
 const MAX_PHONE_WIDTH = 480;
 
@@ -11,10 +13,10 @@ if (!container) {
 const root = createRoot(container);
 
 if (window.innerWidth > MAX_PHONE_WIDTH) {
-  // The app measures its window, so a wide browser shows it in a frame of a phone's size.
-  root.render(<iframe className="phone-frame" title="Tallycrate" src={window.location.href} />);
+  root.render(<PreviewPage appUrl={window.location.href} />);
 } else {
   const device = createBrowserDevice();
+  exposePreviewBridge(device);
   // The Vite server proxies /api, so the API needs no CORS rule.
   root.render(<App apiBaseUrl={`${window.location.origin}/api`} device={device} />);
 }

@@ -1,3 +1,5 @@
+@import '../panel/panel.css';
+
 @font-face {
   font-family: 'Inter-Regular';
   src: url('../../src/assets/fonts/Inter-Regular.ttf');

@@ -13,7 +13,11 @@ function PushRegistration() {
 async function renderRegistration(status: PermissionStatus, isOffline = false) {
   const device = createFakeDevice();
   device.permissions.setStatus('notifications', status);
-  const { api, queryClient } = await renderScreen(PushRegistration, { device, isOffline, routes: { 'PUT /me/device': {} } });
+  const { api, queryClient } = await renderScreen(PushRegistration, {
+    device,
+    isOffline,
+    routes: { 'PUT /me/device': {} },
+  });
 
   async function getLastRegistration() {
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
