@@ -106,7 +106,14 @@ CREATE TABLE "carts" (
 CREATE TABLE "categories" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	CONSTRAINT "categories_name_unique" UNIQUE("name")
+	"product_count" integer DEFAULT 0 NOT NULL,
+	"image_id" text
+);
+--> statement-breakpoint
+CREATE TABLE "images" (
+	"id" text PRIMARY KEY NOT NULL,
+	"tile" "bytea" NOT NULL,
+	"detail" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "products" (
@@ -127,6 +134,7 @@ CREATE TABLE "products" (
 	"is_active" boolean DEFAULT true NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL,
 	"rating_star_sum" integer DEFAULT 0 NOT NULL,
+	"rating_rank" integer GENERATED ALWAYS AS (-(round(10.0 * rating_star_sum / greatest(rating_count, 1))::integer * 10000000 + rating_count)) STORED NOT NULL,
 	CONSTRAINT "products_sku_unique" UNIQUE("sku"),
 	CONSTRAINT "products_stock_check" CHECK ("products"."stock" >= 0)
 );
@@ -344,6 +352,21 @@ CREATE TABLE "policies" (
 	CONSTRAINT "policies_businessId_categoryId_unique" UNIQUE("business_id","category_id")
 );
 --> statement-breakpoint
+CREATE TABLE "search_documents" (
+	"product_id" uuid PRIMARY KEY NOT NULL,
+	"category_id" uuid NOT NULL,
+	"base_price_cents" integer NOT NULL,
+	"title_term_count" smallint NOT NULL,
+	"lexemes" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "search_terms" (
+	"term" text PRIMARY KEY NOT NULL,
+	"word" text NOT NULL,
+	"product_count" integer NOT NULL,
+	"category_product_count" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "daily_spend" (
 	"business_id" uuid NOT NULL,
 	"dimension" text NOT NULL,
@@ -409,13 +432,20 @@ CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree (
 CREATE INDEX "session_tokens_access_expires_at_index" ON "session_tokens" USING btree ("access_expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin");--> statement-breakpoint
+CREATE UNIQUE INDEX "categories_name_index" ON "categories" USING btree (lower("name"));--> statement-breakpoint
+CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin") WHERE "products"."gtin" is not null;--> statement-breakpoint
+CREATE INDEX "products_sku_key_index" ON "products" USING btree ((regexp_replace(upper("sku"), '[[:space:][:punct:]]', '', 'g')) collate "C");--> statement-breakpoint
+CREATE INDEX "products_base_price_cents_sku_index" ON "products" USING btree ("base_price_cents","sku");--> statement-breakpoint
+CREATE INDEX "products_rating_rank_sku_index" ON "products" USING btree ("rating_rank","sku");--> statement-breakpoint
+CREATE INDEX "products_category_id_base_price_cents_sku_index" ON "products" USING btree ("category_id","base_price_cents","sku");--> statement-breakpoint
+CREATE INDEX "products_category_id_rating_rank_sku_index" ON "products" USING btree ("category_id","rating_rank","sku");--> statement-breakpoint
 CREATE UNIQUE INDEX "cost_centres_name_index" ON "cost_centres" USING btree ("business_id",lower("name")) WHERE "cost_centres"."archived_at" is null;--> statement-breakpoint
 CREATE INDEX "credentials_member_id_index" ON "credentials" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_order_line_id_index" ON "credit_note_lines" USING btree ("order_line_id");--> statement-breakpoint
 CREATE INDEX "credit_notes_business_id_issued_at_index" ON "credit_notes" USING btree ("business_id","issued_at");--> statement-breakpoint
 CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--> statement-breakpoint
-CREATE INDEX "offers_region_code_ends_at_index" ON "offers" USING btree ("region_code","ends_at");--> statement-breakpoint
+CREATE INDEX "offers_region_code_ends_at_id_index" ON "offers" USING btree ("region_code","ends_at","id");--> statement-breakpoint
+CREATE INDEX "offers_ends_at_id_index" ON "offers" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "orders_business_id_sequence_number_index" ON "orders" USING btree ("business_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_business_id_status_sequence_number_index" ON "orders" USING btree ("business_id","status","sequence_number");--> statement-breakpoint
@@ -425,4 +455,7 @@ CREATE INDEX "orders_status_sequence_number_index" ON "orders" USING btree ("sta
 CREATE INDEX "orders_cost_centre_id_placed_at_index" ON "orders" USING btree ("cost_centre_id","placed_at") WHERE "orders"."cost_centre_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btree ("business_id","id");--> statement-breakpoint
-CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';
+CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';--> statement-breakpoint
+CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes");--> statement-breakpoint
+CREATE INDEX "search_terms_term_index" ON "search_terms" USING gin ("term" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "search_terms_word_index" ON "search_terms" USING btree ("word" text_pattern_ops);

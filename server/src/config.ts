@@ -9,6 +9,13 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
 });
 
+export const currencyConfigSchema = z.object({
+  CURRENCY: z
+    .string()
+    .regex(/^[A-Z]{3}$/)
+    .default('USD'),
+});
+
 const configSchema = databaseConfigSchema.extend({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   HOST: z.string().default('0.0.0.0'),
@@ -18,10 +25,7 @@ const configSchema = databaseConfigSchema.extend({
   OPERATOR_API_KEY: z.string().min(32),
   RUN_WORKER: z.stringbool().default(true),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  CURRENCY: z
-    .string()
-    .regex(/^[A-Z]{3}$/)
-    .default('USD'),
+  ...currencyConfigSchema.shape,
   STARTING_CREDIT_CENTS: z.coerce.number().int().min(0).default(0),
   SELLER_NAME: z.string(),
   SELLER_ADDRESS: z.string(),

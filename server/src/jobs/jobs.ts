@@ -4,7 +4,6 @@ import { approvalJobs } from '../features/approvals/approvals.jobs.js';
 import { coverSearchJobs } from '../features/coverSearch/coverSearch.jobs.js';
 import { membershipJobs } from '../features/membership/membership.jobs.js';
 import { notificationJobs } from '../features/notifications/notifications.jobs.js';
-import { searchJobs } from '../features/search/search.jobs.js';
 import type { Job } from './defineJob.js';
 import { maintenanceJobs } from './maintenance.jobs.js';
 
@@ -15,6 +14,5 @@ export const jobs: Job[] = [
   ...coverSearchJobs,
   ...membershipJobs,
   ...notificationJobs,
-  ...searchJobs,
   ...maintenanceJobs,
 ];

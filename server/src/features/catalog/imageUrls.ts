@@ -1,3 +1,7 @@
-export function getImageUrl(imageId: string, size: 'tile' | 'detail'): string {
+export const IMAGE_SIZES = ['tile', 'detail'] as const;
+
+export type ImageSize = (typeof IMAGE_SIZES)[number];
+
+export function getImageUrl(imageId: string, size: ImageSize): string {
   return `/images/${imageId}/${size}`;
 }

@@ -13,5 +13,9 @@ export const offers = pgTable(
     regionCode: text().notNull(),
     endsAt: createTimeColumn().notNull(),
   },
-  table => [index().on(table.productId), index().on(table.regionCode, table.endsAt)],
+  table => [
+    index().on(table.productId),
+    index().on(table.regionCode, table.endsAt, table.id),
+    index().on(table.endsAt, table.id),
+  ],
 );

@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, runTransaction, type Database, type Transaction } from '../../database/database.js';
+import { getRowOrNotFound } from '../../http/apiError.js';
+import { indexProducts } from '../search/indexProducts.js';
+import type { ProductChanges } from './catalog.schemas.js';
+import { categories, products, type Product } from './catalog.tables.js';
+import { refreshCategories } from './categories.js';
+import { lockCatalog } from './lockCatalog.js';
+
+/** Brings search and the product's category up to date with `product`. The caller holds `lockCatalog`. */
+export async function publishProduct(transaction: Transaction, product: Product): Promise<void> {
+  const category = getOnlyRow(await transaction.select().from(categories).where(eq(categories.id, product.categoryId)));
+  await indexProducts(transaction, [{ ...product, categoryName: category.name }]);
+  await refreshCategories(transaction, category.id);
+}
+
+export function updateProduct(database: Database, sku: string, changes: ProductChanges): Promise<Product> {
+  return runTransaction(database, async transaction => {
+    await lockCatalog(transaction);
+    const priceTiers = changes.priceTiers?.toSorted((first, second) => first.minQty - second.minQty);
+    const product = getRowOrNotFound(
+      await transaction
+        .update(products)
+        .set({ ...changes, priceTiers })
+        .where(eq(products.sku, sku))
+        .returning(),
+      'product',
+    );
+    if (changes.basePriceCents !== undefined || changes.isActive !== undefined) {
+      await publishProduct(transaction, product);
+    }
+    return product;
+  });
+}

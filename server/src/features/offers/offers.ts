@@ -1,0 +1,97 @@
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { MemberContext, ServerContext } from '../../context.js';
+import { getOnlyRow, runTransaction } from '../../database/database.js';
+import { createFieldError, getRowOrNotFound } from '../../http/apiError.js';
+import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
+import { idSchema } from '../../http/schemas.js';
+import { products, type Product } from '../catalog/catalog.tables.js';
+import { getEffectiveTiers } from '../catalog/pricing.js';
+import { listProductSummaries } from '../catalog/productSummaries.js';
+import type { LocalOffer, NewOffer, OperatorOffer } from './offers.schemas.js';
+import { offers } from './offers.tables.js';
+
+type RunningOffer = OperatorOffer & Pick<Product, 'basePriceCents' | 'priceTiers'>;
+
+const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
+
+/** Lists the running offers on active products, the one that ends soonest first. */
+export async function listRunningOffers(
+  { database, clock }: ServerContext,
+  { region, limit, cursor }: PageQuery & { region?: string },
+): Promise<Page<RunningOffer>> {
+  const lastKey = decodeCursor(cursor, cursorSchema);
+  const rows = await database
+    .select({
+      offer: offers,
+      product: { sku: products.sku, basePriceCents: products.basePriceCents, priceTiers: products.priceTiers },
+    })
+    .from(offers)
+    .innerJoin(products, and(eq(products.id, offers.productId), eq(products.isActive, true)))
+    .where(
+      and(
+        gt(offers.endsAt, clock.now()),
+        region === undefined ? undefined : eq(offers.regionCode, region),
+        lastKey && sql`(${offers.endsAt}, ${offers.id}) > (${lastKey[0]}, ${lastKey[1]})`,
+      ),
+    )
+    .orderBy(offers.endsAt, offers.id)
+    .limit(limit + 1);
+  const items = rows.map(({ offer, product }) => ({ ...offer, ...product, endsAt: offer.endsAt.toISOString() }));
+  return createPage(items, limit, offer => [offer.endsAt, offer.id]);
+}
+
+export async function listLocalOffers(
+  context: MemberContext,
+  query: PageQuery & { region: string },
+): Promise<Page<LocalOffer>> {
+  const page = await listRunningOffers(context, query);
+  const summaries = await listProductSummaries(
+    context.database,
+    context,
+    page.items.map(offer => offer.productId),
+  );
+  const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
+  const items = page.items.flatMap(offer => {
+    const product = summariesById.get(offer.productId);
+    const prices = { discountPct: offer.discountPct, priceTiers: getEffectiveTiers(offer, offer.discountPct) };
+    return product ? [{ ...offer, product: { ...product, ...prices } }] : [];
+  });
+  return { ...page, items };
+}
+
+/** A product has one running offer per region, so a new one replaces its predecessor. */
+export async function createOffer(
+  { database, clock }: ServerContext,
+  { sku, ...values }: NewOffer,
+): Promise<OperatorOffer> {
+  const now = clock.now();
+  if (values.endsAt <= now) {
+    throw createFieldError('endsAt', 'The offer must end in the future.');
+  }
+  return runTransaction(database, async transaction => {
+    const [product] = await transaction
+      .select({ id: products.id })
+      .from(products)
+      .where(and(eq(products.sku, sku), eq(products.isActive, true)))
+      .for('no key update');
+    if (!product) {
+      throw createFieldError('sku', 'No active product has this SKU.');
+    }
+    await transaction
+      .delete(offers)
+      .where(and(eq(offers.productId, product.id), eq(offers.regionCode, values.regionCode)));
+    const offer = getOnlyRow(
+      await transaction
+        .insert(offers)
+        .values({ ...values, productId: product.id })
+        .returning(),
+    );
+    return { ...offer, sku, endsAt: offer.endsAt.toISOString() };
+  });
+}
+
+/** Orders keep the prices that they were placed at, so an ended offer needs no row. */
+export async function endOffer({ database }: ServerContext, offerId: string): Promise<void> {
+  getRowOrNotFound(await database.delete(offers).where(eq(offers.id, offerId)).returning(), 'offer');
+}

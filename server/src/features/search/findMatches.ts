@@ -1,0 +1,53 @@
+import type { Executor } from '../../database/database.js';
+import type { QueryTerm } from './analyzeQuery.js';
+import { fetchCandidates, WINDOW_SIZE } from './fetchCandidates.js';
+import { rankCandidates, type RankedProduct } from './rankCandidates.js';
+import { listRelaxedStages, listStrictStages } from './retrievalStages.js';
+import type { SearchFilters } from './searchFilters.js';
+
+export interface Matches {
+  /** One window of matches, best first. */
+  ranking: RankedProduct[];
+  /** How many of them have every term. */
+  fullMatchCount: number;
+  hasNextWindow: boolean;
+}
+
+export interface MatchOptions {
+  /** With fewer full matches than this, products that lack some terms are added. */
+  minFullMatchCount: number;
+  windowIndex?: number;
+}
+
+/** A relaxed result keeps this many products whatever their score. */
+export const MIN_RESULT_COUNT = 10;
+const MIN_RELAXED_SCORE_SHARE = 0.5;
+
+export async function findMatches(
+  executor: Executor,
+  terms: QueryTerm[],
+  filters: SearchFilters,
+  { minFullMatchCount, windowIndex = 0 }: MatchOptions,
+): Promise<Matches> {
+  if (terms.length === 0) {
+    return { ranking: [], fullMatchCount: 0, hasNextWindow: false };
+  }
+  const fullMatches = await fetchCandidates(executor, terms, listStrictStages(terms), filters, windowIndex);
+  const fullMatchCount = fullMatches.length;
+  if (fullMatchCount >= minFullMatchCount || terms.length === 1 || windowIndex > 0) {
+    const ranking = rankCandidates(fullMatches, terms, filters.preferences);
+    return { ranking, fullMatchCount, hasNextWindow: fullMatchCount === WINDOW_SIZE };
+  }
+
+  const candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms), filters);
+  const ranking = rankCandidates(candidates, terms, filters.preferences);
+  const fullMatchIds = new Set(fullMatches.map(match => match.productId));
+  const minScore = (ranking[0]?.score ?? 0) * MIN_RELAXED_SCORE_SHARE;
+  return {
+    ranking: ranking.filter(
+      ({ productId, score }, index) => index < MIN_RESULT_COUNT || score >= minScore || fullMatchIds.has(productId),
+    ),
+    fullMatchCount,
+    hasNextWindow: false,
+  };
+}

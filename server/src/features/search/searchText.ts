@@ -1,0 +1,85 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Executor } from '../../database/database.js';
+import { createPage, decodeCursor, encodeCursor, type Page } from '../../http/pagination.js';
+import { products } from '../catalog/catalog.tables.js';
+import type { AnalyzedQuery, QueryTerm } from './analyzeQuery.js';
+import { WINDOW_SIZE } from './fetchCandidates.js';
+import { findMatches, MIN_RESULT_COUNT, type Matches } from './findMatches.js';
+import { compareRanks } from './rankCandidates.js';
+import { matchAllTerms } from './retrievalStages.js';
+import type { ProductPage, ProductQuery } from './search.schemas.js';
+import type { SearchFilters } from './searchFilters.js';
+import { matchProductIds, sortProducts } from './sortProducts.js';
+
+export type ProductIdPage = Omit<ProductPage, 'items'> & { items: string[] };
+
+type PageRequest = Pick<ProductQuery, 'sort' | 'limit' | 'cursor'>;
+
+const MAX_WINDOW_INDEX = 99;
+
+const rankCursorSchema = z.object({
+  windowIndex: z.int().min(0).max(MAX_WINDOW_INDEX),
+  lastRank: z.object({ score: z.number(), productId: z.string() }).optional(),
+});
+
+async function pageByRelevance(
+  executor: Executor,
+  terms: QueryTerm[],
+  filters: SearchFilters,
+  { limit, cursor }: PageRequest,
+): Promise<{ page: Page<string>; matches: Matches; isCapped: boolean }> {
+  const { windowIndex = 0, lastRank } = decodeCursor(cursor, rankCursorSchema) ?? {};
+  const matches = await findMatches(executor, terms, filters, { minFullMatchCount: MIN_RESULT_COUNT, windowIndex });
+  const remainder = lastRank ? matches.ranking.filter(rank => compareRanks(rank, lastRank) > 0) : matches.ranking;
+  const page = createPage(remainder, limit, ({ score, productId }) => ({
+    windowIndex,
+    lastRank: { score, productId },
+  }));
+  const nextWindowCursor =
+    matches.hasNextWindow && windowIndex < MAX_WINDOW_INDEX ? encodeCursor({ windowIndex: windowIndex + 1 }) : null;
+  return {
+    page: { items: page.items.map(rank => rank.productId), nextCursor: page.nextCursor ?? nextWindowCursor },
+    matches,
+    isCapped: matches.hasNextWindow || windowIndex > 0,
+  };
+}
+
+async function pageBySortOrder(
+  executor: Executor,
+  terms: QueryTerm[],
+  filters: SearchFilters,
+  request: PageRequest,
+): Promise<{ page: Page<string>; matches: Matches; isCapped: boolean }> {
+  // A cheap partial match would be listed above the full ones, so partial matches are only a last resort here.
+  const matches = await findMatches(executor, terms, filters, { minFullMatchCount: 1 });
+  const isMatch = matches.hasNextWindow
+    ? sql`${products.id} in (select product_id from search_documents where lexemes @@ ${matchAllTerms(terms)}::tsquery)`
+    : matchProductIds(matches.ranking.map(rank => rank.productId));
+  return { page: await sortProducts(executor, filters, request, isMatch), matches, isCapped: matches.hasNextWindow };
+}
+
+function getMatchType({ ranking, fullMatchCount }: Matches, ignoredWords: string[]): ProductPage['matchType'] {
+  if (ranking.length > 0 && (fullMatchCount === 0 || ignoredWords.length > 0)) {
+    return 'some_words';
+  }
+  return ranking.length > fullMatchCount ? 'extended' : 'all_words';
+}
+
+export async function searchText(
+  executor: Executor,
+  { terms, correctedQuery, ignoredWords }: AnalyzedQuery,
+  filters: SearchFilters,
+  request: PageRequest,
+): Promise<ProductIdPage> {
+  const getPage = request.sort === 'relevance' ? pageByRelevance : pageBySortOrder;
+  const { page, matches, isCapped } = await getPage(executor, terms, filters, request);
+  return {
+    ...page,
+    totalCount: isCapped ? WINDOW_SIZE : matches.ranking.length,
+    isTotalCountCapped: isCapped,
+    matchType: getMatchType(matches, ignoredWords),
+    correctedQuery,
+    ignoredWords,
+  };
+}
