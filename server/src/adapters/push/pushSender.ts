@@ -9,5 +9,5 @@ export interface PushMessage {
 
 export interface PushSender {
   /** Rejects on a failure that a retry can fix. */
-  sendPush(message: PushMessage): Promise<'sent' | 'invalid_token'>;
+  sendPush(message: PushMessage): Promise<'sent' | 'invalid_token' | 'not_configured'>;
 }

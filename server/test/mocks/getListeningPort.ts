@@ -1,0 +1,7 @@
+import type { Server } from 'node:net';
+
+export function getListeningPort(server: Server): number {
+  const address = server.address();
+  if (address === null || typeof address === 'string') throw new Error(`Expected a TCP address: address=${address}`);
+  return address.port;
+}
