@@ -1,3 +1,4 @@
+import type { Config } from '../../config.js';
 import { html, type Html } from '../../utils/html.js';
 
 export const PAGE_COLORS = {
@@ -12,18 +13,20 @@ export const PAGE_COLORS = {
 const FONT_FAMILY = 'Inter, -apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
 
 interface BrandedPage {
-  baseUrl: string;
   title: string;
   body: string;
   /** Markup between the body and the button. */
   details?: Html;
   button: { label: string; url: string };
   footnote?: string;
-  footer: string;
+}
+
+export function formatFooter(config: Config): string {
+  return `${config.SELLER_NAME} · ${config.SELLER_ADDRESS}`;
 }
 
 /** The layout of e-mails and of the link fallback page. Mail clients need tables and inline styles. */
-export function renderBrandedPage({ baseUrl, title, body, details, button, footnote, footer }: BrandedPage): string {
+export function renderBrandedPage(config: Config, { title, body, details, button, footnote }: BrandedPage): string {
   const { brand, text, textSecondary, page, surface, divider } = PAGE_COLORS;
   const smallText = `font-size:13px;line-height:19px;color:${textSecondary}`;
   const buttonStyle = `display:block;padding:16px;border-radius:14px;background:${brand};color:${surface};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
@@ -42,7 +45,7 @@ export function renderBrandedPage({ baseUrl, title, body, details, button, footn
   <body style="margin:0;padding:32px 16px;background:${page}">
     <table role="presentation" cellpadding="0" cellspacing="0" style="${tableStyle}">
       <tr><td style="padding-bottom:20px;font-size:22px;font-weight:700">
-        <img src="${baseUrl}/brand/logo.png" alt="" width="36" height="36" style="margin-right:6px;vertical-align:middle">
+        <img src="${config.PUBLIC_BASE_URL}/brand/logo.png" alt="" width="36" height="36" style="margin-right:6px;vertical-align:middle">
         <span style="vertical-align:middle">Tallycrate</span>
       </td></tr>
       <tr><td style="${cardStyle}">
@@ -52,7 +55,7 @@ export function renderBrandedPage({ baseUrl, title, body, details, button, footn
         <a href="${button.url}" style="${buttonStyle}">${button.label}</a>
         ${footnote && html`<p style="margin:16px 0 0;${smallText}">${footnote}</p>`}
       </td></tr>
-      <tr><td style="padding-top:20px;text-align:center;${smallText}">${footer}</td></tr>
+      <tr><td style="padding-top:20px;text-align:center;${smallText}">${formatFooter(config)}</td></tr>
     </table>
   </body>
 </html>`.markup;

@@ -2,7 +2,7 @@ import type { MailMessage } from '../../adapters/mail/mailer.js';
 import type { Config } from '../../config.js';
 import { html, type Html } from '../../utils/html.js';
 import type { Message } from './notifications.schemas.js';
-import { PAGE_COLORS, renderBrandedPage } from './renderBrandedPage.js';
+import { formatFooter, PAGE_COLORS, renderBrandedPage } from './renderBrandedPage.js';
 
 function renderDetails(details: NonNullable<Message['details']>): Html | undefined {
   if (details.length === 0) return undefined;
@@ -21,13 +21,12 @@ function renderDetails(details: NonNullable<Message['details']>): Html | undefin
 
 export function renderMail(message: Message, config: Config): Omit<MailMessage, 'to'> {
   const { title, body, details = [], footnote } = message;
-  const baseUrl = config.PUBLIC_BASE_URL;
-  const button = { label: message.buttonLabel ?? 'Open in Tallycrate', url: baseUrl + message.path };
-  const footer = `${config.SELLER_NAME} · ${config.SELLER_ADDRESS}`;
+  const button = { label: message.buttonLabel ?? 'Open in Tallycrate', url: config.PUBLIC_BASE_URL + message.path };
+  const footer = formatFooter(config);
   const detailLines = details.map(({ label, value }) => `${label}: ${value}`).join('\n');
   return {
     subject: title.replace(/\s+/g, ' '),
-    html: renderBrandedPage({ baseUrl, title, body, details: renderDetails(details), button, footnote, footer }),
+    html: renderBrandedPage(config, { title, body, details: renderDetails(details), button, footnote }),
     text: [title, body, detailLines, `${button.label}: ${button.url}`, footnote, footer].filter(Boolean).join('\n\n'),
   };
 }
