@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { getOnlyRow, type Transaction } from '../../database/database.js';
 import { sumBy } from '../../utils/money.js';
+import { enqueueCreditNoteSync } from '../accounting/enqueueSync.js';
 import { orderLines, orders, type Order } from '../orders/orders.tables.js';
 import { buildNextNumber, createDocumentHeader, type IssueContext } from './documentHeader.js';
 import { creditNoteLines, creditNotes, type CreditNote } from './invoices.tables.js';
@@ -49,5 +50,6 @@ export async function issueCreditNote(
     .update(orders)
     .set({ refundedCents: sql`${orders.refundedCents} + ${creditNote.totalCents}` })
     .where(eq(orders.id, orderId));
+  await enqueueCreditNoteSync(transaction, creditNote, creditNote.issuedAt);
   return creditNote;
 }
