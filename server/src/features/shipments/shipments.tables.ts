@@ -33,6 +33,7 @@ export const shipments = pgTable(
     unique().on(table.businessId, table.id),
     unique().on(table.orderId, table.packageNumber),
     createTenantForeignKey(table.businessId, table.orderId, orders),
+    index().on(table.businessId, table.trackingCode),
   ],
 );
 
