@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."label_serial_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "accounting_connections" (
 	"business_id" uuid PRIMARY KEY NOT NULL,
 	"url" text NOT NULL,
@@ -352,6 +353,32 @@ CREATE TABLE "policies" (
 	CONSTRAINT "policies_businessId_categoryId_unique" UNIQUE("business_id","category_id")
 );
 --> statement-breakpoint
+CREATE TABLE "receipt_lines" (
+	"business_id" uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"order_line_id" uuid NOT NULL,
+	"qty" integer NOT NULL,
+	"missing_qty" integer NOT NULL,
+	"damaged_qty" integer NOT NULL,
+	"extra_qty" integer NOT NULL,
+	CONSTRAINT "receipt_lines_receipt_id_order_line_id_pk" PRIMARY KEY("receipt_id","order_line_id")
+);
+--> statement-breakpoint
+CREATE TABLE "receipts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"shipment_id" uuid NOT NULL,
+	"received_by" uuid NOT NULL,
+	"received_by_name" text NOT NULL,
+	"idempotency_key" text NOT NULL,
+	"scanned_code" text NOT NULL,
+	"note" text,
+	"scanned_at" timestamp (3) with time zone NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "receipts_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "receipts_receivedBy_idempotencyKey_unique" UNIQUE("received_by","idempotency_key")
+);
+--> statement-breakpoint
 CREATE TABLE "search_documents" (
 	"product_id" uuid PRIMARY KEY NOT NULL,
 	"category_id" uuid NOT NULL,
@@ -365,6 +392,39 @@ CREATE TABLE "search_terms" (
 	"word" text NOT NULL,
 	"product_count" integer NOT NULL,
 	"category_product_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shipment_lines" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"business_id" uuid NOT NULL,
+	"shipment_id" uuid NOT NULL,
+	"order_line_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" integer NOT NULL,
+	"received_qty" integer DEFAULT 0 NOT NULL,
+	"credited_qty" integer DEFAULT 0 NOT NULL,
+	"open_qty" integer GENERATED ALWAYS AS (quantity - received_qty - credited_qty) STORED NOT NULL,
+	CONSTRAINT "shipment_lines_shipmentId_orderLineId_unique" UNIQUE("shipment_id","order_line_id"),
+	CONSTRAINT "shipment_lines_open_qty_check" CHECK ("shipment_lines"."open_qty" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"package_number" integer NOT NULL,
+	"idempotency_key" text,
+	"carrier" text NOT NULL,
+	"tracking_code" text NOT NULL,
+	"tracking_url" text,
+	"label_barcode" text NOT NULL,
+	"status" text NOT NULL,
+	"estimated_delivery_date" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"delivered_at" timestamp (3) with time zone,
+	CONSTRAINT "shipments_labelBarcode_unique" UNIQUE("label_barcode"),
+	CONSTRAINT "shipments_businessId_id_unique" UNIQUE("business_id","id"),
+	CONSTRAINT "shipments_orderId_packageNumber_unique" UNIQUE("order_id","package_number")
 );
 --> statement-breakpoint
 CREATE TABLE "daily_spend" (
@@ -424,6 +484,13 @@ ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_business_id_busine
 ALTER TABLE "approval_rules" ADD CONSTRAINT "approval_rules_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "policies" ADD CONSTRAINT "policies_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_shipment_id_fk" FOREIGN KEY ("business_id","shipment_id") REFERENCES "public"."shipments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "receipts" ADD CONSTRAINT "receipts_received_by_fk" FOREIGN KEY ("business_id","received_by") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_shipment_id_fk" FOREIGN KEY ("business_id","shipment_id") REFERENCES "public"."shipments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_spend" ADD CONSTRAINT "daily_spend_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounting_syncs_business_id_status_last_attempt_at_index" ON "accounting_syncs" USING btree ("business_id","status","last_attempt_at");--> statement-breakpoint
 CREATE INDEX "accounting_syncs_business_id_next_attempt_at_index" ON "accounting_syncs" USING btree ("business_id","next_attempt_at") WHERE "accounting_syncs"."status" = 'pending';--> statement-breakpoint
@@ -456,6 +523,12 @@ CREATE INDEX "orders_cost_centre_id_placed_at_index" ON "orders" USING btree ("c
 CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btree ("business_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';--> statement-breakpoint
+CREATE INDEX "receipt_lines_order_line_id_index" ON "receipt_lines" USING btree ("order_line_id");--> statement-breakpoint
+CREATE INDEX "receipts_shipment_id_index" ON "receipts" USING btree ("shipment_id");--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gin ("term" gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "search_terms_word_index" ON "search_terms" USING btree ("word" text_pattern_ops);
+CREATE INDEX "search_terms_word_index" ON "search_terms" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "shipment_lines_order_line_id_index" ON "shipment_lines" USING btree ("order_line_id");--> statement-breakpoint
+CREATE INDEX "shipment_lines_business_id_product_id_id_index" ON "shipment_lines" USING btree ("business_id","product_id","id");--> statement-breakpoint
+CREATE INDEX "shipment_lines_open_index" ON "shipment_lines" USING btree ("business_id","product_id") WHERE "shipment_lines"."open_qty" > 0;--> statement-breakpoint
+CREATE INDEX "shipments_business_id_tracking_code_index" ON "shipments" USING btree ("business_id","tracking_code");

@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../database/database.js';
 import { ApiError, getRowOrNotFound } from '../../http/apiError.js';
 import type { FileReply } from '../../http/sendFile.js';
+import { listOrderLines } from '../orders/getOrder.js';
 import { orderLines, type Order } from '../orders/orders.tables.js';
 import { describeCreditNote, describeInvoice, type DocumentContent } from './documentContent.js';
 import { creditNoteLines, creditNotes, documentPdfs, invoices, type Invoice } from './invoices.tables.js';
@@ -9,14 +10,9 @@ import { renderDocument } from './renderDocument.js';
 
 export async function getInvoicePdf(executor: Executor, order: Order): Promise<FileReply> {
   const invoice = await getInvoice(executor, order);
-  return getStoredPdf(executor, invoice.number, async () => {
-    const lines = await executor
-      .select()
-      .from(orderLines)
-      .where(eq(orderLines.orderId, order.id))
-      .orderBy(orderLines.position);
-    return describeInvoice(invoice, order, lines);
-  });
+  return getStoredPdf(executor, invoice.number, async () =>
+    describeInvoice(invoice, order, await listOrderLines(executor, order.id)),
+  );
 }
 
 export async function getCreditNotePdf(executor: Executor, order: Order, creditNoteId: string): Promise<FileReply> {

@@ -3,6 +3,7 @@ import { getOnlyRow, type Transaction } from '../../database/database.js';
 import { sumBy } from '../../utils/money.js';
 import { enqueueCreditNoteSync } from '../accounting/enqueueSync.js';
 import { orderLines, orders, type Order } from '../orders/orders.tables.js';
+import { recordCreditNoteSpend } from '../spend/recordSpend.js';
 import { buildNextNumber, createDocumentHeader, type IssueContext } from './documentHeader.js';
 import { creditNoteLines, creditNotes, type CreditNote } from './invoices.tables.js';
 import { priceCredit } from './priceCredit.js';
@@ -19,10 +20,11 @@ interface CreditRequest {
 export async function issueCreditNote(
   transaction: Transaction,
   context: IssueContext,
-  order: Pick<Order, 'id' | 'businessId'>,
+  order: Pick<Order, 'id' | 'businessId' | 'placedAt'>,
   { reason, quantities, idempotencyKey }: CreditRequest,
 ): Promise<CreditNote> {
-  const { id: orderId, businessId } = order;
+  const { id: orderId, businessId, placedAt } = order;
+  if (!placedAt) throw new Error(`Cannot credit an order that was never placed: orderId=${orderId}`);
   const lines = (await transaction.select().from(orderLines).where(eq(orderLines.orderId, orderId))).flatMap(line => {
     const quantity = quantities ? (quantities.get(line.id) ?? 0) : line.quantity - line.creditedQty;
     return quantity > 0 ? [{ businessId, orderLineId: line.id, quantity, ...priceCredit(line, quantity) }] : [];
@@ -50,6 +52,7 @@ export async function issueCreditNote(
     .update(orders)
     .set({ refundedCents: sql`${orders.refundedCents} + ${creditNote.totalCents}` })
     .where(eq(orders.id, orderId));
+  await recordCreditNoteSpend(transaction, context.business, creditNote.id, placedAt);
   await enqueueCreditNoteSync(transaction, creditNote, creditNote.issuedAt);
   return creditNote;
 }

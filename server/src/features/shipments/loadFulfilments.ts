@@ -1,27 +1,51 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../database/database.js';
+import { getRowOrNotFound } from '../../http/apiError.js';
 import { groupBy } from '../../utils/groupBy.js';
 import { sumBy } from '../../utils/money.js';
 import { formatOrderNumber } from '../orders/formatOrderNumber.js';
-import { orderLines, type Order, type OrderLine } from '../orders/orders.tables.js';
+import { orderLines, orders, type Order, type OrderLine } from '../orders/orders.tables.js';
 import { receiptLines, receipts } from '../receiving/receiving.tables.js';
 import type { ReceiptDetail, ShipmentDetail, ShipmentLineDetail } from './shipments.schemas.js';
-import { shipmentLines, shipments, type ShipmentLine } from './shipments.tables.js';
+import { shipmentLines, shipments, type Shipment, type ShipmentLine } from './shipments.tables.js';
 
 /** An order with everything that was shipped and received for it. Shipments and receipts are oldest first. */
 export interface Fulfilment {
   order: Order;
   lines: OrderLine[];
-  shipments: ShipmentDetail[];
+  shipments: (Shipment & ShipmentDetail)[];
 }
 
 export async function loadFulfilment(executor: Executor, order: Order): Promise<Fulfilment> {
   return getOnlyRow(await loadFulfilments(executor, [order]));
 }
 
+/** Counts the order's units that are neither received nor credited, shipped or not. */
+export function countOpenUnits({ lines }: Fulfilment): number {
+  return sumBy(lines, line => line.quantity - line.receivedQty - line.creditedQty);
+}
+
+export function getShipment(fulfilment: Fulfilment, shipmentId: string): Shipment & ShipmentDetail {
+  return getOnlyRow(fulfilment.shipments.filter(shipment => shipment.id === shipmentId));
+}
+
+export async function loadShipment(executor: Executor, order: Order, shipmentId: string): Promise<ShipmentDetail> {
+  return getShipment(await loadFulfilment(executor, order), shipmentId);
+}
+
+/** Returns the order that a shipment belongs to, or refuses with 404. */
+export async function getShipmentOrder(executor: Executor, shipmentId: string): Promise<Order> {
+  const rows = await executor
+    .select(getTableColumns(orders))
+    .from(shipments)
+    .innerJoin(orders, eq(orders.id, shipments.orderId))
+    .where(eq(shipments.id, shipmentId));
+  return getRowOrNotFound(rows, 'shipment');
+}
+
 /** Runs at most four statements for any number of orders. */
-export async function loadFulfilments(executor: Executor, orders: Order[]): Promise<Fulfilment[]> {
-  const orderIds = orders.map(order => order.id);
+export async function loadFulfilments(executor: Executor, orderRows: Order[]): Promise<Fulfilment[]> {
+  const orderIds = orderRows.map(order => order.id);
   const lineRows = await executor
     .select({ orderLine: orderLines, shipmentLine: shipmentLines })
     .from(orderLines)
@@ -47,7 +71,7 @@ export async function loadFulfilments(executor: Executor, orders: Order[]): Prom
   const shipmentsByOrderId = groupBy(shipmentRows, shipment => shipment.orderId);
   const receiptsByShipmentId = groupBy(receiptDetails, receipt => receipt.shipmentId);
 
-  return orders.map(order => {
+  return orderRows.map(order => {
     const orderShipments = shipmentsByOrderId.get(order.id) ?? [];
     const shipmentDetails = orderShipments.map(shipment => {
       const shipmentReceipts = receiptsByShipmentId.get(shipment.id) ?? [];

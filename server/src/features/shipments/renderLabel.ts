@@ -48,7 +48,11 @@ function drawFacts(pdf: Pdf, order: Order, shipment: ShipmentDetail): void {
     ['TRACKING CODE', shipment.trackingCode],
   ] as const;
   for (const [index, [caption, value]] of facts.entries()) {
-    const box = { x: CONTENT.x + (index % 2) * (HALF_WIDTH + 8), y: 220 + Math.floor(index / 2) * 38, width: HALF_WIDTH };
+    const box = {
+      x: CONTENT.x + (index % 2) * (HALF_WIDTH + 8),
+      y: 220 + Math.floor(index / 2) * 38,
+      width: HALF_WIDTH,
+    };
     const captionBottom = drawText(pdf, caption, box, CAPTION_STYLE);
     drawText(pdf, value, { ...box, y: captionBottom }, { size: 9, maxHeight: 25 });
   }

@@ -1,5 +1,17 @@
 import { z } from 'zod';
+import { MAX_CART_LINE_COUNT } from '../cart/cart.schemas.js';
 import { SHIPMENT_STATUSES } from './shipments.tables.js';
+
+/** The lines of a request, in which each order line appears at most once. */
+export function createLineListSchema<Line extends z.ZodType<{ orderLineId: string }>>(
+  lineSchema: Line,
+): z.ZodArray<Line> {
+  return z
+    .array(lineSchema)
+    .min(1)
+    .max(MAX_CART_LINE_COUNT)
+    .refine(lines => new Set(lines.map(line => line.orderLineId)).size === lines.length, 'List each line once.');
+}
 
 const lineSubjectSchema = z.object({
   orderLineId: z.uuid(),
