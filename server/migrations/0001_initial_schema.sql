@@ -155,7 +155,20 @@ CREATE TABLE "credentials" (
 	"member_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"status" text NOT NULL,
-	"expires_at" date
+	"expires_at" date,
+	"sequence_number" bigserial NOT NULL,
+	"document_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	CONSTRAINT "credentials_documentId_unique" UNIQUE("document_id")
+);
+--> statement-breakpoint
+CREATE TABLE "private_documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"content" "bytea" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "tax_exemptions" (
@@ -164,6 +177,14 @@ CREATE TABLE "tax_exemptions" (
 	"region_code" text NOT NULL,
 	"status" text NOT NULL,
 	"expires_at" date NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"document_id" uuid NOT NULL,
+	"file_name" text NOT NULL,
+	"content_type" text NOT NULL,
+	"rejection_reason" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"reviewed_at" timestamp (3) with time zone,
+	CONSTRAINT "tax_exemptions_documentId_unique" UNIQUE("document_id"),
 	CONSTRAINT "tax_exemptions_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
@@ -462,8 +483,10 @@ ALTER TABLE "carts" ADD CONSTRAINT "carts_member_id_fk" FOREIGN KEY ("business_i
 ALTER TABLE "carts" ADD CONSTRAINT "carts_address_id_fk" FOREIGN KEY ("business_id","address_id") REFERENCES "public"."addresses"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_centres" ADD CONSTRAINT "cost_centres_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_document_id_private_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."private_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tax_exemptions" ADD CONSTRAINT "tax_exemptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tax_exemptions" ADD CONSTRAINT "tax_exemptions_document_id_private_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."private_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,7 +530,12 @@ CREATE INDEX "products_rating_rank_sku_index" ON "products" USING btree ("rating
 CREATE INDEX "products_category_id_base_price_cents_sku_index" ON "products" USING btree ("category_id","base_price_cents","sku");--> statement-breakpoint
 CREATE INDEX "products_category_id_rating_rank_sku_index" ON "products" USING btree ("category_id","rating_rank","sku");--> statement-breakpoint
 CREATE UNIQUE INDEX "cost_centres_name_index" ON "cost_centres" USING btree ("business_id",lower("name")) WHERE "cost_centres"."archived_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "credentials_member_id_type_index" ON "credentials" USING btree ("member_id","type") WHERE "credentials"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "credentials_member_id_index" ON "credentials" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "credentials_business_id_sequence_number_index" ON "credentials" USING btree ("business_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "credentials_status_sequence_number_index" ON "credentials" USING btree ("status","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "tax_exemptions_business_id_region_code_index" ON "tax_exemptions" USING btree ("business_id","region_code") WHERE "tax_exemptions"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "tax_exemptions_status_sequence_number_index" ON "tax_exemptions" USING btree ("status","sequence_number");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_order_line_id_index" ON "credit_note_lines" USING btree ("order_line_id");--> statement-breakpoint
 CREATE INDEX "credit_notes_business_id_issued_at_index" ON "credit_notes" USING btree ("business_id","issued_at");--> statement-breakpoint
 CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--> statement-breakpoint
