@@ -400,6 +400,36 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_receivedBy_idempotencyKey_unique" UNIQUE("received_by","idempotency_key")
 );
 --> statement-breakpoint
+CREATE TABLE "review_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"review_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"tile" "bytea" NOT NULL,
+	"detail" "bytea" NOT NULL,
+	CONSTRAINT "review_photos_reviewId_position_unique" UNIQUE("review_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"review_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "review_reports_review_id_member_id_pk" PRIMARY KEY("review_id","member_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"product_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"reported_at" timestamp (3) with time zone,
+	"hidden_at" timestamp (3) with time zone,
+	CONSTRAINT "reviews_memberId_productId_unique" UNIQUE("member_id","product_id"),
+	CONSTRAINT "reviews_stars_check" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "search_documents" (
 	"product_id" uuid PRIMARY KEY NOT NULL,
 	"category_id" uuid NOT NULL,
@@ -511,6 +541,11 @@ ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_order_line_id_order_li
 ALTER TABLE "receipt_lines" ADD CONSTRAINT "receipt_lines_receipt_id_fk" FOREIGN KEY ("business_id","receipt_id") REFERENCES "public"."receipts"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_shipment_id_fk" FOREIGN KEY ("business_id","shipment_id") REFERENCES "public"."shipments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "receipts" ADD CONSTRAINT "receipts_received_by_fk" FOREIGN KEY ("business_id","received_by") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_photos" ADD CONSTRAINT "review_photos_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_member_id_members_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."members"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_order_line_id_order_lines_id_fk" FOREIGN KEY ("order_line_id") REFERENCES "public"."order_lines"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipment_lines" ADD CONSTRAINT "shipment_lines_shipment_id_fk" FOREIGN KEY ("business_id","shipment_id") REFERENCES "public"."shipments"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shipments" ADD CONSTRAINT "shipments_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -524,6 +559,7 @@ CREATE INDEX "sessions_member_id_index" ON "sessions" USING btree ("member_id");
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "categories_name_index" ON "categories" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "products_gtin_index" ON "products" USING btree ("gtin") WHERE "products"."gtin" is not null;--> statement-breakpoint
+CREATE INDEX "products_requires_credential_index" ON "products" USING btree ("requires_credential") WHERE "products"."requires_credential" is not null;--> statement-breakpoint
 CREATE INDEX "products_sku_key_index" ON "products" USING btree ((regexp_replace(upper("sku"), '[[:space:][:punct:]]', '', 'g')) collate "C");--> statement-breakpoint
 CREATE INDEX "products_base_price_cents_sku_index" ON "products" USING btree ("base_price_cents","sku");--> statement-breakpoint
 CREATE INDEX "products_rating_rank_sku_index" ON "products" USING btree ("rating_rank","sku");--> statement-breakpoint
@@ -553,6 +589,9 @@ CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btr
 CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';--> statement-breakpoint
 CREATE INDEX "receipt_lines_order_line_id_index" ON "receipt_lines" USING btree ("order_line_id");--> statement-breakpoint
 CREATE INDEX "receipts_shipment_id_index" ON "receipts" USING btree ("shipment_id");--> statement-breakpoint
+CREATE INDEX "review_reports_member_id_index" ON "review_reports" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "reviews_product_id_created_at_id_index" ON "reviews" USING btree ("product_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_reported_at_id_index" ON "reviews" USING btree ("reported_at","id") WHERE "reviews"."reported_at" is not null;--> statement-breakpoint
 CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gin ("term" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "search_terms_word_index" ON "search_terms" USING btree ("word" text_pattern_ops);--> statement-breakpoint

@@ -65,6 +65,9 @@ export const products = pgTable(
     index()
       .on(table.gtin)
       .where(sql`${table.gtin} is not null`),
+    index()
+      .on(table.requiresCredential)
+      .where(sql`${table.requiresCredential} is not null`),
     index('products_sku_key_index').on(sql`(${toSkuKey(table.sku)}) collate "C"`),
     index().on(table.basePriceCents, table.sku),
     index().on(table.ratingRank, table.sku),

@@ -8,6 +8,7 @@ import { credentials } from '../credentials/credentials.tables.js';
 import { offers } from '../offers/offers.tables.js';
 import { policies } from '../policies/policies.tables.js';
 import { categories, products } from './catalog.tables.js';
+import { getRatingAverage } from './getRatingAverage.js';
 import { getImageUrl } from './imageUrls.js';
 import { getEffectiveTiers } from './pricing.js';
 import type { ProductSummary } from './productSummary.schemas.js';
@@ -87,6 +88,6 @@ export async function listProductSummaries(
       ...row,
       imageUrl: row.imageId && getImageUrl(row.imageId, 'tile'),
       priceTiers: getEffectiveTiers(row, row.discountPct ?? 0),
-      ratingAverage: row.ratingCount > 0 ? Math.round((10 * row.ratingStarSum) / row.ratingCount) / 10 : null,
+      ratingAverage: getRatingAverage(row.ratingStarSum, row.ratingCount),
     }));
 }

@@ -5,14 +5,17 @@ const TILE_PIXELS = 480;
 const DETAIL_PIXELS = 1280;
 const MAX_INPUT_PIXELS = 50_000_000;
 const JPEG_QUALITY = 85;
+const SHRINK_TO_FIT = { fit: 'inside', withoutEnlargement: true } as const;
 
 /** Re-encodes an image as upright JPEGs on white, without its metadata. Throws if it is unreadable or huge. */
 export async function renderImageSizes(original: Buffer): Promise<Record<ImageSize, Buffer>> {
-  const renderImage = (pixelCount: number): Promise<Buffer> =>
-    sharp(original, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
-      .resize(pixelCount, pixelCount, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
-      .toBuffer();
-  return { tile: await renderImage(TILE_PIXELS), detail: await renderImage(DETAIL_PIXELS) };
+  // Decoding costs more than both encodings, so it is done once.
+  const { data, info } = await sharp(original, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
+    .resize(DETAIL_PIXELS, DETAIL_PIXELS, SHRINK_TO_FIT)
+    .flatten({ background: 'white' })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const encodeImage = (sidePixels: number): Promise<Buffer> =>
+    sharp(data, { raw: info }).resize(sidePixels, sidePixels, SHRINK_TO_FIT).jpeg({ quality: JPEG_QUALITY }).toBuffer();
+  return { tile: await encodeImage(TILE_PIXELS), detail: await encodeImage(DETAIL_PIXELS) };
 }

@@ -1,10 +1,9 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
-import { z } from 'zod';
 import type { MemberContext, ServerContext } from '../../context.js';
 import { getOnlyRow, runTransaction } from '../../database/database.js';
 import { createFieldError, getRowOrNotFound } from '../../http/apiError.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
-import { idSchema } from '../../http/schemas.js';
+import { timeCursorSchema } from '../../http/timeCursor.js';
 import { products, type Product } from '../catalog/catalog.tables.js';
 import { getEffectiveTiers } from '../catalog/pricing.js';
 import { listProductSummaries } from '../catalog/productSummaries.js';
@@ -13,14 +12,12 @@ import { offers } from './offers.tables.js';
 
 type RunningOffer = OperatorOffer & Pick<Product, 'basePriceCents' | 'priceTiers'>;
 
-const cursorSchema = z.tuple([z.iso.datetime().startsWith('2'), idSchema]);
-
 /** Lists the running offers on active products, the one that ends soonest first. */
 export async function listRunningOffers(
   { database, clock }: ServerContext,
   { region, limit, cursor }: PageQuery & { region?: string },
 ): Promise<Page<RunningOffer>> {
-  const lastKey = decodeCursor(cursor, cursorSchema);
+  const lastKey = decodeCursor(cursor, timeCursorSchema);
   const rows = await database
     .select({
       offer: offers,

@@ -1,0 +1,24 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { MemberContext } from '../../context.js';
+import { runTransaction, type Transaction } from '../../database/database.js';
+import { changeRatedReviews } from './productRatings.js';
+import { reviewReports, reviews } from './reviews.tables.js';
+
+/** Succeeds when the member has no review of the product, so that a retry is not an error. */
+export async function deleteReview({ database, member }: MemberContext, productId: string): Promise<void> {
+  const isOwnReview = and(eq(reviews.memberId, member.id), eq(reviews.productId, productId));
+  await runTransaction(database, transaction =>
+    changeRatedReviews(transaction, [productId], () => transaction.delete(reviews).where(isOwnReview)),
+  );
+}
+
+/** Deletes a member's reviews, photos and reports. It locks products, so call it after locking any order. */
+export async function deleteMemberReviews(transaction: Transaction, memberId: string): Promise<void> {
+  const isByMember = eq(reviews.memberId, memberId);
+  const rows = await transaction.select({ productId: reviews.productId }).from(reviews).where(isByMember);
+  const productIds = rows.map(row => row.productId);
+  await changeRatedReviews(transaction, productIds, () =>
+    transaction.delete(reviews).where(and(isByMember, inArray(reviews.productId, productIds))),
+  );
+  await transaction.delete(reviewReports).where(eq(reviewReports.memberId, memberId));
+}
