@@ -578,11 +578,13 @@ CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--
 CREATE INDEX "offers_region_code_ends_at_id_index" ON "offers" USING btree ("region_code","ends_at","id");--> statement-breakpoint
 CREATE INDEX "offers_ends_at_id_index" ON "offers" USING btree ("ends_at","id");--> statement-breakpoint
 CREATE INDEX "order_events_order_id_index" ON "order_events" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "order_lines_business_id_product_id_index" ON "order_lines" USING btree ("business_id","product_id");--> statement-breakpoint
 CREATE INDEX "orders_business_id_sequence_number_index" ON "orders" USING btree ("business_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_business_id_status_sequence_number_index" ON "orders" USING btree ("business_id","status","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_business_id_placed_at_index" ON "orders" USING btree ("business_id","placed_at");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_sequence_number_index" ON "orders" USING btree ("buyer_id","sequence_number");--> statement-breakpoint
-CREATE INDEX "orders_status_sequence_number_index" ON "orders" USING btree ("status","sequence_number");--> statement-breakpoint
+CREATE INDEX "orders_pending_index" ON "orders" USING btree ("expires_at") WHERE "orders"."status" = 'pending_approval';--> statement-breakpoint
+CREATE INDEX "orders_open_index" ON "orders" USING btree ("sequence_number") WHERE "orders"."status" in ('placed', 'shipped', 'partially_received');--> statement-breakpoint
 CREATE INDEX "orders_cost_centre_id_placed_at_index" ON "orders" USING btree ("cost_centre_id","placed_at") WHERE "orders"."cost_centre_id" is not null;--> statement-breakpoint
 CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btree ("business_id","id");--> statement-breakpoint

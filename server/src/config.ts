@@ -30,6 +30,11 @@ const configSchema = databaseConfigSchema.extend({
   SELLER_NAME: z.string(),
   SELLER_ADDRESS: z.string(),
   PAYMENT_INSTRUCTIONS: z.string(),
+  // 040 is the GS1 range for use inside one company.
+  GS1_COMPANY_PREFIX: z
+    .string()
+    .regex(/^\d{6,9}$/)
+    .default('0400000'),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: z.string().optional(),
 });

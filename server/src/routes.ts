@@ -21,6 +21,7 @@ import { notificationRoutes } from './features/notifications/notifications.route
 import { offerRoutes } from './features/offers/offers.routes.js';
 import { orderRoutes } from './features/orders/orders.routes.js';
 import { paymentRoutes } from './features/payments/payments.routes.js';
+import { approvalRuleRoutes } from './features/policies/approvalRules.routes.js';
 import { policyRoutes } from './features/policies/policies.routes.js';
 import { receivingRoutes } from './features/receiving/receiving.routes.js';
 import { reviewRoutes } from './features/reviews/reviews.routes.js';
@@ -36,6 +37,7 @@ export const routes: Route[] = [
   ...accountRoutes,
   ...addressRoutes,
   ...approvalRoutes,
+  ...approvalRuleRoutes,
   ...assistantRoutes,
   ...authRoutes,
   ...cartRoutes,

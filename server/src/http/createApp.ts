@@ -10,7 +10,12 @@ export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), express.json({ limit: '100kb' }));
+  // Mail clients load the logo from another origin. Private replies need a bearer token, so none becomes embeddable.
+  app.use(
+    createRequestLogger(context.logger),
+    helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    express.json({ limit: '100kb' }),
+  );
 
   // Express matches in order, so `/products/suggestions` must precede `/products/{id}`.
   const getSortKey = (path: string): string => path.replaceAll('{', '\uffff');

@@ -114,7 +114,12 @@ export const orders = pgTable(
     index().on(table.businessId, table.status, table.sequenceNumber),
     index().on(table.businessId, table.placedAt),
     index().on(table.buyerId, table.sequenceNumber),
-    index().on(table.status, table.sequenceNumber),
+    index('orders_pending_index')
+      .on(table.expiresAt)
+      .where(sql`${table.status} = 'pending_approval'`),
+    index('orders_open_index')
+      .on(table.sequenceNumber)
+      .where(sql`${table.status} in ('placed', 'shipped', 'partially_received')`),
     index()
       .on(table.costCentreId, table.placedAt)
       .where(sql`${table.costCentreId} is not null`),
@@ -152,6 +157,7 @@ export const orderLines = pgTable(
   table => [
     createTenantForeignKey(table.businessId, table.orderId, orders),
     unique().on(table.orderId, table.position),
+    index().on(table.businessId, table.productId),
     check('order_lines_quantity_check', sql`${table.receivedQty} + ${table.creditedQty} <= ${table.quantity}`),
   ],
 );

@@ -21,7 +21,9 @@ export async function lockProducts(transaction: Transaction, productIds: string[
 const getChangeQuery = definePreparedQuery(executor =>
   executor
     .update(products)
-    .set({ stock: sql`${products.stock} + ${sql.placeholder('sign')} * ${orderLines.quantity}` })
+    .set({
+      stock: sql`${products.stock} + ${sql.placeholder('sign')} * (${orderLines.quantity} - ${orderLines.creditedQty})`,
+    })
     .from(orderLines)
     .where(sql`${orderLines.orderId} = ${sql.placeholder('orderId')} and ${orderLines.productId} = ${products.id}`)
     .prepare('change_stock'),
@@ -41,6 +43,7 @@ export async function lockOrderProducts(transaction: Transaction, orderIds: stri
   await lockProducts(transaction, productIds);
 }
 
+/** Units that the operator credited as a shortage never existed, and are not returned. */
 export async function restoreStock(transaction: Transaction, orderId: string): Promise<void> {
   await lockOrderProducts(transaction, [orderId]);
   await getChangeQuery(transaction).execute({ orderId, sign: 1 });
