@@ -28,6 +28,7 @@ export const accountingSyncs = pgTable(
     businessId: uuid().notNull(),
     orderId: uuid().notNull(),
     eventType: text({ enum: ACCOUNTING_EVENT_TYPES }).notNull(),
+    occurredAt: createTimeColumn().notNull(),
     status: text({ enum: SYNC_STATUSES }).notNull().default('pending'),
     attemptCount: integer().notNull().default(0),
     nextAttemptAt: createTimeColumn().notNull(),

@@ -1,5 +1,7 @@
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Transaction } from '../../database/database.js';
+import { enqueueJob } from '../../jobs/defineJob.js';
+import { deliverAccountingEvents } from './accounting.jobs.js';
 import { accountingConnections, accountingSyncs, type AccountingSync } from './accounting.tables.js';
 
 const getConnectionQuery = definePreparedQuery(executor =>
@@ -25,8 +27,9 @@ async function enqueueSync(
   if (connections.length === 0) return;
   await transaction
     .insert(accountingSyncs)
-    .values({ ...event, nextAttemptAt: occurredAt })
+    .values({ ...event, occurredAt, nextAttemptAt: occurredAt })
     .onConflictDoNothing();
+  await enqueueJob(transaction, deliverAccountingEvents, { businessId });
 }
 
 /** Call it after `lockBusiness`, so that a concurrent connect either finds the order or is found here. */

@@ -1,4 +1,5 @@
 import { defineMemberRoute } from '../../http/defineRoute.js';
+import { exportOrderLines } from './exportOrderLines.js';
 import { getDashboard } from './getDashboard.js';
 import { dashboardSchema, periodQuerySchema } from './spend.schemas.js';
 
@@ -12,5 +13,15 @@ export const spendRoutes = [
     query: periodQuerySchema,
     response: dashboardSchema,
     handle: (context, { query }) => getDashboard(context, query),
+  }),
+  defineMemberRoute({
+    operationId: 'exportOrderLines',
+    method: 'get',
+    path: '/exports/order-lines',
+    summary: 'Streams the lines of the orders placed in a period as CSV, on every plan',
+    roles: ['admin'],
+    query: periodQuerySchema,
+    response: { contentTypes: ['text/csv'] },
+    handle: async (context, { query }) => exportOrderLines(context, query),
   }),
 ];
