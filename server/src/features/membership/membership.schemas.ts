@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { STORES, SUBSCRIPTION_STATES } from '../../adapters/purchases/purchaseVerifier.js';
+
+export const purchaseBodySchema = z.object({ store: z.enum(STORES), purchaseToken: z.string().min(1).max(20_000) });
+
+export const membershipSchema = z
+  .object({
+    plan: z.enum(['standard', 'premium']),
+    subscription: z
+      .object({
+        store: z.enum(STORES),
+        state: z.enum(SUBSCRIPTION_STATES),
+        expiresAt: z.date(),
+        isAutoRenewing: z.boolean(),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'Membership' });
+
+export type Membership = z.input<typeof membershipSchema>;
