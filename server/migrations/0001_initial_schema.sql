@@ -12,6 +12,7 @@ CREATE TABLE "accounting_syncs" (
 	"business_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
 	"event_type" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
 	"status" text DEFAULT 'pending' NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone NOT NULL,
@@ -237,6 +238,20 @@ CREATE TABLE "invoices" (
 	"issued_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invoices_orderId_unique" UNIQUE("order_id"),
 	CONSTRAINT "invoices_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid NOT NULL,
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"is_test" boolean NOT NULL,
+	"state" text NOT NULL,
+	"is_auto_renewing" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"entitled_until" timestamp (3) with time zone,
+	"next_check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_subscriptionId_unique" UNIQUE("store","subscription_id")
 );
 --> statement-breakpoint
 CREATE TABLE "push_devices" (
@@ -521,6 +536,7 @@ ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_order_line_id_
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_events" ADD CONSTRAINT "order_events_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -574,6 +590,8 @@ CREATE UNIQUE INDEX "tax_exemptions_business_id_region_code_index" ON "tax_exemp
 CREATE INDEX "tax_exemptions_status_sequence_number_index" ON "tax_exemptions" USING btree ("status","sequence_number");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_order_line_id_index" ON "credit_note_lines" USING btree ("order_line_id");--> statement-breakpoint
 CREATE INDEX "credit_notes_business_id_issued_at_index" ON "credit_notes" USING btree ("business_id","issued_at");--> statement-breakpoint
+CREATE INDEX "subscriptions_business_id_index" ON "subscriptions" USING btree ("business_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--> statement-breakpoint
 CREATE INDEX "offers_region_code_ends_at_id_index" ON "offers" USING btree ("region_code","ends_at","id");--> statement-breakpoint
 CREATE INDEX "offers_ends_at_id_index" ON "offers" USING btree ("ends_at","id");--> statement-breakpoint

@@ -1,6 +1,11 @@
 import { addMonths } from 'date-fns';
 import type { Clock } from '../../src/adapters/clock.js';
-import { PurchaseRefusedError, type PurchaseVerifier, type Store, type StoreSubscription } from '../../src/adapters/purchases/purchaseVerifier.js';
+import {
+  PurchaseRefusedError,
+  type PurchaseVerifier,
+  type Store,
+  type StoreSubscription,
+} from '../../src/adapters/purchases/purchaseVerifier.js';
 
 const TOKEN_PREFIX = 'fake:';
 

@@ -5,13 +5,17 @@ import { createServer } from 'node:https';
 import type { LookupFunction } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { z } from 'zod';
 import { createCertificate } from '../../../test/certificates.js';
+import { getListeningPort } from '../../../test/mocks/getListeningPort.js';
 import { createAccountingConnector } from './webhookConnector.js';
 
 const PARTNER_HOST = 'books.example.test';
 const SIGNING_KEY = Buffer.from('0123456789abcdef0123456789abcdef');
-const EVENT = { signingSecret: `whsec_${SIGNING_KEY.toString('base64')}`, idempotencyKey: 'order-1', body: '{"name":"Café"}' };
+const EVENT = {
+  signingSecret: `whsec_${SIGNING_KEY.toString('base64')}`,
+  idempotencyKey: 'order-1',
+  body: '{"name":"Café"}',
+};
 
 const resolveToLoopback: LookupFunction = (_host, options, callback) =>
   options.all ? callback(null, [{ address: '127.0.0.1', family: 4 }]) : callback(null, '127.0.0.1', 4);
@@ -27,7 +31,7 @@ async function startPartner(respond: (response: ServerResponse) => void = respon
   await once(server.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
 
-  const { port } = z.object({ port: z.number() }).parse(server.address());
+  const port = getListeningPort(server);
   return {
     port,
     requests,
@@ -61,13 +65,18 @@ test('opens no connection to a name that resolves to a private address', async (
 test('opens no connection to a private address in the URL', async () => {
   const partner = await startPartner();
 
-  const result = await createAccountingConnector().deliverEvent({ ...EVENT, url: `https://127.0.0.1:${partner.port}/` });
+  const result = await createAccountingConnector().deliverEvent({
+    ...EVENT,
+    url: `https://127.0.0.1:${partner.port}/`,
+  });
 
   expect([result, partner.getConnectionCount()]).toEqual([{ failure: 'private_address' }, 0]);
 });
 
 test('does not follow a redirect', async () => {
-  const { agentOptions, delivery, requests } = await startPartner(response => response.writeHead(307, { location: '/moved' }).end());
+  const { agentOptions, delivery, requests } = await startPartner(response =>
+    response.writeHead(307, { location: '/moved' }).end(),
+  );
 
   const result = await createAccountingConnector({ agentOptions }).deliverEvent(delivery);
 
@@ -85,7 +94,9 @@ test('reports a timeout when the partner does not answer', async () => {
 test('sends nothing to a partner with an untrusted certificate', async () => {
   const { agentOptions, delivery, requests } = await startPartner();
 
-  const result = await createAccountingConnector({ agentOptions: { ...agentOptions, ca: undefined } }).deliverEvent(delivery);
+  const result = await createAccountingConnector({ agentOptions: { ...agentOptions, ca: undefined } }).deliverEvent(
+    delivery,
+  );
 
   expect([result, requests]).toEqual([{ failure: 'unreachable' }, []]);
 });

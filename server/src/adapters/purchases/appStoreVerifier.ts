@@ -2,7 +2,14 @@ import type { KeyObject, X509Certificate } from 'node:crypto';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { APP_ID } from '../../utils/appId.js';
-import { PREMIUM_PRODUCT_ID, PurchaseRefusedError, STORE_TIMEOUT_MS, type PurchaseVerifier, type StoreSubscription, type SubscriptionReference } from './purchaseVerifier.js';
+import {
+  PREMIUM_PRODUCT_ID,
+  PurchaseRefusedError,
+  STORE_TIMEOUT_MS,
+  type PurchaseVerifier,
+  type StoreSubscription,
+  type SubscriptionReference,
+} from './purchaseVerifier.js';
 import { verifyAppleJws } from './verifyAppleJws.js';
 
 export interface AppStoreSettings {
@@ -35,7 +42,9 @@ const lastTransactionSchema = z.object({
   signedRenewalInfo: z.string(),
 });
 
-const statusResponseSchema = z.object({ data: z.array(z.object({ lastTransactions: z.array(lastTransactionSchema) })) });
+const statusResponseSchema = z.object({
+  data: z.array(z.object({ lastTransactions: z.array(lastTransactionSchema) })),
+});
 
 function createApiToken({ issuerId, keyId, privateKey }: AppStoreSettings): Promise<string> {
   return new SignJWT({ bid: APP_ID })
@@ -58,7 +67,8 @@ async function fetchLastTransaction(
     signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
   });
   // Even a 404 is no refusal: the id comes from a transaction that Apple signed, and some 404s are retryable.
-  if (!response.ok) throw new Error(`App Store request failed: status=${response.status} body=${await response.text()}`);
+  if (!response.ok)
+    throw new Error(`App Store request failed: status=${response.status} body=${await response.text()}`);
 
   const lastTransaction = statusResponseSchema
     .parse(await response.json())

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { APP_ID } from '../../utils/appId.js';
 import { createAccessTokenSource, type ServiceAccount } from '../google/serviceAccount.js';
-import { PREMIUM_PRODUCT_ID, PurchaseRefusedError, STORE_TIMEOUT_MS, type PurchaseVerifier, type StoreSubscription } from './purchaseVerifier.js';
+import {
+  PREMIUM_PRODUCT_ID,
+  PurchaseRefusedError,
+  STORE_TIMEOUT_MS,
+  type PurchaseVerifier,
+  type StoreSubscription,
+} from './purchaseVerifier.js';
 
 const SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 
@@ -28,7 +34,10 @@ const subscriptionPurchaseSchema = z.object({
   ),
 });
 
-function toSubscription(purchaseToken: string, purchase: z.output<typeof subscriptionPurchaseSchema>): StoreSubscription {
+function toSubscription(
+  purchaseToken: string,
+  purchase: z.output<typeof subscriptionPurchaseSchema>,
+): StoreSubscription {
   const stateDetail = `subscriptionState=${purchase.subscriptionState}`;
   if (purchase.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
     throw new PurchaseRefusedError('purchase_pending', stateDetail);

@@ -58,13 +58,18 @@ async function describeCreditNote(executor: Executor, creditNoteId: string): Pro
 export async function buildEvent(executor: Executor, sync: AccountingSync): Promise<AccountingEvent> {
   const { order, invoice } = getOnlyRow(
     await executor
-      .select({ order: orders, invoice: { number: invoices.number, issueDate: invoices.issueDate, dueDate: invoices.dueDate } })
+      .select({
+        order: orders,
+        invoice: { number: invoices.number, issueDate: invoices.issueDate, dueDate: invoices.dueDate },
+      })
       .from(orders)
       .leftJoin(invoices, eq(invoices.orderId, orders.id))
       .where(eq(orders.id, sync.orderId)),
   );
   const details =
-    sync.eventType === 'order.placed' ? await describeOrder(executor, order) : await describeCreditNote(executor, sync.id);
+    sync.eventType === 'order.placed'
+      ? await describeOrder(executor, order)
+      : await describeCreditNote(executor, sync.id);
   return {
     id: sync.id,
     type: sync.eventType,

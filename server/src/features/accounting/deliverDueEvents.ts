@@ -17,7 +17,10 @@ const LEASE_MINUTES = 2;
 /** Bounds one run, so that a long backlog or a slow partner leaves workers for other jobs. */
 const MAX_RUN_MS = 20_000;
 
-async function leaseDueSync({ database, clock }: ServerContext, businessId: string): Promise<AccountingSync | undefined> {
+async function leaseDueSync(
+  { database, clock }: ServerContext,
+  businessId: string,
+): Promise<AccountingSync | undefined> {
   const dueSync = database
     .select({ id: accountingSyncs.id })
     .from(accountingSyncs)
@@ -41,7 +44,12 @@ async function leaseDueSync({ database, clock }: ServerContext, businessId: stri
 }
 
 function recordSuccess({ database, clock }: ServerContext, sync: AccountingSync): Promise<void> {
-  const outcome = { status: 'synced', attemptCount: sync.attemptCount + 1, lastAttemptAt: clock.now(), lastError: null } as const;
+  const outcome = {
+    status: 'synced',
+    attemptCount: sync.attemptCount + 1,
+    lastAttemptAt: clock.now(),
+    lastError: null,
+  } as const;
   return runTransaction(database, async transaction => {
     await lockBusiness(transaction, sync.businessId);
     // An upsert, because disconnecting during the attempt deletes the row.

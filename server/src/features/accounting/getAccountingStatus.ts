@@ -9,7 +9,10 @@ import { accountingConnections, accountingSyncs, type AccountingConnection } fro
 
 const MAX_PROBLEM_COUNT = 10;
 
-export async function findConnection(executor: Executor, businessId: string): Promise<AccountingConnection | undefined> {
+export async function findConnection(
+  executor: Executor,
+  businessId: string,
+): Promise<AccountingConnection | undefined> {
   const [connection] = await executor
     .select()
     .from(accountingConnections)

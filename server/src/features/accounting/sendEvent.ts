@@ -21,7 +21,12 @@ export function sendEvent(
   { url, signingSecret }: Pick<AccountingConnection, 'url' | 'signingSecret'>,
   event: AccountingEvent,
 ): Promise<DeliveryResult> {
-  return accountingConnector.deliverEvent({ url, signingSecret, idempotencyKey: event.id, body: JSON.stringify(event) });
+  return accountingConnector.deliverEvent({
+    url,
+    signingSecret,
+    idempotencyKey: event.id,
+    body: JSON.stringify(event),
+  });
 }
 
 /** Returns what an admin reads about a failed delivery, or null if the partner acknowledged it. */

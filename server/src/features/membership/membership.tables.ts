@@ -22,7 +22,11 @@ export const subscriptions = pgTable(
     /** Null once the store can no longer revive the subscription. */
     nextCheckAt: createTimeColumn(),
   },
-  table => [unique().on(table.store, table.subscriptionId), index().on(table.businessId), index().on(table.nextCheckAt)],
+  table => [
+    unique().on(table.store, table.subscriptionId),
+    index().on(table.businessId),
+    index().on(table.nextCheckAt),
+  ],
 );
 
 export type Subscription = typeof subscriptions.$inferSelect;

@@ -14,7 +14,8 @@ async function createCustomer(roles: Role[] = ['admin']) {
   const token = `fake:${business.id}`;
   return {
     token,
-    submitPurchase: (purchaseToken = token) => client.post('/membership/purchases').send({ store: 'google_play', purchaseToken }),
+    submitPurchase: (purchaseToken = token) =>
+      client.post('/membership/purchases').send({ store: 'google_play', purchaseToken }),
     getPlan: async () => (await client.get('/me')).body.business.plan,
   };
 }

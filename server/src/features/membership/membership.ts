@@ -1,5 +1,9 @@
 import { desc, eq, sql } from 'drizzle-orm';
-import { PurchaseRefusedError, type StorePurchase, type StoreSubscription } from '../../adapters/purchases/purchaseVerifier.js';
+import {
+  PurchaseRefusedError,
+  type StorePurchase,
+  type StoreSubscription,
+} from '../../adapters/purchases/purchaseVerifier.js';
 import type { MemberContext } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimits.js';
@@ -13,7 +17,10 @@ const VERIFICATION_RATE_LIMIT: RateLimit = { name: 'purchase_verification', maxC
 const REFUSALS: Record<PurchaseRefusedError['reason'], { status: number; message: string }> = {
   store_not_configured: { status: 409, message: "Premium isn't on sale in this store yet." },
   invalid_purchase: { status: 422, message: "The store didn't confirm this purchase." },
-  purchase_pending: { status: 409, message: 'The store is waiting for your payment. Restore the purchase once it has cleared.' },
+  purchase_pending: {
+    status: 409,
+    message: 'The store is waiting for your payment. Restore the purchase once it has cleared.',
+  },
 };
 
 export async function getMembership({ database, business, clock }: MemberContext): Promise<Membership> {

@@ -14,7 +14,10 @@ const CHECK_INTERVAL_HOURS = 6;
 /** Both stores retry a failed payment for up to 60 days. */
 const RECOVERY_DAYS = 60;
 
-function computeSchedule(subscription: StoreSubscription, now: Date): Pick<Subscription, 'entitledUntil' | 'nextCheckAt'> {
+function computeSchedule(
+  subscription: StoreSubscription,
+  now: Date,
+): Pick<Subscription, 'entitledUntil' | 'nextCheckAt'> {
   const { state, expiresAt, isAutoRenewing } = subscription;
   const regularCheckAt = addHours(now, CHECK_INTERVAL_HOURS);
   const nextCheckAt = now < addDays(expiresAt, RECOVERY_DAYS) ? regularCheckAt : null;

@@ -4,12 +4,13 @@ import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Executor } from '../../database/database.js';
 import type { FileReply } from '../../http/sendFile.js';
-import { getDayEnd, getDayStart, getLocalDate } from '../../utils/dates.js';
+import { getLocalDate } from '../../utils/dates.js';
+import { groupBy } from '../../utils/groupBy.js';
 import { creditNoteLines, invoices } from '../invoices/invoices.tables.js';
 import { formatOrderNumber } from '../orders/formatOrderNumber.js';
 import { orderLines, orders, type Order, type OrderLine } from '../orders/orders.tables.js';
 import { sumCents } from './getSpendTotal.js';
-import { resolvePeriod, type Period } from './period.js';
+import { getDayEnd, getDayStart, resolvePeriod, type Period } from './period.js';
 
 type ExportedOrder = Pick<
   Order,
@@ -59,12 +60,19 @@ const COLUMNS: Record<string, (row: ExportRow) => string | number | null> = {
 function listOrdersAfter(
   { database, business }: MemberContext,
   period: Period,
-  lastOrder: ExportedOrder | undefined,
+  limit: number,
+  lastOrder?: ExportedOrder,
 ): Promise<ExportedOrder[]> {
   const { id, sequenceNumber, status, purchaseOrderNumber, buyerName, costCentre, currency, placedAt } = orders;
   return database
     .select({
-      ...{ id, sequenceNumber, status, purchaseOrderNumber, buyerName, costCentre, currency },
+      id,
+      sequenceNumber,
+      status,
+      purchaseOrderNumber,
+      buyerName,
+      costCentre,
+      currency,
       placedAt: sql`${placedAt}`.mapWith(placedAt),
       regionCode: sql<string>`${orders.address} ->> 'regionCode'`,
       invoiceNumber: invoices.number,
@@ -80,7 +88,7 @@ function listOrdersAfter(
       ),
     )
     .orderBy(placedAt, sequenceNumber)
-    .limit(ORDERS_PER_BATCH);
+    .limit(limit);
 }
 
 async function listLinesByOrderId(executor: Executor, orderIds: string[]): Promise<Map<string, ExportedLine[]>> {
@@ -94,18 +102,21 @@ async function listLinesByOrderId(executor: Executor, orderIds: string[]): Promi
     .where(inArray(orderLines.orderId, orderIds))
     .groupBy(orderLines.id)
     .orderBy(orderLines.position);
-  const linesByOrderId = new Map<string, ExportedLine[]>(orderIds.map(orderId => [orderId, []]));
-  for (const { line, creditedCents } of rows) linesByOrderId.get(line.orderId)?.push({ ...line, creditedCents });
-  return linesByOrderId;
+  const lines = rows.map(({ line, creditedCents }) => ({ ...line, creditedCents }));
+  return groupBy(lines, line => line.orderId);
 }
 
 /** Reads a batch only when the client has taken the previous one, and holds no connection in between. */
-async function* generateCsv(context: MemberContext, period: Period): AsyncGenerator<string> {
+export async function* generateCsv(
+  context: MemberContext,
+  period: Period,
+  batchSize = ORDERS_PER_BATCH,
+): AsyncGenerator<string> {
   // Excel reads the file as UTF-8 only after a byte order mark.
   yield stringify([Object.keys(COLUMNS)], { ...CSV_OPTIONS, bom: true });
 
   const cellGetters = Object.values(COLUMNS);
-  let batch = await listOrdersAfter(context, period, undefined);
+  let batch = await listOrdersAfter(context, period, batchSize);
   while (batch.length > 0) {
     const orderIds = batch.map(order => order.id);
     const linesByOrderId = await listLinesByOrderId(context.database, orderIds);
@@ -115,7 +126,7 @@ async function* generateCsv(context: MemberContext, period: Period): AsyncGenera
       return lines.map(line => cellGetters.map(getCell => getCell({ order, date, line })));
     });
     yield stringify(records, CSV_OPTIONS);
-    batch = await listOrdersAfter(context, period, batch.at(-1));
+    batch = await listOrdersAfter(context, period, batchSize, batch.at(-1));
   }
 }
 

@@ -48,3 +48,13 @@ export function listMonths(period: Period): string[] {
   const interval = { start: parseDate(period.from), end: parseDate(period.to) };
   return eachMonthOfInterval(interval).map(month => format(month, 'yyyy-MM'));
 }
+
+/** Returns the first instant of `date` in `timeZone`. */
+export function getDayStart(date: string, timeZone: string): Date {
+  return new Date(parseISO(date, { in: tz(timeZone) }));
+}
+
+/** Returns the first instant after `date` in `timeZone`. */
+export function getDayEnd(date: string, timeZone: string): Date {
+  return getDayStart(formatDate(addDays(parseDate(date), 1)), timeZone);
+}
