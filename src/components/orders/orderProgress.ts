@@ -1,0 +1,73 @@
+import { differenceInHours, isPast, isToday, isTomorrow, parseISO } from 'date-fns';
+import type { OrderDetail, Shipment } from '../../types/orders';
+import { formatDate, formatWeekdayDate } from '../../utils/dates';
+import { countOpenUnits, sumBy } from '../../utils/shipments';
+import { formatCount } from '../../utils/text';
+
+export interface OrderHeadline {
+  caption: string;
+  title: string;
+}
+
+/** "7 days left", down to "Less than a day left". */
+export function formatTimeLeft(expiresAt: string): string {
+  const hourCount = differenceInHours(parseISO(expiresAt), new Date());
+  return hourCount < 24 ? 'Less than a day left' : `${formatCount(Math.round(hourCount / 24), 'day')} left`;
+}
+
+/** "Arriving today", "Arriving Thu, Jan 14", or "Expected Jan 6" once the date has passed. */
+export function formatArrival(estimatedDeliveryDate: string): string {
+  const date = parseISO(estimatedDeliveryDate);
+  if (isToday(date)) {
+    return 'Arriving today';
+  }
+  if (isPast(date)) {
+    return `Expected ${formatDate(date)}`;
+  }
+  return isTomorrow(date) ? 'Arriving tomorrow' : `Arriving ${formatWeekdayDate(date)}`;
+}
+
+function findNextShipment(shipments: Shipment[]): Shipment | undefined {
+  const uncountedShipments = shipments.filter(
+    shipment => shipment.receipts.length === 0 && countOpenUnits(shipment) > 0,
+  );
+  return uncountedShipments.find(shipment => shipment.status === 'delivered') ?? uncountedShipments[0];
+}
+
+function describeDelivery({ fulfilment }: OrderDetail): OrderHeadline {
+  const shipment = findNextShipment(fulfilment.shipments);
+  if (shipment) {
+    const { packageNumber, packageCount, carrier, status, estimatedDeliveryDate } = shipment;
+    return {
+      caption: packageCount > 1 ? `Package ${packageNumber} of ${packageCount}` : `With ${carrier}`,
+      title: status === 'delivered' ? 'Ready to scan' : formatArrival(estimatedDeliveryDate),
+    };
+  }
+  const openUnitCount = sumBy(fulfilment.matchLines, line => line.invoicedQty - line.receivedQty);
+  const hasUnshippedUnits = fulfilment.matchLines.some(line => line.unshippedQty > 0);
+  return {
+    caption: hasUnshippedUnits ? 'More will ship' : 'Reported to the store',
+    title: `${formatCount(openUnitCount, 'unit')} open`,
+  };
+}
+
+/** The one thing that a buyer most needs to know about the order now. */
+export function getOrderHeadline(detail: OrderDetail): OrderHeadline {
+  const { order } = detail;
+  const lastEventDate = formatDate(order.timeline.at(-1)?.createdAt ?? order.createdAt);
+  switch (order.status) {
+    case 'pending_approval':
+      return { caption: 'Prices and stock are held', title: formatTimeLeft(order.expiresAt ?? order.createdAt) };
+    case 'placed':
+      return { caption: 'Being prepared', title: formatArrival(order.estimatedDeliveryDate) };
+    case 'shipped':
+    case 'partially_received':
+      return describeDelivery(detail);
+    case 'received':
+      return { caption: order.refundedCents > 0 ? 'Received or credited' : 'All units are here', title: lastEventDate };
+    case 'rejected':
+      return { caption: 'Nothing was charged', title: 'Not approved' };
+    case 'cancelled':
+      return { caption: order.placedAt ? 'Refunded in full' : 'Nothing was charged', title: lastEventDate };
+  }
+}
