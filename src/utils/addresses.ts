@@ -42,3 +42,8 @@ export function formatAddress(address: Pick<Address, 'lines' | 'city' | 'regionC
   const subdivisionCode = address.regionCode.slice(address.regionCode.indexOf('-') + 1);
   return `${address.lines.replace(/\s*\n\s*/g, ', ')}, ${address.city}, ${subdivisionCode} ${address.postalCode}`;
 }
+
+/** "monday" → "Monday" */
+export function formatWeekday(weekday: Address['consolidatedWeekday']): string {
+  return weekday.charAt(0).toUpperCase() + weekday.slice(1);
+}

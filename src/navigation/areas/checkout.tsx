@@ -1,5 +1,8 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AddressesScreen } from '../../screens/addresses/AddressesScreen';
+import { AddressFormScreen } from '../../screens/addresses/AddressFormScreen';
+import { CartScreen } from '../../screens/checkout/CartScreen';
 import { Stack } from '../navigators';
 
 export type CheckoutParamList = {
@@ -12,8 +15,15 @@ export type CheckoutParamList = {
 
 export const CHECKOUT_LINK_PATHS: PathConfigMap<CheckoutParamList> = {
   Cart: 'cart',
+  Addresses: 'settings/addresses',
 };
 
 export function renderCheckoutScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen name="Addresses" component={AddressesScreen} />
+      <Stack.Screen name="AddressForm" component={AddressFormScreen} />
+    </Stack.Group>
+  );
 }

@@ -1,0 +1,58 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { CartFooter } from '../../components/cart/CartFooter';
+import { CartLineList } from '../../components/cart/CartLineList';
+import { EmptyCart } from '../../components/cart/EmptyCart';
+import { EmptyState } from '../../components/shared/EmptyState';
+import { ListSkeleton } from '../../components/shared/ListSkeleton';
+import { OfflineBanner } from '../../components/shared/OfflineBanner';
+import { QueryView } from '../../components/shared/QueryView';
+import { Screen } from '../../components/shared/Screen';
+import { TopBar } from '../../components/shared/TopBar';
+import { useCanBuy } from '../../hooks/cart/useCanBuy';
+import { useCartQuery } from '../../hooks/cart/useCartQuery';
+
+export function CartScreen(): ReactElement {
+  return (
+    <Screen>
+      <TopBar title="Cart" />
+      <OfflineBanner message="Checkout is available again when you reconnect." />
+      {useCanBuy() ? (
+        <CartContent />
+      ) : (
+        <EmptyState
+          illustration="locked"
+          title="Only buyers have a cart"
+          message="Ask an admin to give you the buyer role."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function CartContent(): ReactElement {
+  const cartQuery = useCartQuery();
+  const { refetch } = cartQuery;
+
+  // Prices, stock and policies change without the buyer, so even a fresh cart is read again.
+  useFocusEffect(
+    useCallback(() => {
+      void refetch({ cancelRefetch: false });
+    }, [refetch]),
+  );
+
+  return (
+    <QueryView query={cartQuery} skeleton={<ListSkeleton rowCount={3} rowHeight={112} />}>
+      {cart =>
+        cart.lines.length === 0 ? (
+          <EmptyCart notices={cart.notices} onRefresh={refetch} />
+        ) : (
+          <>
+            <CartLineList cart={cart} onRefresh={refetch} />
+            <CartFooter cart={cart} />
+          </>
+        )
+      }
+    </QueryView>
+  );
+}
