@@ -1,11 +1,16 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { FilteredOrdersScreen } from '../../screens/orders/FilteredOrdersScreen';
+import { OrderDetailScreen } from '../../screens/orders/OrderDetailScreen';
+import { OrdersScreen } from '../../screens/orders/OrdersScreen';
+import { ReceiveScreen } from '../../screens/receiving/ReceiveScreen';
+import type { Scan } from '../../store/scanQueue.store';
 import { Stack, Tab } from '../navigators';
 
 export type OrdersParamList = {
   OrderDetail: { orderId: string };
-  Receive: { orderId?: string } | undefined;
+  /** `orderId` narrows a product code to that order's packages, and `scan` is looked up at once. */
+  Receive: { orderId?: string; scan?: Scan } | undefined;
   FilteredOrders: {
     title: string;
     from?: string;
@@ -21,13 +26,15 @@ export const ORDERS_LINK_PATHS: PathConfigMap<OrdersParamList> = {
 };
 
 export function renderOrdersTab(): ReactElement {
-  return (
-    <Tab.Screen name="OrdersTab" options={{ title: 'Orders' }}>
-      {() => <View />}
-    </Tab.Screen>
-  );
+  return <Tab.Screen name="OrdersTab" component={OrdersScreen} options={{ title: 'Orders' }} />;
 }
 
 export function renderOrdersScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+      <Stack.Screen name="FilteredOrders" component={FilteredOrdersScreen} />
+      <Stack.Screen name="Receive" component={ReceiveScreen} />
+    </Stack.Group>
+  );
 }
