@@ -40,23 +40,25 @@ export function OrderDetailContent({ detail, onRefresh }: OrderDetailContentProp
       <ScrollContent onRefresh={onRefresh}>
         <OrderProgressCard detail={detail} />
         {fulfilment.shipments.length > 0 && <ThreeWayMatchCard lines={fulfilment.matchLines} />}
-        {hasActionRow && (<View style={styles.actions}>
-          {fulfilment.invoice && <InvoiceButton orderId={order.id} />}
-          {secondaryActions.map(action => (
-            <Button key={action.label} {...action} variant="secondary" size="medium" style={styles.action} />
-          ))}
-          {order.canCancel && (
-            <Button
-              variant="secondary"
-              size="medium"
-              icon="cancel"
-              label="Cancel order"
-              isDisabled={isOffline}
-              onPress={() => setIsCancelOpen(true)}
-              style={styles.action}
-            />
-          )}
-        </View>)}
+        {hasActionRow && (
+          <View style={styles.actions}>
+            {fulfilment.invoice && <InvoiceButton orderId={order.id} />}
+            {secondaryActions.map(action => (
+              <Button key={action.label} {...action} variant="secondary" size="medium" style={styles.action} />
+            ))}
+            {order.canCancel && (
+              <Button
+                variant="secondary"
+                size="medium"
+                icon="cancel"
+                label="Cancel order"
+                isDisabled={isOffline}
+                onPress={() => setIsCancelOpen(true)}
+                style={styles.action}
+              />
+            )}
+          </View>
+        )}
         {fulfilment.shipments.map(shipment => (
           <ShipmentCard key={shipment.id} shipment={shipment} />
         ))}

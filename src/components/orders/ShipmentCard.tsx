@@ -84,7 +84,9 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactElement
           tone="neutral"
           icon="clipboard-check-outline"
           title={formatReceiptLines(receipt.lines)}
-          message={[`${receipt.receivedByName}, ${formatDateTime(receipt.at)}`, receipt.note].filter(Boolean).join('\n')}
+          message={[`${receipt.receivedByName}, ${formatDateTime(receipt.at)}`, receipt.note]
+            .filter(Boolean)
+            .join('\n')}
         />
       ))}
       {!!trackingUrl && (

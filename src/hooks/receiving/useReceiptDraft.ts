@@ -26,7 +26,10 @@ export interface ReceiptDraft {
 const NO_EDITS: DraftEdits = { editsByLineId: {}, note: '', isWholePackage: false };
 
 /** Every open unit counts as received until the user says otherwise. Damaged units come out of the received ones. */
-function countLine(line: ShipmentLine, { qty = line.openQty, damagedQty = 0, extraQty = 0 }: CountEdit = {}): LineCount {
+function countLine(
+  line: ShipmentLine,
+  { qty = line.openQty, damagedQty = 0, extraQty = 0 }: CountEdit = {},
+): LineCount {
   const intactQty = Math.min(qty, line.openQty - damagedQty);
   const missingQty = line.openQty - intactQty - damagedQty;
   return { line, orderLineId: line.orderLineId, qty: intactQty, damagedQty, extraQty, missingQty };

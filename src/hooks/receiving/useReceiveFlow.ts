@@ -5,9 +5,7 @@ import { useRecordReceipt } from './useRecordReceipt';
 import { type LookupState, type ScanLookup, useScanLookup } from './useScanLookup';
 
 export type ReceiveState =
-  | LookupState
-  | { step: 'repeated'; shipment: Shipment }
-  | { step: 'recorded'; receipt: RecordedReceipt };
+  LookupState | { step: 'repeated'; shipment: Shipment } | { step: 'recorded'; receipt: RecordedReceipt };
 
 export interface ReceiveFlow extends Omit<ScanLookup, 'state'> {
   state: ReceiveState;
@@ -42,7 +40,11 @@ export function useReceiveFlow(orderId: string | undefined): ReceiveFlow {
         onError: error => {
           // A colleague was first. The label's lookup shows what they received and what is still open.
           if (hasErrorCode(error, 'already_received')) {
-            lookup.lookUpScan(match.productIds.length > 0 ? { value: match.shipment.labelBarcode, scannedAt: match.scan.scannedAt } : match.scan);
+            lookup.lookUpScan(
+              match.productIds.length > 0
+                ? { value: match.shipment.labelBarcode, scannedAt: match.scan.scannedAt }
+                : match.scan,
+            );
           }
         },
       },

@@ -22,7 +22,12 @@ function submitReceipt({ match: { scan, shipment }, draft }: ReceiptSubmission):
     scannedAt: scan.scannedAt,
     knownReceiptCount: shipment.receipts.length,
     note: draft.note,
-    lines: draft.counts.map(({ orderLineId, qty, damagedQty, extraQty }) => ({ orderLineId, qty, damagedQty, extraQty })),
+    lines: draft.counts.map(({ orderLineId, qty, damagedQty, extraQty }) => ({
+      orderLineId,
+      qty,
+      damagedQty,
+      extraQty,
+    })),
   };
   // With the count in the scope, a retry reuses its key and a later receipt of the remaining units does not.
   return submitIdempotently(`receipt:${shipment.id}:${body.knownReceiptCount}`, key => recordReceipt(body, key));

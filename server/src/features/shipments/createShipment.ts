@@ -12,9 +12,6 @@ import { recordShipmentEvent } from './recordShipmentEvent.js';
 import type { MatchLine, ShipmentDetail } from './shipments.schemas.js';
 import { labelSerialNumbers, shipmentLines, shipments } from './shipments.tables.js';
 
-/** GS1 reserves the prefixes 040 to 049 for use inside one company. */
-const GS1_COMPANY_PREFIX = '0400000';
-
 /** Ships `request.lines`, or by default every unit that has not shipped. */
 export function createShipment(
   context: ServerContext,
@@ -41,7 +38,7 @@ export function createShipment(
           orderId,
           idempotencyKey,
           packageNumber: fulfilment.shipments.length + 1,
-          labelBarcode: createSscc(GS1_COMPANY_PREFIX, await takeLabelSerialNumber(transaction)),
+          labelBarcode: createSscc(context.config.GS1_COMPANY_PREFIX, await takeLabelSerialNumber(transaction)),
           estimatedDeliveryDate:
             request.estimatedDeliveryDate ??
             (order.estimatedDeliveryDate > today ? order.estimatedDeliveryDate : today),
