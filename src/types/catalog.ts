@@ -7,4 +7,3 @@ export type ProductPage = ApiResponse<'listProducts'>;
 export type ProductQuery = ApiQuery<'listProducts'>;
 export type ProductSort = NonNullable<ProductQuery['sort']>;
 export type Category = ApiResponse<'listCategories'>['items'][number];
-export type Offer = ApiResponse<'listOffers'>['items'][number];

@@ -36,6 +36,7 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
     ...buildProductSummary(),
     description: 'Bright white paper for every printer.',
     gtin: null,
+    shareUrl: 'https://store.example.com/app/products/1',
     images: [],
     ...overrides,
   };

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { NativeScrollEvent } from 'react-native';
 import { create } from 'zustand';
 
 const DIRECTION_THRESHOLD = 12;
@@ -9,7 +9,7 @@ const EDGE_DISTANCE = 48;
 export const useTabBarStore = create<{ isHidden: boolean }>(() => ({ isHidden: false }));
 
 /** Hides the tab bar on scrolling down, and shows it on scrolling up, at either end, and when a screen gains focus. */
-export function useTabBarScrollHandler(): (event: NativeSyntheticEvent<NativeScrollEvent>) => void {
+export function useTabBarScrollHandler(): (event: { nativeEvent: NativeScrollEvent }) => void {
   const previousOffsetRef = useRef(0);
   useFocusEffect(useCallback(() => useTabBarStore.setState({ isHidden: false }), []));
 

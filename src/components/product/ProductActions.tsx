@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { resolveFileUrl } from '../../services/core/fileUrl';
 import { useDevice } from '../../services/device/DeviceProvider';
 import { showToast } from '../../store/toast.store';
-import type { ProductSummary } from '../../types/catalog';
+import type { Product } from '../../types/catalog';
 import { IconButton } from '../shared/IconButton';
 
-export function ProductActions({ product }: { product: ProductSummary }): ReactElement {
+export function ProductActions({ product }: { product: Product }): ReactElement {
   const { shareSheet } = useDevice();
 
   // Business prices are private, so a shared product is only its title and link.
   function shareProduct(): void {
     shareSheet
-      .shareLink({ title: product.title, url: resolveFileUrl(`/app/products/${product.id}`) })
+      .shareLink({ title: product.title, url: product.shareUrl })
       .catch(() => showToast("The share sheet didn't open. Please try again.", { tone: 'error' }));
   }
 

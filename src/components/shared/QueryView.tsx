@@ -8,7 +8,8 @@ interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
   isCompact?: boolean;
-  children: (data: Data) => ReactNode;
+  /** Omit it where the caller renders the data itself and needs only the other states. */
+  children?: (data: Data) => ReactNode;
 }
 
 /** Renders a query's data whenever there is any, even stale; otherwise its offline, failed or loading state. */
@@ -20,7 +21,7 @@ export function QueryView<Data>({
 }: QueryViewProps<Data>): ReactElement {
   const isOffline = useIsOffline();
   if (query.data !== undefined) {
-    return <>{children(query.data)}</>;
+    return <>{children?.(query.data)}</>;
   }
   if (isOffline) {
     return <OfflineState isCompact={isCompact} />;

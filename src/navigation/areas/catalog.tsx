@@ -1,7 +1,8 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { CategoryListScreen } from '../../screens/catalog/CategoryListScreen';
+import { HomeScreen } from '../../screens/catalog/HomeScreen';
+import { OffersScreen } from '../../screens/catalog/OffersScreen';
 import { ProductDetailScreen } from '../../screens/catalog/ProductDetailScreen';
 import { SearchScreen } from '../../screens/catalog/SearchScreen';
 import { Stack, Tab } from '../navigators';
@@ -20,11 +21,7 @@ export const CATALOG_LINK_PATHS: PathConfigMap<CatalogParamList> = {
 };
 
 export function renderHomeTab(): ReactElement {
-  return (
-    <Tab.Screen name="HomeTab" options={{ title: 'Home' }}>
-      {() => <View />}
-    </Tab.Screen>
-  );
+  return <Tab.Screen name="HomeTab" component={HomeScreen} options={{ title: 'Home' }} />;
 }
 
 export function renderCatalogScreens(): ReactElement {
@@ -33,6 +30,7 @@ export function renderCatalogScreens(): ReactElement {
       <Stack.Screen name="Categories" component={CategoryListScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="ProductDetail" component={ProductDetailScreen} />
+      <Stack.Screen name="Offers" component={OffersScreen} />
     </Stack.Group>
   );
 }

@@ -20,15 +20,13 @@ export function ProductDetailScreen({ route }: AppScreenProps<'ProductDetail'>):
     <Screen background="surface">
       <View style={styles.bar}>
         <BackButton />
-        <View style={styles.actions}>{product && <ProductActions product={product} />}</View>
+        <View style={styles.actions}>{detailQuery.data && <ProductActions product={detailQuery.data} />}</View>
       </View>
       <OfflineBanner message="Adding to the cart needs a connection." />
       {product ? (
         <ProductContent key={product.id} product={product} detailQuery={detailQuery} />
       ) : (
-        <QueryView query={detailQuery} skeleton={<ProductDetailSkeleton />}>
-          {() => null}
-        </QueryView>
+        <QueryView query={detailQuery} skeleton={<ProductDetailSkeleton />} />
       )}
     </Screen>
   );

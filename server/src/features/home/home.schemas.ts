@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { addressSchema } from '../addresses/addresses.schemas.js';
+import { categorySchema } from '../catalog/catalog.schemas.js';
+import { productSummarySchema } from '../catalog/productSummary.schemas.js';
+import { orderSummarySchema } from '../orders/orders.schemas.js';
+import { arrivingOrderSchema } from '../shipments/listArrivingOrders.js';
+
+export const homeSchema = z
+  .object({
+    pendingApprovalCount: z.int(),
+    arrivingOrders: z.array(arrivingOrderSchema),
+    categories: z.array(categorySchema),
+    addresses: z.array(addressSchema).describe('The device picks the nearest, so its position never leaves it'),
+    offers: z
+      .object({ regionCode: z.string(), products: z.array(productSummarySchema) })
+      .nullable()
+      .describe("For the region of the cart's address, which is usually the nearest one"),
+    buyAgainProducts: z.array(productSummarySchema),
+    recentOrders: z.array(orderSummarySchema),
+  })
+  .meta({ id: 'Home' });
+
+export type Home = z.input<typeof homeSchema>;

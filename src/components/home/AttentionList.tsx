@@ -1,0 +1,90 @@
+import { isPast, isToday, isTomorrow, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useMember } from '../../hooks/core/useMember';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Home } from '../../types/home';
+import { formatWeekdayDate } from '../../utils/dates';
+import { hasRole } from '../../utils/roles';
+import { formatCount } from '../../utils/text';
+import { Button } from '../shared/Button';
+import { ListGroup } from '../shared/ListGroup';
+import { ListRow } from '../shared/ListRow';
+
+function describeArrival({ shipmentStatus, estimatedDeliveryDate }: Home['arrivingOrders'][number]): string {
+  const date = parseISO(estimatedDeliveryDate);
+  if (shipmentStatus === 'delivered') {
+    return 'Delivered';
+  }
+  if (isToday(date)) {
+    return 'Arriving today';
+  }
+  if (isPast(date)) {
+    return 'On its way';
+  }
+  return `Arriving ${isTomorrow(date) ? 'tomorrow' : formatWeekdayDate(date)}`;
+}
+
+export function AttentionList({ home }: { home: Home }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const needsAddress = hasRole(useMember(), 'admin') && home.addresses.length === 0;
+  if (!needsAddress && home.pendingApprovalCount === 0 && home.arrivingOrders.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {needsAddress && (
+        <ListRow
+          icon="map-marker-plus-outline"
+          iconTone="brand"
+          title="Where should we deliver?"
+          subtitle="Add an address before your first order"
+          trailing={
+            <Button
+              label="Add"
+              accessibilityLabel="Add an address"
+              variant="tinted"
+              size="small"
+              onPress={() => navigation.navigate('AddressForm', {})}
+            />
+          }
+        />
+      )}
+      {home.pendingApprovalCount > 0 && (
+        <ListRow
+          icon="clipboard-check-outline"
+          iconTone="warning"
+          title={`${formatCount(home.pendingApprovalCount, 'order')} to approve`}
+          subtitle="Your team is waiting"
+          trailing={
+            <Button
+              label="Review"
+              accessibilityLabel="Review waiting orders"
+              variant="tinted"
+              size="small"
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          }
+        />
+      )}
+      {home.arrivingOrders.map(order => (
+        <ListRow
+          key={order.orderId}
+          icon="truck-fast-outline"
+          iconTone="info"
+          title={describeArrival(order)}
+          subtitle={`${order.number} · ${formatCount(order.lineCount, 'product')}`}
+          trailing={
+            <Button
+              label="Receive"
+              accessibilityLabel={`Receive order ${order.number}`}
+              icon="barcode-scan"
+              variant="tinted"
+              size="small"
+              onPress={() => navigation.navigate('Receive', { orderId: order.orderId })}
+            />
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

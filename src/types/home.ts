@@ -1,0 +1,3 @@
+import type { ApiSchema } from './api';
+
+export type Home = ApiSchema<'Home'>;
