@@ -28,8 +28,17 @@ interface ResolvedWord {
 export const MAX_TERM_COUNT = 10;
 const MAX_TOKEN_COUNT = 40;
 const MAX_CORRECTION_COUNT = 4;
+const MIN_STEM_LENGTH = 3;
 const CORRECTED_TERM_FACTOR = 0.5;
 const PRODUCT_TYPE_BOOST = 0.5;
+
+/** Lists the other forms of a verb: `fold` and `folded` for `folding`. Those that the catalog lacks are dropped later. */
+function listInflections(term: string): string[] {
+  const root = /^(\p{L}{4,})(?:ed|ing)$/u.exec(term)?.[1];
+  const forms = root ? [root, `${root}e`] : [];
+  const stem = root ?? term.replace(/e$/, '');
+  return stem.length < MIN_STEM_LENGTH ? [] : [...forms, `${stem}ed`, `${stem}ing`].filter(form => form !== term);
+}
 
 function listAlternatives(tokens: Token[], index: number): string[] {
   const [previous, current, next] = [tokens[index - 1], tokens[index], tokens[index + 1]];
@@ -39,7 +48,7 @@ function listAlternatives(tokens: Token[], index: number): string[] {
   // Two adjacent numbers are dimensions, not a compound.
   const joinTokens = (first?: Token, second?: Token): string[] =>
     first && second && !/^[\d.]/.test(first.word) ? [first.word + second.term] : [];
-  return [current.term, ...joinTokens(previous, current), ...joinTokens(current, next)];
+  return [current.term, ...listInflections(current.term), ...joinTokens(previous, current), ...joinTokens(current, next)];
 }
 
 /** Inverse document frequency, raised for a term that names a kind of product and lowered for a guess. */
@@ -58,7 +67,7 @@ function buildTerms(words: ResolvedWord[], vocabulary: Vocabulary): QueryTerm[] 
     alternatives: word.entries.map(entry => entry.term),
     weight: computeWeight(word, documentCount),
   }));
-  const heaviestTerms = [...new Map(terms.map(term => [term.alternatives.join(), term])).values()]
+  const heaviestTerms = [...new Map(terms.map(term => [term.alternatives.toSorted().join(), term])).values()]
     .sort((first, second) => second.weight - first.weight)
     .slice(0, MAX_TERM_COUNT);
   const totalWeight = heaviestTerms.reduce((sum, term) => sum + term.weight, 0);

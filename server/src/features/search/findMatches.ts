@@ -19,9 +19,10 @@ export interface MatchOptions {
   windowIndex?: number;
 }
 
-/** A relaxed result keeps this many products whatever their score. */
-export const MIN_RESULT_COUNT = 10;
-const MIN_RELAXED_SCORE_SHARE = 0.5;
+export const MIN_FULL_MATCH_COUNT = 10;
+
+/** A partial match is shown only if it has this share of the best score. */
+const MIN_RELAXED_SCORE_SHARE = 0.35;
 
 export async function findMatches(
   executor: Executor,
@@ -44,9 +45,7 @@ export async function findMatches(
   const fullMatchIds = new Set(fullMatches.map(match => match.productId));
   const minScore = (ranking[0]?.score ?? 0) * MIN_RELAXED_SCORE_SHARE;
   return {
-    ranking: ranking.filter(
-      ({ productId, score }, index) => index < MIN_RESULT_COUNT || score >= minScore || fullMatchIds.has(productId),
-    ),
+    ranking: ranking.filter(({ productId, score }) => score >= minScore || fullMatchIds.has(productId)),
     fullMatchCount,
     hasNextWindow: false,
   };

@@ -3,7 +3,7 @@ import { toCategorySummary } from '../catalog/categories.js';
 import type { CategorySummary } from '../catalog/catalog.schemas.js';
 import { categories } from '../catalog/catalog.tables.js';
 import { analyzeQuery } from './analyzeQuery.js';
-import { findMatches, MIN_RESULT_COUNT } from './findMatches.js';
+import { findMatches, MIN_FULL_MATCH_COUNT } from './findMatches.js';
 import { getPreferences } from './searchFilters.js';
 import type { SearchContext } from './searchProducts.js';
 
@@ -18,7 +18,7 @@ export async function listSearchCategories(
     analyzeQuery(database, query),
     getPreferences(database, business.id),
   ]);
-  const { ranking } = await findMatches(database, terms, { preferences }, { minFullMatchCount: MIN_RESULT_COUNT });
+  const { ranking } = await findMatches(database, terms, { preferences }, { minFullMatchCount: MIN_FULL_MATCH_COUNT });
   const matchCounts = new Map<string, number>();
   for (const { categoryId } of ranking) {
     matchCounts.set(categoryId, (matchCounts.get(categoryId) ?? 0) + 1);

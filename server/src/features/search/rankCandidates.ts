@@ -21,12 +21,12 @@ export interface RankedProduct extends Rank {
 }
 
 // docs/catalog.md describes how these were chosen; `npm run evaluate:search` measures a change.
-const CATEGORY_WEIGHT = 0.35;
-const DOCUMENT_WEIGHT = 0.4;
+const CATEGORY_WEIGHT = 0.25;
+const DOCUMENT_WEIGHT = 0.5;
 const ALL_TERMS_BONUS = 0.3;
 const TITLE_LENGTH_WEIGHT = 0.2;
 const FEEDBACK_WEIGHT = 0.8;
-const FEEDBACK_PRODUCT_COUNT = 20;
+const FEEDBACK_PRODUCT_COUNT = 40;
 const PREFERRED_FACTOR = 1.2;
 
 function sumWeights(terms: QueryTerm[], mask: number): number {
@@ -60,7 +60,7 @@ export function compareRanks(first: Rank, second: Rank): number {
 function computeCategoryShares(ranking: RankedProduct[]): Map<string, number> {
   const votes = ranking
     .slice(0, FEEDBACK_PRODUCT_COUNT)
-    .map(({ categoryId, score }, index) => ({ categoryId, weight: score ** 2 / (index + 2) }));
+    .map(({ categoryId, score }, index) => ({ categoryId, weight: score / (index + 2) }));
   const totalWeight = votes.reduce((sum, vote) => sum + vote.weight, 0);
   const shares = new Map<string, number>();
   for (const { categoryId, weight } of votes) {

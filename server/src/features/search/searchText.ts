@@ -5,7 +5,7 @@ import { createPage, decodeCursor, encodeCursor, type Page } from '../../http/pa
 import { products } from '../catalog/catalog.tables.js';
 import type { AnalyzedQuery, QueryTerm } from './analyzeQuery.js';
 import { WINDOW_SIZE } from './fetchCandidates.js';
-import { findMatches, MIN_RESULT_COUNT, type Matches } from './findMatches.js';
+import { findMatches, MIN_FULL_MATCH_COUNT, type Matches } from './findMatches.js';
 import { compareRanks } from './rankCandidates.js';
 import { matchAllTerms } from './retrievalStages.js';
 import type { ProductPage, ProductQuery } from './search.schemas.js';
@@ -30,7 +30,7 @@ async function pageByRelevance(
   { limit, cursor }: PageRequest,
 ): Promise<{ page: Page<string>; matches: Matches; isCapped: boolean }> {
   const { windowIndex = 0, lastRank } = decodeCursor(cursor, rankCursorSchema) ?? {};
-  const matches = await findMatches(executor, terms, filters, { minFullMatchCount: MIN_RESULT_COUNT, windowIndex });
+  const matches = await findMatches(executor, terms, filters, { minFullMatchCount: MIN_FULL_MATCH_COUNT, windowIndex });
   const remainder = lastRank ? matches.ranking.filter(rank => compareRanks(rank, lastRank) > 0) : matches.ranking;
   const page = createPage(remainder, limit, ({ score, productId }) => ({
     windowIndex,
