@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type Database } from '../../src/database/database.js';
 import { categories, products, type Product } from '../../src/features/catalog/catalog.tables.js';
 import { lockCatalog } from '../../src/features/catalog/lockCatalog.js';
@@ -23,4 +24,11 @@ export async function createProduct(database: Database, values: Partial<Product>
     await publishProduct(transaction, product);
     return product;
   });
+}
+
+/** For tests that list the whole catalog. It fails if a cart or an order refers to a product. */
+export async function clearCatalog(database: Database) {
+  await database.execute(sql`
+    delete from search_documents; delete from search_terms; delete from images; delete from reviews;
+    delete from offers; delete from policies; delete from products; delete from categories`);
 }

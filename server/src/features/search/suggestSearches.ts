@@ -29,8 +29,11 @@ interface PartialQuery {
 async function analyzePartialQuery(executor: Executor, query: string): Promise<PartialQuery | null> {
   const typedWords = query.toLowerCase().split(/\s+/);
   const lastText = typedWords.pop() ?? '';
+  if (typedWords.length > 0 && tokenizeText(lastText).length === 0) {
+    return analyzePartialQuery(executor, typedWords.join(' '));
+  }
   const lastTokens = tokenizeText(lastText);
-  // A stop word has no token, but it may be the start of a longer word: "to" of "toner".
+  // A stop word has no token, but on its own it is the start of a longer word: "to" of "toner".
   const prefix = lastTokens.pop()?.word ?? /\p{L}+$/u.exec(lastText)?.[0];
   if (prefix === undefined) {
     return null;

@@ -40,9 +40,9 @@ const EQUIVALENT_TERMS = new Map(
 const PLURAL_RULES: [RegExp, string][] = [
   [/(?<=..)ies$/, 'y'],
   [/(?<=..)ie$/, 'y'],
-  [/lves$/, 'lf'],
-  [/(?<=ss|sh|ch|x|[^h]o|nch|bus|lens|canvas)es$/, ''],
-  [/(?<=..)(?<!s|u|len|canva|^ga)s$/, ''],
+  [/(?<=shel|hal|cal|wol)ves$/, 'f'],
+  [/(?<=ss|sh|ch|x|[^h]o|^bus|^gas|lens|canvas)es$/, ''],
+  [/(?<=..)(?<!s|^bu|^ga|len|canva)s$/, ''],
 ];
 
 export function stemWord(word: string): string {
