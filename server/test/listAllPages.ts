@@ -5,7 +5,10 @@ export async function listAllPages(client: TestClient, path: string, query: obje
   const items = [];
   let cursor: string | undefined;
   do {
-    const { body } = await client.get(path).query({ ...query, cursor }).expect(200);
+    const { body } = await client
+      .get(path)
+      .query({ ...query, cursor })
+      .expect(200);
     items.push(...body.items);
     cursor = body.nextCursor ?? undefined;
   } while (cursor);

@@ -11,7 +11,13 @@ const { database, operator } = server;
 const signInBuyer = async () => server.signIn(await createMember(database, await createBusiness(database)));
 const getAsBuyer = async (path: string) => (await signInBuyer()).get(path);
 const importCategories = () =>
-  importLines(database, [REQUIRED_HEADER, 'A,Pens,Writing,1', 'B,Ink,Writing,1', 'C,Pads,paper,1', 'D,Desk,Office Furniture,1']);
+  importLines(database, [
+    REQUIRED_HEADER,
+    'A,Pens,Writing,1',
+    'B,Ink,Writing,1',
+    'C,Pads,paper,1',
+    'D,Desk,Office Furniture,1',
+  ]);
 
 beforeEach(() => clearCatalog(database));
 
@@ -22,7 +28,9 @@ test("shows a category with its product count and its first product's picture", 
 
   const response = await getAsBuyer('/categories');
 
-  expect(response.body.items).toEqual([{ id: categoryId, name: 'Paper', productCount: 2, imageUrl: '/images/first/tile' }]);
+  expect(response.body.items).toEqual([
+    { id: categoryId, name: 'Paper', productCount: 2, imageUrl: '/images/first/tile' },
+  ]);
 });
 
 test('leaves out a category without an active product', async () => {
@@ -93,7 +101,11 @@ test("changes only the operator's given fields", async () => {
 
   await operator.patch(`/operator/products/${sku}`).send({ stock: 7 });
 
-  expect((await operator.get(`/operator/products/${sku}`)).body).toMatchObject({ stock: 7, basePriceCents: 1000, priceTiers });
+  expect((await operator.get(`/operator/products/${sku}`)).body).toMatchObject({
+    stock: 7,
+    basePriceCents: 1000,
+    priceTiers,
+  });
 });
 
 test("filters search by the operator's new price", async () => {

@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type Database, type Transaction } from '../../database/database.js';
 import { getRowOrNotFound } from '../../http/apiError.js';
-import { indexProducts } from '../search/indexProducts.js';
+import { applyVocabularyChanges, indexProducts } from '../search/indexProducts.js';
+import type { Vocabulary } from '../search/vocabulary.js';
 import type { ProductChanges } from './catalog.schemas.js';
 import { categories, products, type Product } from './catalog.tables.js';
 import { refreshCategories } from './categories.js';
@@ -10,7 +11,9 @@ import { lockCatalog } from './lockCatalog.js';
 /** Brings search and the product's category up to date with `product`. The caller holds `lockCatalog`. */
 export async function publishProduct(transaction: Transaction, product: Product): Promise<void> {
   const category = getOnlyRow(await transaction.select().from(categories).where(eq(categories.id, product.categoryId)));
-  await indexProducts(transaction, [{ ...product, categoryName: category.name }]);
+  const vocabularyChanges: Vocabulary = new Map();
+  await indexProducts(transaction, [{ ...product, categoryName: category.name }], vocabularyChanges);
+  await applyVocabularyChanges(transaction, vocabularyChanges);
   await refreshCategories(transaction, category.id);
 }
 

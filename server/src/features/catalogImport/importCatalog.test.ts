@@ -16,7 +16,8 @@ const FULL_LINES = [
 ];
 
 const listProducts = () => database.select().from(products).orderBy(products.sku);
-const importFullProduct = async () => importLines(database, FULL_LINES, { 'front.png': await createImage(2000, 1000).png().toBuffer() });
+const importFullProduct = async () =>
+  importLines(database, FULL_LINES, { 'front.png': await createImage(2000, 1000).png().toBuffer() });
 const createLines = (count: number) => Array.from({ length: count }, (_, index) => `P-${index},Pens,Writing,1.00`);
 
 beforeEach(() => clearCatalog(database));
@@ -49,7 +50,12 @@ test('clears a value whose cell is empty, except for the stock', async () => {
 test('counts new and changed products, and names the columns that it ignored', async () => {
   await importLines(database, [REQUIRED_HEADER, 'A-1,Pens,Writing,1', 'A-2,Pads,Paper,2']);
 
-  const result = await importLines(database, [`${REQUIRED_HEADER},stok`, 'A-1,Pens,Writing,1,5', 'A-2,Pads,Paper,3,5', 'A-3,Ink,Writing,4,5']);
+  const result = await importLines(database, [
+    `${REQUIRED_HEADER},stok`,
+    'A-1,Pens,Writing,1,5',
+    'A-2,Pads,Paper,3,5',
+    'A-3,Ink,Writing,4,5',
+  ]);
 
   expect(result).toEqual({ rowCount: 3, createdCount: 1, updatedCount: 1, ignoredColumns: ['stok'] });
 });
@@ -118,13 +124,17 @@ test('downloads an image that is given as an HTTPS URL', async () => {
 });
 
 test.each(['missing.jpg', 'text.jpg'])('names the row of the unusable image %s', async name => {
-  const importing = importLines(database, [`${REQUIRED_HEADER},images`, `A-1,Pens,Writing,1,${name}`], { 'text.jpg': Buffer.from('text') });
+  const importing = importLines(database, [`${REQUIRED_HEADER},images`, `A-1,Pens,Writing,1,${name}`], {
+    'text.jpg': Buffer.from('text'),
+  });
 
   await expect(importing).rejects.toThrow(`Row 2, column images: cannot use "${name}".`);
 });
 
 test('runs concurrent imports of one product one after the other', async () => {
-  const results = await Promise.all([1, 2].map(price => importLines(database, [REQUIRED_HEADER, `A-1,Pens,Writing,${price}`])));
+  const results = await Promise.all(
+    [1, 2].map(price => importLines(database, [REQUIRED_HEADER, `A-1,Pens,Writing,${price}`])),
+  );
 
   expect(results.map(result => result.createdCount).sort()).toEqual([0, 1]);
 });

@@ -3,7 +3,8 @@ import { sql } from 'drizzle-orm';
 import { runTransaction, type Database } from '../../database/database.js';
 import { refreshCategories } from '../catalog/categories.js';
 import { lockCatalog } from '../catalog/lockCatalog.js';
-import { flushSearchIndex, indexProducts } from '../search/indexProducts.js';
+import { applyVocabularyChanges, flushSearchIndex, indexProducts } from '../search/indexProducts.js';
+import type { Vocabulary } from '../search/vocabulary.js';
 import { applyStagedRows } from './applyStagedRows.js';
 import { CatalogFileError } from './importErrors.js';
 import { importImages } from './importImages.js';
@@ -56,16 +57,18 @@ export async function importCatalog(
     await lockCatalog(transaction);
     await createStagingTable(transaction);
     const { rows, ignoredColumns } = await openCatalogFile(filePath, currency);
+    const vocabularyChanges: Vocabulary = new Map();
     let rowCount = 0;
     for await (const batch of readBatches(rows)) {
       const imageIdsBySource = await importImages(transaction, batch, imageLocations);
-      await indexProducts(transaction, await stageRows(transaction, batch, imageIdsBySource));
+      await indexProducts(transaction, await stageRows(transaction, batch, imageIdsBySource), vocabularyChanges);
       rowCount += batch.length;
       onProgress?.(rowCount);
     }
     if (rowCount === 0) {
       throw new CatalogFileError('The file has a header but no products.');
     }
+    await applyVocabularyChanges(transaction, vocabularyChanges);
     await flushSearchIndex(transaction);
     const counts = await applyStagedRows(transaction);
     await refreshCategories(transaction);

@@ -16,7 +16,8 @@ async function readFileRows(filePath: string) {
 }
 
 const readRows = async (content: string | Buffer) => readFileRows(await writeCatalogFile(content));
-const readPrice = async (cell: string) => (await readRows(`${REQUIRED_HEADER}\nA-1,Pens,Writing,"${cell}"`))[0].basePriceCents;
+const readPrice = async (cell: string) =>
+  (await readRows(`${REQUIRED_HEADER}\nA-1,Pens,Writing,"${cell}"`))[0].basePriceCents;
 const readCell = async (column: string, cell: string) =>
   (await readRows(`${REQUIRED_HEADER},${column}\nA-1,Pens,Writing,1,"${cell}"`))[0];
 
@@ -58,7 +59,9 @@ test('refuses a row whose unquoted decimal comma shifts its cells', async () => 
 });
 
 test('refuses a quote that is never closed', async () => {
-  await expect(readRows(`${CLEAN_FILE}A-2,"Pens,Writing,1\nA-3,Pads,Paper,2`)).rejects.toThrow('Row 3 is not valid CSV');
+  await expect(readRows(`${CLEAN_FILE}A-2,"Pens,Writing,1\nA-3,Pads,Paper,2`)).rejects.toThrow(
+    'Row 3 is not valid CSV',
+  );
 });
 
 test('numbers rows as a spreadsheet does', async () => {

@@ -32,15 +32,18 @@ beforeEach(async () => {
 test.each([
   { quantity: 10, unitPriceCents: 900, savingsCents: 1000 },
   { quantity: 50, unitPriceCents: 800, savingsCents: 10_000 },
-])('charges the lower of offer and tier at $quantity units, and measures savings against the base price', async line => {
-  const paper = await createPaper();
-  await createOffer(paper.sku);
-  const buyer = await signInBuyer();
+])(
+  'charges the lower of offer and tier at $quantity units, and measures savings against the base price',
+  async line => {
+    const paper = await createPaper();
+    await createOffer(paper.sku);
+    const buyer = await signInBuyer();
 
-  const response = await buyer.post('/cart/lines').send({ productId: paper.id, quantity: line.quantity });
+    const response = await buyer.post('/cart/lines').send({ productId: paper.id, quantity: line.quantity });
 
-  expect(response.body.lines).toMatchObject([line]);
-});
+    expect(response.body.lines).toMatchObject([line]);
+  },
+);
 
 test('does not discount a product for a buyer who delivers to another region', async () => {
   const paper = await createPaper();

@@ -22,7 +22,11 @@ async function createAuthor() {
 
 test('stores a photo upright and without its EXIF data', async () => {
   const author = await createAuthor();
-  const photo = await createImage(80, 40).withMetadata({ orientation: 6 }).withExifMerge({ IFD0: { Artist: 'Dana' } }).jpeg().toBuffer();
+  const photo = await createImage(80, 40)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD0: { Artist: 'Dana' } })
+    .jpeg()
+    .toBuffer();
 
   const { body } = await author.saveReview([photo]);
 
@@ -45,7 +49,10 @@ test('refuses a sixth photo and keeps the five', async () => {
   const photo = await createPhoto();
   const { photos } = (await author.saveReview(Array(5).fill(photo))).body;
 
-  const response = await author.saveReview([photo], photos.map(({ id }) => id));
+  const response = await author.saveReview(
+    [photo],
+    photos.map(({ id }) => id),
+  );
 
   expect(response.status).toBe(422);
   expect((await author.getReviews()).body.ownReview.photos).toEqual(photos);

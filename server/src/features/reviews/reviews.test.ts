@@ -140,14 +140,17 @@ test('refuses a report of the own review', async () => {
   expect((await author.reportReview(review.id)).status).toBe(409);
 });
 
-test.each(['hide', 'show'])('takes a review off the reported list when the operator decides to %s it', async decision => {
-  const { reader, review } = await createReviewedProduct();
-  await reader.reportReview(review.id);
+test.each(['hide', 'show'])(
+  'takes a review off the reported list when the operator decides to %s it',
+  async decision => {
+    const { reader, review } = await createReviewedProduct();
+    await reader.reportReview(review.id);
 
-  await operator.post(`/operator/reviews/${review.id}/${decision}`).expect(204);
+    await operator.post(`/operator/reviews/${review.id}/${decision}`).expect(204);
 
-  expect(await findReported(review.id)).toBeUndefined();
-});
+    expect(await findReported(review.id)).toBeUndefined();
+  },
+);
 
 test('takes a hidden review out of the list and the rating', async () => {
   const { reader, review } = await createReviewedProduct();

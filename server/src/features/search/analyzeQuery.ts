@@ -48,7 +48,12 @@ function listAlternatives(tokens: Token[], index: number): string[] {
   // Two adjacent numbers are dimensions, not a compound.
   const joinTokens = (first?: Token, second?: Token): string[] =>
     first && second && !/^[\d.]/.test(first.word) ? [first.word + second.term] : [];
-  return [current.term, ...listInflections(current.term), ...joinTokens(previous, current), ...joinTokens(current, next)];
+  return [
+    current.term,
+    ...listInflections(current.term),
+    ...joinTokens(previous, current),
+    ...joinTokens(current, next),
+  ];
 }
 
 /** Inverse document frequency, raised for a term that names a kind of product and lowered for a guess. */

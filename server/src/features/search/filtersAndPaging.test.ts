@@ -114,7 +114,12 @@ describe.each([
     await createProduct(database, { sku: 'D-FIVE', ratingCount: 1, ratingStarSum: 5 });
     const buyer = await createBuyer();
 
-    expect(await buyer.listSkus({ ...request, sort: 'rating' })).toEqual(['D-FIVE', 'C-FOUR-OFTEN', 'B-FOUR-ONCE', 'A-UNRATED']);
+    expect(await buyer.listSkus({ ...request, sort: 'rating' })).toEqual([
+      'D-FIVE',
+      'C-FOUR-OFTEN',
+      'B-FOUR-ONCE',
+      'A-UNRATED',
+    ]);
   });
 
   test('refuses a cursor that it did not issue', async () => {
@@ -129,7 +134,12 @@ describe.each([
 test('does not rank a preferred product above a much better match', async () => {
   const { id: categoryId } = await createCategory(database);
   await createProduct(database, { sku: 'STAPLER', title: 'Stapler', categoryId });
-  const staples = await createProduct(database, { sku: 'STAPLES', title: 'Staples', description: 'For a stapler', categoryId });
+  const staples = await createProduct(database, {
+    sku: 'STAPLES',
+    title: 'Staples',
+    description: 'For a stapler',
+    categoryId,
+  });
   const buyer = await createBuyer(preferProduct(staples));
 
   expect(await buyer.listSkus({ query: 'stapler' })).toEqual(['STAPLER', 'STAPLES']);

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import type { Product } from '../catalog/catalog.tables.js';
-import { buildSearchDocument, listDocumentTerms } from './lexemes.js';
+import { buildSearchDocument, listDocumentTerms, type DocumentTerm } from './lexemes.js';
 import { searchDocuments, searchTerms } from './search.tables.js';
 import { EVERY_DOCUMENT_TERM, type Vocabulary } from './vocabulary.js';
 
@@ -10,20 +10,25 @@ export type IndexableProduct = Pick<
   'id' | 'isActive' | 'basePriceCents' | 'title' | 'brand' | 'description' | 'categoryId'
 > & { categoryName: string };
 
-function countTerms(changes: Vocabulary, lexemes: string, increment: 1 | -1): void {
-  for (const { term, isInCategory } of [
-    { term: EVERY_DOCUMENT_TERM, isInCategory: false },
-    ...listDocumentTerms(lexemes),
-  ]) {
-    const change = changes.get(term) ?? { term, word: term, productCount: 0, categoryProductCount: 0 };
+const MAX_PENDING_TERM_COUNT = 50_000;
+const EVERY_DOCUMENT: DocumentTerm = { term: EVERY_DOCUMENT_TERM, word: EVERY_DOCUMENT_TERM, isInCategory: false };
+
+function countTerms(changes: Vocabulary, terms: DocumentTerm[], increment: 1 | -1): void {
+  for (const { term, word, isInCategory } of [EVERY_DOCUMENT, ...terms]) {
+    let change = changes.get(term);
+    if (!change) {
+      change = { term, word, productCount: 0, categoryProductCount: 0 };
+      changes.set(term, change);
+    }
     change.productCount += increment;
     change.categoryProductCount += isInCategory ? increment : 0;
-    changes.set(term, change);
   }
 }
 
-async function updateVocabulary(transaction: Transaction, changes: Vocabulary): Promise<void> {
+/** Adds the counts of `changes` to the stored vocabulary, and empties `changes`. */
+export async function applyVocabularyChanges(transaction: Transaction, changes: Vocabulary): Promise<void> {
   const entries = [...changes.values()].filter(entry => entry.productCount !== 0 || entry.categoryProductCount !== 0);
+  changes.clear();
   await transaction.execute(sql`
     insert into ${searchTerms} as stored (term, word, product_count, category_product_count)
     select * from json_to_recordset(${JSON.stringify(entries)})
@@ -38,39 +43,36 @@ async function updateVocabulary(transaction: Transaction, changes: Vocabulary): 
 }
 
 /**
- * Replaces the search documents of `products`; an inactive product leaves the index.
+ * Replaces the search documents of `products`; an inactive product leaves the index. Term counts accumulate in
+ * `changes`, so that an import writes a common term once, and the caller ends with `applyVocabularyChanges`.
  * The caller holds `lockCatalog`, because concurrent vocabulary updates would deadlock.
  */
-export async function indexProducts(transaction: Transaction, products: IndexableProduct[]): Promise<void> {
-  if (products.length === 0) {
-    return;
-  }
-  const changes: Vocabulary = new Map();
+export async function indexProducts(
+  transaction: Transaction,
+  products: IndexableProduct[],
+  changes: Vocabulary,
+): Promise<void> {
   const documents = products
     .filter(product => product.isActive)
     .map(product => {
-      const { lexemes, titleTermCount, tokens } = buildSearchDocument(product);
-      for (const { term, word } of tokens) {
-        if (!changes.has(term)) {
-          changes.set(term, { term, word, productCount: 0, categoryProductCount: 0 });
-        }
-      }
-      countTerms(changes, lexemes, 1);
+      const { lexemes, titleTermCount, terms } = buildSearchDocument(product);
+      countTerms(changes, terms, 1);
       const { id, categoryId, basePriceCents } = product;
       return { id, categoryId, basePriceCents, titleTermCount, lexemes };
     });
-
   const previousDocuments = await transaction
     .delete(searchDocuments)
     .where(sql`${searchDocuments.productId} = any(${sql.param(products.map(product => product.id))})`)
     .returning({ lexemes: searchDocuments.lexemes });
-  previousDocuments.forEach(document => countTerms(changes, document.lexemes, -1));
+  previousDocuments.forEach(document => countTerms(changes, listDocumentTerms(document.lexemes), -1));
   await transaction.execute(sql`
     insert into ${searchDocuments} (product_id, category_id, base_price_cents, title_term_count, lexemes)
     select * from json_to_recordset(${JSON.stringify(documents)}) as document(
       id uuid, "categoryId" uuid, "basePriceCents" integer, "titleTermCount" smallint, lexemes tsvector
     )`);
-  await updateVocabulary(transaction, changes);
+  if (changes.size > MAX_PENDING_TERM_COUNT) {
+    await applyVocabularyChanges(transaction, changes);
+  }
 }
 
 /** Call after a bulk change: every search reads a GIN index's list of pending entries in full. */

@@ -22,40 +22,48 @@ export interface ProductText {
   categoryName: string;
 }
 
+export interface DocumentTerm extends Token {
+  isInCategory: boolean;
+}
+
 export interface SearchDocument {
   lexemes: string;
   titleTermCount: number;
-  tokens: Token[];
+  terms: DocumentTerm[];
 }
 
 export function buildSearchDocument(product: ProductText): SearchDocument {
   const titleTokens = tokenizeText(product.title);
-  const headingTokens = [...titleTokens, ...tokenizeText(product.brand ?? '')];
-  const categoryTokens = tokenizeText(product.categoryName);
-  const descriptionTokens = tokenizeText(product.description ?? '').slice(0, MAX_DESCRIPTION_TOKEN_COUNT);
-
-  const headingTerms = new Set(headingTokens.map(token => token.term));
-  const lexemesByTerm = new Map([
-    ...descriptionTokens.map(({ term }) => [term, `'${DESCRIPTION_PREFIX}${term}'`] as const),
-    ...headingTokens.map(({ term }) => [term, `'${term}':1A`] as const),
-    ...categoryTokens.map(({ term }) => [term, `'${term}':${headingTerms.has(term) ? '1A,2B' : '2B'}`] as const),
-  ]);
+  const entries = new Map<string, DocumentTerm & { lexeme: string }>();
+  for (const { term, word } of [...titleTokens, ...tokenizeText(product.brand ?? '')]) {
+    entries.set(term, { term, word, isInCategory: false, lexeme: `'${term}':1A` });
+  }
+  for (const { term, word } of tokenizeText(product.categoryName)) {
+    const positions = entries.get(term)?.lexeme.includes(':1A') ? '1A,2B' : '2B';
+    entries.set(term, { term, word, isInCategory: true, lexeme: `'${term}':${positions}` });
+  }
+  for (const { term, word } of tokenizeText(product.description ?? '').slice(0, MAX_DESCRIPTION_TOKEN_COUNT)) {
+    if (!entries.has(term)) {
+      entries.set(term, { term, word, isInCategory: false, lexeme: `'${DESCRIPTION_PREFIX}${term}'` });
+    }
+  }
+  const terms = [...entries.values()];
   return {
-    lexemes: [...lexemesByTerm.values(), matchCategories([product.categoryId])].join(' '),
+    lexemes: [...terms.map(term => term.lexeme), matchCategories([product.categoryId])].join(' '),
     titleTermCount: titleTokens.length,
-    tokens: [...headingTokens, ...categoryTokens, ...descriptionTokens],
+    terms,
   };
 }
 
-/** Lists the terms of a document, in the text form that `buildSearchDocument` or PostgreSQL gives it. */
-export function listDocumentTerms(lexemes: string): { term: string; isInCategory: boolean }[] {
+/** Reads the terms back from the text form of a stored document, which does not keep their words. */
+export function listDocumentTerms(lexemes: string): DocumentTerm[] {
   return lexemes
     .split(' ')
     .filter(lexeme => !lexeme.startsWith(`'${CATEGORY_PREFIX}`))
-    .map(lexeme => ({
-      term: lexeme.slice(lexeme.startsWith(`'${DESCRIPTION_PREFIX}`) ? 2 : 1, lexeme.lastIndexOf("'")),
-      isInCategory: lexeme.endsWith('B'),
-    }));
+    .map(lexeme => {
+      const term = lexeme.slice(lexeme.startsWith(`'${DESCRIPTION_PREFIX}`) ? 2 : 1, lexeme.lastIndexOf("'"));
+      return { term, word: term, isInCategory: lexeme.endsWith('B') };
+    });
 }
 
 // Each function below returns the text of a tsquery.

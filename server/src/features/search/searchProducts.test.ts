@@ -94,7 +94,11 @@ test('adds close matches after the few full ones, and says so', async () => {
 test('names a word that it ignored', async () => {
   await createProducts('Teal Stapler');
 
-  expect(await getResults('qwxzv stapler')).toMatchObject({ totalCount: 1, matchType: 'some_words', ignoredWords: ['qwxzv'] });
+  expect(await getResults('qwxzv stapler')).toMatchObject({
+    totalCount: 1,
+    matchType: 'some_words',
+    ignoredWords: ['qwxzv'],
+  });
 });
 
 test.each(['qwxzv', 'the', "' & !(:* | \\", '%', '😀'])('finds nothing for %s', async query => {
@@ -104,7 +108,8 @@ test.each(['qwxzv', 'the', "' & !(:* | \\", '%', '😀'])('finds nothing for %s'
 });
 
 test('finds a product by a title longer than the term limit', async () => {
-  const title = 'Premium Recycled Multipurpose Copy Paper, Letter, Bright White, Acid Free, Jam Resistant, Ten Ream Case';
+  const title =
+    'Premium Recycled Multipurpose Copy Paper, Letter, Bright White, Acid Free, Jam Resistant, Ten Ream Case';
   await createProducts(title, 'Copy Paper');
 
   expect((await findTitles(title))[0]).toBe(title);
@@ -127,7 +132,10 @@ test('leaves out an inactive product', async () => {
 test('suggests only completions that occur with the words before them', async () => {
   await createProducts('Legal Pads', 'Copy Paper');
 
-  expect(await getSuggestions('legal pa')).toMatchObject({ queries: ['legal pads'], products: [{ title: 'Legal Pads' }] });
+  expect(await getSuggestions('legal pa')).toMatchObject({
+    queries: ['legal pads'],
+    products: [{ title: 'Legal Pads' }],
+  });
 });
 
 test('completes a prefix that is also a stop word', async () => {
@@ -156,9 +164,18 @@ test('suggests a category by the start of its name', async () => {
 });
 
 test("counts a query's matches by category", async () => {
-  await importLines(database, [REQUIRED_HEADER, 'A,Task Chair,Chairs,1', 'B,Stool,Chairs,1', 'C,Chair Mat,Mats,1', 'D,Door Mat,Mats,1']);
+  await importLines(database, [
+    REQUIRED_HEADER,
+    'A,Task Chair,Chairs,1',
+    'B,Stool,Chairs,1',
+    'C,Chair Mat,Mats,1',
+    'D,Door Mat,Mats,1',
+  ]);
 
   const response = await requestPath('/search/categories', { query: 'chair' });
 
-  expect(response.body.items).toMatchObject([{ name: 'Chairs', productCount: 2 }, { name: 'Mats', productCount: 1 }]);
+  expect(response.body.items).toMatchObject([
+    { name: 'Chairs', productCount: 2 },
+    { name: 'Mats', productCount: 1 },
+  ]);
 });

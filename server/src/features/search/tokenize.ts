@@ -50,7 +50,7 @@ export function stemWord(word: string): string {
     // `2.50` equals `2.5`; the leading zeros of a part number are kept.
     return word.includes('.') ? String(Number(word)) : word;
   }
-  const rule = PLURAL_RULES.find(([pattern]) => pattern.test(word));
+  const rule = /(?:s|ie)$/.test(word) ? PLURAL_RULES.find(([pattern]) => pattern.test(word)) : undefined;
   const singular = rule ? word.replace(...rule) : word;
   return EQUIVALENT_TERMS.get(word) ?? EQUIVALENT_TERMS.get(singular) ?? singular;
 }
@@ -71,9 +71,9 @@ function normalizeText(text: string): string {
 
 function normalizeNumbers(text: string): string {
   return text
-    .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
+    .replace(/,(?=\d{3}(?!\d))(?<=\d,)/g, '')
     .replace(FRACTION_PATTERN, convertFraction)
-    .replace(/(?<=\d\s*(?:"|''|in|ft|cm|mm)?\s*)[x×](?=\s*\.?\d)/g, ' ');
+    .replace(/[x×](?= ?\.?\d)(?<=\d ?(?:"|''|in|ft|cm|mm)?\.? ?.)/g, ' ');
 }
 
 /** Splits product text and queries alike. Stored documents keep the terms that it gave when they were indexed. */
