@@ -12,3 +12,11 @@ export const PAYMENT_KIND_LABELS: Record<PaymentKind, string> = {
   invoice: 'Pay by invoice, net 30',
   prepaid: 'Prepaid balance',
 };
+
+/** "Ana", "Ana or Ben", "Ana or 3 others" */
+export function formatApproverNames([firstName, ...otherNames]: string[]): string {
+  if (otherNames.length > 1) {
+    return `${firstName} or ${otherNames.length} others`;
+  }
+  return [firstName, ...otherNames].join(' or ');
+}

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { spacing } from '../../theme/spacing';
 import type { Cart } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
-import { AppText } from '../shared/AppText';
+import { AmountRow } from '../shared/AmountRow';
 import { Button } from '../shared/Button';
 import { FieldError } from '../shared/FieldError';
 import { StickyFooter } from '../shared/StickyFooter';
@@ -29,12 +28,7 @@ export function CartFooter({ cart }: { cart: Cart }): ReactElement {
     <StickyFooter>
       {problemCount > 0 && <FieldError message={`Fix ${formatCount(problemCount, 'product')} above to check out.`} />}
       {problemCount === 0 && cart.savingsCents > 0 && (
-        <View accessible style={styles.savings}>
-          <AppText color="success">Your savings</AppText>
-          <AppText variant="label" color="success" isTabular>
-            {formatMoney(-cart.savingsCents)}
-          </AppText>
-        </View>
+        <AmountRow color="success" label="Your savings" amount={formatMoney(-cart.savingsCents)} />
       )}
       <Button
         label={needsPriceReview ? 'Review prices' : 'Go to checkout'}
@@ -52,7 +46,3 @@ export function CartFooter({ cart }: { cart: Cart }): ReactElement {
     </StickyFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  savings: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
-});

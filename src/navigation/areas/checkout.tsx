@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { AddressesScreen } from '../../screens/addresses/AddressesScreen';
 import { AddressFormScreen } from '../../screens/addresses/AddressFormScreen';
 import { CartScreen } from '../../screens/checkout/CartScreen';
+import { CheckoutScreen } from '../../screens/checkout/CheckoutScreen';
+import { ConfirmationScreen } from '../../screens/checkout/ConfirmationScreen';
 import { Stack } from '../navigators';
 
 export type CheckoutParamList = {
@@ -22,6 +24,8 @@ export function renderCheckoutScreens(): ReactElement {
   return (
     <Stack.Group>
       <Stack.Screen name="Cart" component={CartScreen} />
+      <Stack.Screen name="Checkout" component={CheckoutScreen} />
+      <Stack.Screen name="Confirmation" component={ConfirmationScreen} options={{ animation: 'fade' }} />
       <Stack.Screen name="Addresses" component={AddressesScreen} />
       <Stack.Screen name="AddressForm" component={AddressFormScreen} />
     </Stack.Group>

@@ -2,7 +2,7 @@ import type { ApiBody } from '../../types/api';
 import type { Cart } from '../../types/cart';
 import { apiClient } from '../core/apiClient';
 
-export async function getCart(signal: AbortSignal): Promise<Cart> {
+export async function getCart(signal?: AbortSignal): Promise<Cart> {
   const { data } = await apiClient.get<Cart>('/cart', { signal });
   return data;
 }

@@ -47,7 +47,7 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
 }
 
 /** True when the server declined the request (4xx), so it had no effect. After any other failure the outcome is unknown. */
-export function isRefusal(error: unknown): boolean {
+export function isRefusal(error: unknown): error is ApiError & { status: number } {
   return error instanceof ApiError && error.status !== undefined && error.status >= 400 && error.status < 500;
 }
 

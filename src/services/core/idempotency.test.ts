@@ -6,6 +6,7 @@ import { startSession } from './session';
 
 const TIMEOUT = new ApiError({ code: 'timeout', message: 'Try again.' });
 const SERVER_ERROR = new ApiError({ code: 'internal_error', message: 'Try again.', status: 500 });
+const RATE_LIMIT = new ApiError({ code: 'rate_limited', message: 'Try again.', status: 429 });
 const REFUSAL = new ApiError({ code: 'out_of_stock', message: 'Only 2 left.', status: 409 });
 
 /** Returns the key of one submission that fails with `error`, or succeeds without one. */
@@ -25,6 +26,7 @@ beforeEach(() => startServices());
 test.each([
   ['a timeout', TIMEOUT],
   ['a server error', SERVER_ERROR],
+  ['a rate limit', RATE_LIMIT],
 ])('a retry after %s carries the same key', async (_description, error) => {
   const firstKey = await captureKey(error);
 

@@ -3,6 +3,8 @@ import { isRefusal } from './apiError';
 import { deviceStorage } from './deviceStorage';
 
 const RANDOM_SEGMENT_COUNT = 4;
+// These refusals precede the server's lookup of the key, so they say nothing about an earlier attempt.
+const UNPROCESSED_STATUSES = [401, 408, 429];
 
 /** The server scopes a key to its sender, so it must be unique but need not be unguessable. */
 function createIdempotencyKey(): string {
@@ -20,17 +22,18 @@ function getStorageKey(scope: string): string {
  */
 export async function submitIdempotently<Result>(
   scope: string,
-  submit: (idempotencyKey: string) => Promise<Result>,
+  submit: (idempotencyKey: string, isRetry: boolean) => Promise<Result>,
 ): Promise<Result> {
   const storageKey = getStorageKey(scope);
-  const idempotencyKey = (await deviceStorage.getItem(storageKey)) ?? createIdempotencyKey();
+  const storedKey = await deviceStorage.getItem(storageKey);
+  const idempotencyKey = storedKey ?? createIdempotencyKey();
   await deviceStorage.setItem(storageKey, idempotencyKey);
   try {
-    const result = await submit(idempotencyKey);
+    const result = await submit(idempotencyKey, storedKey !== null);
     await deviceStorage.removeItem(storageKey);
     return result;
   } catch (error) {
-    if (isRefusal(error)) {
+    if (isRefusal(error) && !UNPROCESSED_STATUSES.includes(error.status)) {
       await deviceStorage.removeItem(storageKey);
     }
     throw error;

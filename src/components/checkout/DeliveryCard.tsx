@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAddressesQuery } from '../../hooks/addresses/useAddressesQuery';
+import { useCoordinates } from '../../hooks/addresses/useCoordinates';
+import { useSetCartAddress } from '../../hooks/cart/useSetCartAddress';
+import { getErrorMessage } from '../../services/core/apiError';
+import { showToast } from '../../store/toast.store';
+import { spacing } from '../../theme/spacing';
+import type { Address, DeliveryPref, Quote } from '../../types/checkout';
+import { findNearestAddress, formatAddress } from '../../utils/addresses';
+import { DELIVERY_PREF_LABELS, DELIVERY_PREFS } from '../../utils/checkoutLabels';
+import { formatWeekdayDate } from '../../utils/dates';
+import { DeliverToSheet } from '../addresses/DeliverToSheet';
+import { AppText } from '../shared/AppText';
+import { Card } from '../shared/Card';
+import { ChoiceCard } from '../shared/ChoiceCard';
+import { Divider } from '../shared/Divider';
+import { ListRow } from '../shared/ListRow';
+import { Notice } from '../shared/Notice';
+import { Skeleton } from '../shared/Skeleton';
+import { TextLink } from '../shared/TextLink';
+
+interface DeliveryCardProps {
+  address: Address;
+  deliveryPref: DeliveryPref;
+  onChangeDeliveryPref: (deliveryPref: DeliveryPref) => void;
+  estimatedDates: Quote['estimatedDeliveryDates'] | undefined;
+}
+
+export function DeliveryCard({ address, deliveryPref, onChangeDeliveryPref, estimatedDates }: DeliveryCardProps): ReactElement {
+  const [isChoosingAddress, setIsChoosingAddress] = useState(false);
+  const nearestAddress = findNearestAddress(useAddressesQuery().data ?? [], useCoordinates());
+  const isNearest = nearestAddress?.id === address.id;
+
+  return (
+    <Card style={styles.card}>
+      <View>
+        <ListRow
+          icon="map-marker-outline"
+          iconTone="neutral"
+          caption={isNearest ? 'Deliver to · nearest to you' : 'Deliver to'}
+          title={address.label}
+          subtitle={formatAddress(address)}
+          trailing={<TextLink label="Change" accessibilityLabel="Change address" onPress={() => setIsChoosingAddress(true)} />}
+        />
+        {nearestAddress && !isNearest ? <NearestAddressSuggestion address={nearestAddress} /> : <Divider />}
+      </View>
+      <View role="radiogroup" aria-label="Delivery preference" style={styles.choices}>
+        {DELIVERY_PREFS.map(pref => (
+          <ChoiceCard key={pref} isChecked={pref === deliveryPref} onPress={() => onChangeDeliveryPref(pref)} style={styles.choice}>
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>{DELIVERY_PREF_LABELS[pref]}</AppText>
+            {estimatedDates ? (
+              <AppText variant="caption" color="textSecondary">{formatWeekdayDate(estimatedDates[pref])}</AppText>
+            ) : (
+              <Skeleton width="80%" height={16} />
+            )}
+          </ChoiceCard>
+        ))}
+      </View>
+      <DeliverToSheet isOpen={isChoosingAddress} onClose={() => setIsChoosingAddress(false)} />
+    </Card>
+  );
+}
+
+function NearestAddressSuggestion({ address }: { address: Address }): ReactElement {
+  const { mutate } = useSetCartAddress();
+  return (
+    <Notice
+      icon="near-me"
+      message={`You are near ${address.label}.`}
+      action={{
+        label: 'Deliver there instead',
+        onPress: () => mutate(address.id, { onError: error => showToast(getErrorMessage(error), { tone: 'error' }) }),
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs },
+  choices: { flexDirection: 'row', gap: spacing.sm },
+  choice: { paddingRight: spacing.xs },
+});

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useMember } from '../../hooks/core/useMember';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { Quote } from '../../types/checkout';
+import { hasRole } from '../../utils/roles';
+import { ApprovalNotice } from '../cart/ApprovalNotice';
+import { RemovedLinesNotice } from '../cart/RemovedLinesNotice';
+import { ListGroup } from '../shared/ListGroup';
+import { ListRow } from '../shared/ListRow';
+import { Notice } from '../shared/Notice';
+
+interface QuoteNoticesProps {
+  quote: Quote;
+  removedLineNotices: string[];
+  isCreditUnderReview: boolean;
+}
+
+/** What stands between this quote and a placed order. */
+export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }: QuoteNoticesProps): ReactElement {
+  const navigation = useAppNavigation();
+  const isAdmin = hasRole(useMember(), 'admin');
+  const problems = quote.lines.flatMap(({ product, problem }) => (problem ? `${product.title}: ${problem.message}` : []));
+  const isApproverMissing = quote.approvalReasons.length > 0 && quote.approverNames.length === 0;
+
+  return (
+    <>
+      <RemovedLinesNotice notices={removedLineNotices} />
+      {problems.length > 0 && <Notice tone="error" title="Your cart needs a change" message={problems.join('\n')} />}
+      {!!quote.paymentDeclineReason && (
+        <Notice
+          tone="warning"
+          icon={isCreditUnderReview ? 'clock-outline' : 'wallet-outline'}
+          message={quote.paymentDeclineReason}
+          action={isAdmin ? { label: 'See payment details', onPress: () => navigation.navigate('Payments') } : undefined}
+        />
+      )}
+      {isApproverMissing && (
+        <ListGroup>
+          <ListRow
+            icon="account-alert-outline"
+            iconTone="error"
+            title="Nobody can approve this order yet"
+            subtitle="You can submit it, but it waits until someone else can approve it."
+          />
+          {isAdmin && <ListRow icon="account-plus-outline" title="Add an approver in Team" onPress={() => navigation.navigate('Team')} />}
+          {isAdmin && <ListRow icon="shield-edit-outline" title="Change the rule in Policies" onPress={() => navigation.navigate('Policies')} />}
+        </ListGroup>
+      )}
+      {/* The cart has shown every other reason already; a budget depends on the cost centre chosen here. */}
+      {(isApproverMissing || quote.approvalReasons.some(reason => reason.code === 'over_budget')) && (
+        <ApprovalNotice reasons={quote.approvalReasons} />
+      )}
+    </>
+  );
+}
