@@ -5,8 +5,8 @@ import { isRefusal } from '../../services/core/apiError';
 import { submitIdempotently } from '../../services/core/idempotency';
 import type { OrderInput } from '../../types/checkout';
 import type { Order } from '../../types/orders';
-import { getOrderDetailKey } from '../orders/orderKeys';
 import { QUOTE_QUERY_KEY } from './useQuoteQuery';
+import { getSubmittedOrderKey } from './useSubmittedOrderQuery';
 
 export interface Submission {
   order: Order;
@@ -36,7 +36,7 @@ export function useSubmitOrder(): SubmitOrderMutation {
     mutationFn: submitCart,
     onSuccess: ({ order }) => {
       invalidateAllButQuote();
-      queryClient.setQueryData(getOrderDetailKey(order.id), order);
+      queryClient.setQueryData(getSubmittedOrderKey(order.id), order);
     },
     onError: error => {
       const quote = findConflictQuote(error);

@@ -11,7 +11,7 @@ import { ScrollContent } from '../../components/shared/ScrollContent';
 import { StickyFooter } from '../../components/shared/StickyFooter';
 import { ThumbnailRow } from '../../components/shared/ThumbnailRow';
 import { useAnnouncement } from '../../components/shared/useAnnouncement';
-import { useOrderQuery } from '../../hooks/orders/useOrderQuery';
+import { useSubmittedOrderQuery } from '../../hooks/checkout/useSubmittedOrderQuery';
 import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/spacing';
 import type { Order } from '../../types/orders';
@@ -22,7 +22,7 @@ export function ConfirmationScreen({ navigation, route }: AppScreenProps<'Confir
   return (
     <Screen>
       <ScrollContent contentStyle={styles.content}>
-        <QueryView query={useOrderQuery(orderId)}>{order => <OrderOutcome order={order} />}</QueryView>
+        <QueryView query={useSubmittedOrderQuery(orderId)}>{order => <OrderOutcome order={order} />}</QueryView>
       </ScrollContent>
       <StickyFooter>
         <View style={styles.actions}>
