@@ -13,7 +13,10 @@ async function createBuyerWithCart(database: Database) {
   const business = await createBusiness(database);
   await createAddress(database, business, { regionCode: 'US-FL' });
   const buyer = await createMember(database, business);
-  const paper = await createProduct(database, { priceTiers: [{ minQty: 50, unitPriceCents: 800 }], taxExemptEligible: true });
+  const paper = await createProduct(database, {
+    priceTiers: [{ minQty: 50, unitPriceCents: 800 }],
+    taxExemptEligible: true,
+  });
   await addToCart(database, buyer, paper.id, 10);
   return { business, buyer, paper };
 }

@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -13,10 +12,11 @@ setUpTests();
 // The default of 1 s is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// Replies of the loopback API and FlashList's layout frames arrive outside any act() scope of a test.
-notifyManager.setNotifyFunction(notifyObserver => act(notifyObserver));
-const scheduleFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = callback => scheduleFrame(time => act(() => void callback(time)));
+// Tests use real HTTP and real timers, so updates arrive outside act() by design and tests wait for them with findBy.
+// Testing Library still sets this flag for the duration of each render and event.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // The bottom sheet and carousel packages pass dependency arrays to Reanimated, which warns about each.
 const printWarning = console.warn;

@@ -23,7 +23,13 @@ interface CheckoutFooterProps {
   onSubmit: (quote: Quote) => void;
 }
 
-export function CheckoutFooter({ quoteQuery, submission, isCostCentreMissing, onChooseCostCentre, onSubmit }: CheckoutFooterProps): ReactElement {
+export function CheckoutFooter({
+  quoteQuery,
+  submission,
+  isCostCentreMissing,
+  onChooseCostCentre,
+  onSubmit,
+}: CheckoutFooterProps): ReactElement {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
   const isCartSaving = useIsCartSaving();
@@ -82,7 +88,12 @@ export function CheckoutFooter({ quoteQuery, submission, isCostCentreMissing, on
         isDisabled={nextStep.isDisabled || isOffline}
         isLoading={nextStep.isLoading || isQuoteOutdated || submission.isPending}
       />
-      <PriceChangeSheet isOpen={isReviewingPrices} onClose={() => setIsReviewingPrices(false)} lines={quote?.lines ?? []} onConfirmed={submission.reset} />
+      <PriceChangeSheet
+        isOpen={isReviewingPrices}
+        onClose={() => setIsReviewingPrices(false)}
+        lines={quote?.lines ?? []}
+        onConfirmed={submission.reset}
+      />
     </StickyFooter>
   );
 }

@@ -37,21 +37,51 @@ export function CheckoutForm({ options, address, submission, onSubmit }: Checkou
   const quote = quoteQuery.data;
 
   function submitQuote({ totalCents }: Quote): void {
-    onSubmit({ ...quoteInput, purchaseOrderNumber: choices.purchaseOrderNumber.trim() || null, expectedTotalCents: totalCents });
+    onSubmit({
+      ...quoteInput,
+      purchaseOrderNumber: choices.purchaseOrderNumber.trim() || null,
+      expectedTotalCents: totalCents,
+    });
   }
 
   return (
     <>
       <ScrollContent>
-        {quote && <QuoteNotices quote={quote} removedLineNotices={cart.notices} isCreditUnderReview={choices.paymentMethod.isUnderReview} />}
-        <DeliveryCard address={address} deliveryPref={choices.deliveryPref} onChangeDeliveryPref={choices.setDeliveryPref} estimatedDates={quote?.estimatedDeliveryDates} />
+        {quote && (
+          <QuoteNotices
+            quote={quote}
+            removedLineNotices={cart.notices}
+            isCreditUnderReview={choices.paymentMethod.isUnderReview}
+          />
+        )}
+        <DeliveryCard
+          address={address}
+          deliveryPref={choices.deliveryPref}
+          onChangeDeliveryPref={choices.setDeliveryPref}
+          estimatedDates={quote?.estimatedDeliveryDates}
+        />
         <ListGroup>
           {costCentres.length > 0 && (
-            <CostCentreRow costCentres={costCentres} value={choices.costCentre} onChange={choices.setCostCentreId} isSheetOpen={isChoosingCostCentre} onToggleSheet={setIsChoosingCostCentre} />
+            <CostCentreRow
+              costCentres={costCentres}
+              value={choices.costCentre}
+              onChange={choices.setCostCentreId}
+              isSheetOpen={isChoosingCostCentre}
+              onToggleSheet={setIsChoosingCostCentre}
+            />
           )}
           <PurchaseOrderRow value={choices.purchaseOrderNumber} onChange={choices.setPurchaseOrderNumber} />
-          <PaymentRow paymentMethods={paymentMethods} value={choices.paymentMethod} onChange={choices.setPaymentMethodId} isDeclined={!!quote?.paymentDeclineReason} />
-          <ExemptionRow exemption={quote?.exemption} isApplied={choices.isTaxExemptionApplied} onChange={choices.setIsTaxExemptionApplied} />
+          <PaymentRow
+            paymentMethods={paymentMethods}
+            value={choices.paymentMethod}
+            onChange={choices.setPaymentMethodId}
+            isDeclined={!!quote?.paymentDeclineReason}
+          />
+          <ExemptionRow
+            exemption={quote?.exemption}
+            isApplied={choices.isTaxExemptionApplied}
+            onChange={choices.setIsTaxExemptionApplied}
+          />
         </ListGroup>
         <QuoteCard query={quoteQuery} />
       </ScrollContent>

@@ -21,7 +21,13 @@ interface CostCentreRowProps {
   onToggleSheet: (isOpen: boolean) => void;
 }
 
-export function CostCentreRow({ costCentres, value, onChange, isSheetOpen, onToggleSheet }: CostCentreRowProps): ReactElement {
+export function CostCentreRow({
+  costCentres,
+  value,
+  onChange,
+  isSheetOpen,
+  onToggleSheet,
+}: CostCentreRowProps): ReactElement {
   const remark = value ? describeBudget(value) : 'required';
   return (
     <>
@@ -37,7 +43,12 @@ export function CostCentreRow({ costCentres, value, onChange, isSheetOpen, onTog
         onClose={() => onToggleSheet(false)}
         title="Cost centre"
         subtitle="Where this order is booked."
-        options={costCentres.map(centre => ({ value: centre.id, label: centre.name, description: describeBudget(centre), icon: 'briefcase-outline' }))}
+        options={costCentres.map(centre => ({
+          value: centre.id,
+          label: centre.name,
+          description: describeBudget(centre),
+          icon: 'briefcase-outline',
+        }))}
         value={value?.id}
         onSelect={onChange}
       />

@@ -27,7 +27,12 @@ interface DeliveryCardProps {
   estimatedDates: Quote['estimatedDeliveryDates'] | undefined;
 }
 
-export function DeliveryCard({ address, deliveryPref, onChangeDeliveryPref, estimatedDates }: DeliveryCardProps): ReactElement {
+export function DeliveryCard({
+  address,
+  deliveryPref,
+  onChangeDeliveryPref,
+  estimatedDates,
+}: DeliveryCardProps): ReactElement {
   const [isChoosingAddress, setIsChoosingAddress] = useState(false);
   const nearestAddress = findNearestAddress(useAddressesQuery().data ?? [], useCoordinates());
   const isNearest = nearestAddress?.id === address.id;
@@ -41,16 +46,27 @@ export function DeliveryCard({ address, deliveryPref, onChangeDeliveryPref, esti
           caption={isNearest ? 'Deliver to · nearest to you' : 'Deliver to'}
           title={address.label}
           subtitle={formatAddress(address)}
-          trailing={<TextLink label="Change" accessibilityLabel="Change address" onPress={() => setIsChoosingAddress(true)} />}
+          trailing={
+            <TextLink label="Change" accessibilityLabel="Change address" onPress={() => setIsChoosingAddress(true)} />
+          }
         />
         {nearestAddress && !isNearest ? <NearestAddressSuggestion address={nearestAddress} /> : <Divider />}
       </View>
       <View role="radiogroup" aria-label="Delivery preference" style={styles.choices}>
         {DELIVERY_PREFS.map(pref => (
-          <ChoiceCard key={pref} isChecked={pref === deliveryPref} onPress={() => onChangeDeliveryPref(pref)} style={styles.choice}>
-            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>{DELIVERY_PREF_LABELS[pref]}</AppText>
+          <ChoiceCard
+            key={pref}
+            isChecked={pref === deliveryPref}
+            onPress={() => onChangeDeliveryPref(pref)}
+            style={styles.choice}
+          >
+            <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
+              {DELIVERY_PREF_LABELS[pref]}
+            </AppText>
             {estimatedDates ? (
-              <AppText variant="caption" color="textSecondary">{formatWeekdayDate(estimatedDates[pref])}</AppText>
+              <AppText variant="caption" color="textSecondary">
+                {formatWeekdayDate(estimatedDates[pref])}
+              </AppText>
             ) : (
               <Skeleton width="80%" height={16} />
             )}

@@ -12,7 +12,8 @@ function listPendingSteps({ waitingForNames, expiresAt, address }: Order): ListR
       icon: 'shield-account-outline',
       iconTone: 'warning',
       title: `${approver} reviews it`,
-      subtitle: waitingForNames.length > 0 ? 'We have let them know.' : 'Nobody can approve it yet. Add an approver in Team.',
+      subtitle:
+        waitingForNames.length > 0 ? 'We have let them know.' : 'Nobody can approve it yet. Add an approver in Team.',
     },
     {
       icon: 'lock-clock',
@@ -38,7 +39,12 @@ function listPlacedSteps({ estimatedDeliveryDate, address, paymentKind }: Order)
       title: 'Your invoice is on the order',
       subtitle: paymentKind === 'invoice' ? 'Payment is due in 30 days.' : 'Paid from your prepaid balance.',
     },
-    { icon: 'barcode-scan', iconTone: 'neutral', title: 'Scan the package when it arrives', subtitle: 'We match it to the order and the invoice.' },
+    {
+      icon: 'barcode-scan',
+      iconTone: 'neutral',
+      title: 'Scan the package when it arrives',
+      subtitle: 'We match it to the order and the invoice.',
+    },
   ];
 }
 
@@ -46,7 +52,9 @@ export function NextSteps({ order }: { order: Order }): ReactElement {
   const steps = order.placedAt ? listPlacedSteps(order) : listPendingSteps(order);
   return (
     <ListGroup title="What happens next">
-      {steps.map(step => <ListRow key={step.icon} {...step} />)}
+      {steps.map(step => (
+        <ListRow key={step.icon} {...step} />
+      ))}
     </ListGroup>
   );
 }

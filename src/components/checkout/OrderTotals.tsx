@@ -25,7 +25,13 @@ function getTaxLabel({ taxCents, taxRatePpm }: OrderTotalsProps['amounts'], hasE
 }
 
 /** The amounts of a quote or an order, for use inside a Card. */
-export function OrderTotals({ amounts, hasExemptLines, subtotalLabel = 'Subtotal', currency, children }: OrderTotalsProps): ReactElement {
+export function OrderTotals({
+  amounts,
+  hasExemptLines,
+  subtotalLabel = 'Subtotal',
+  currency,
+  children,
+}: OrderTotalsProps): ReactElement {
   return (
     <>
       <View style={styles.rows}>

@@ -17,8 +17,19 @@ export function PurchaseOrderRow({ value, onChange }: PurchaseOrderRowProps): Re
   const closeSheet = (): void => setIsOpen(false);
   return (
     <>
-      <ListRow icon="pound" iconTone="neutral" caption="Purchase order number" title={value.trim() || 'Add (optional)'} onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={closeSheet} title="Purchase order" footer={<Button label="Done" onPress={closeSheet} />}>
+      <ListRow
+        icon="pound"
+        iconTone="neutral"
+        caption="Purchase order number"
+        title={value.trim() || 'Add (optional)'}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={closeSheet}
+        title="Purchase order"
+        footer={<Button label="Done" onPress={closeSheet} />}
+      >
         <TextField
           label="Purchase order number"
           hint="It is printed on the invoice."

@@ -19,7 +19,9 @@ interface QuoteNoticesProps {
 export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }: QuoteNoticesProps): ReactElement {
   const navigation = useAppNavigation();
   const isAdmin = hasRole(useMember(), 'admin');
-  const problems = quote.lines.flatMap(({ product, problem }) => (problem ? `${product.title}: ${problem.message}` : []));
+  const problems = quote.lines.flatMap(({ product, problem }) =>
+    problem ? `${product.title}: ${problem.message}` : [],
+  );
   const isApproverMissing = quote.approvalReasons.length > 0 && quote.approverNames.length === 0;
 
   return (
@@ -31,7 +33,9 @@ export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }:
           tone="warning"
           icon={isCreditUnderReview ? 'clock-outline' : 'wallet-outline'}
           message={quote.paymentDeclineReason}
-          action={isAdmin ? { label: 'See payment details', onPress: () => navigation.navigate('Payments') } : undefined}
+          action={
+            isAdmin ? { label: 'See payment details', onPress: () => navigation.navigate('Payments') } : undefined
+          }
         />
       )}
       {isApproverMissing && (
@@ -42,8 +46,20 @@ export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }:
             title="Nobody can approve this order yet"
             subtitle="You can submit it, but it waits until someone else can approve it."
           />
-          {isAdmin && <ListRow icon="account-plus-outline" title="Add an approver in Team" onPress={() => navigation.navigate('Team')} />}
-          {isAdmin && <ListRow icon="shield-edit-outline" title="Change the rule in Policies" onPress={() => navigation.navigate('Policies')} />}
+          {isAdmin && (
+            <ListRow
+              icon="account-plus-outline"
+              title="Add an approver in Team"
+              onPress={() => navigation.navigate('Team')}
+            />
+          )}
+          {isAdmin && (
+            <ListRow
+              icon="shield-edit-outline"
+              title="Change the rule in Policies"
+              onPress={() => navigation.navigate('Policies')}
+            />
+          )}
         </ListGroup>
       )}
       {/* The cart has shown every other reason already; a budget depends on the cost centre chosen here. */}

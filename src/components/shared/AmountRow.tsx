@@ -14,8 +14,12 @@ interface AmountRowProps {
 export function AmountRow({ label, amount, color, isTotal = false }: AmountRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <AppText variant={isTotal ? 'subheading' : 'body'} color={color} style={styles.label}>{label}</AppText>
-      <AppText variant={isTotal ? 'subheading' : 'label'} color={color} isTabular>{amount}</AppText>
+      <AppText variant={isTotal ? 'subheading' : 'body'} color={color} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant={isTotal ? 'subheading' : 'label'} color={color} isTabular>
+        {amount}
+      </AppText>
     </View>
   );
 }

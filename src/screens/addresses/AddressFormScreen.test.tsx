@@ -55,7 +55,9 @@ test('a denied location permission offers Settings', async () => {
 
 test("the server's refusal of a field appears beside it", async () => {
   const fields = { regionCode: "We don't deliver there yet." };
-  await renderForm(address.id, { [UPDATE_ROUTE]: buildErrorReply(422, 'invalid_input', 'Check the form.', { fields }) });
+  await renderForm(address.id, {
+    [UPDATE_ROUTE]: buildErrorReply(422, 'invalid_input', 'Check the form.', { fields }),
+  });
 
   pressButton('Save address');
 

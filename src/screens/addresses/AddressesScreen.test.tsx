@@ -7,7 +7,10 @@ import { AddressesScreen } from './AddressesScreen';
 const address = buildAddress();
 
 test('a buyer sees addresses but cannot edit them', async () => {
-  await renderScreen(AddressesScreen, { member: buildMember({ roles: ['buyer'] }), routes: { 'GET /addresses': buildPage([address]) } });
+  await renderScreen(AddressesScreen, {
+    member: buildMember({ roles: ['buyer'] }),
+    routes: { 'GET /addresses': buildPage([address]) },
+  });
 
   expect(await screen.findByText('410 Pier Road, Oakland, CA 94607')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Edit Head office' })).toBeNull();

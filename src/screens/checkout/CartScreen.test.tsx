@@ -51,15 +51,20 @@ test('one tap swaps a non-preferred line for the preferred product', async () =>
 });
 
 test('a changed price is confirmed before checkout opens', async () => {
-  const { api, navigationActions } = await renderCart(buildCart([buildCartLine(paper, 1, { previousUnitPriceCents: 900 })]), {
-    'POST /cart/confirm-prices': buildCart([buildCartLine(paper, 1)]),
-  });
+  const { api, navigationActions } = await renderCart(
+    buildCart([buildCartLine(paper, 1, { previousUnitPriceCents: 900 })]),
+    {
+      'POST /cart/confirm-prices': buildCart([buildCartLine(paper, 1)]),
+    },
+  );
 
   await pressButton(/^Review prices/);
   await pressButton('Accept and continue');
 
   await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { name: 'Checkout' } }]));
-  expect(api.getRequests('POST /cart/confirm-prices')[0].body).toEqual({ lines: [{ productId: paper.id, unitPriceCents: 1000 }] });
+  expect(api.getRequests('POST /cart/confirm-prices')[0].body).toEqual({
+    lines: [{ productId: paper.id, unitPriceCents: 1000 }],
+  });
 });
 
 test('a line that cannot be ordered disables checkout', async () => {

@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../dev/fakes/fakeDevice';
 import { buildCart, buildCartLine } from '../../../test/factories/cart';
 import { buildProductSummary } from '../../../test/factories/catalog';
-import { buildAddress, buildCostCentre, buildPage, buildPaymentMethod, buildQuote } from '../../../test/factories/checkout';
+import {
+  buildAddress,
+  buildCostCentre,
+  buildPage,
+  buildPaymentMethod,
+  buildQuote,
+} from '../../../test/factories/checkout';
 import { buildOrder } from '../../../test/factories/order';
 import { SAN_FRANCISCO } from '../../../test/fakes/fakeLocationSource';
 import { buildErrorReply, LOST_REPLY, type ApiRoutes } from '../../../test/support/loopbackApi';
@@ -33,7 +39,9 @@ async function pressButton(name: string | RegExp) {
 }
 
 test("the order carries the quoted total and the buyer's choices", async () => {
-  const { api } = await renderCheckout({ 'POST /checkout/quote': buildQuote(cart, { taxCents: 600, totalCents: 10_600 }) });
+  const { api } = await renderCheckout({
+    'POST /checkout/quote': buildQuote(cart, { taxCents: 600, totalCents: 10_600 }),
+  });
   fireEvent.press(await screen.findByRole('radio', { name: /Fastest/ }));
   await pressButton(/Purchase order number/);
   fireEvent.changeText(screen.getByLabelText('Purchase order number'), ' PO-7 ');
@@ -43,7 +51,14 @@ test("the order carries the quoted total and the buyer's choices", async () => {
 
   await waitFor(() =>
     expect(api.getRequests('POST /orders')).toMatchObject([
-      { body: { addressId: address.id, deliveryPref: 'fastest', purchaseOrderNumber: 'PO-7', expectedTotalCents: 10_600 } },
+      {
+        body: {
+          addressId: address.id,
+          deliveryPref: 'fastest',
+          purchaseOrderNumber: 'PO-7',
+          expectedTotalCents: 10_600,
+        },
+      },
     ]),
   );
 });
@@ -64,7 +79,9 @@ test('a prepaid balance is preselected while credit is under review', async () =
 });
 
 test('a payment method that cannot cover the total disables submit', async () => {
-  await renderCheckout({ 'POST /checkout/quote': buildQuote(cart, { paymentDeclineReason: 'Your credit is under review.' }) });
+  await renderCheckout({
+    'POST /checkout/quote': buildQuote(cart, { paymentDeclineReason: 'Your credit is under review.' }),
+  });
 
   expect(await screen.findByText('Your credit is under review.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
@@ -77,7 +94,9 @@ test('the exemption toggle is disabled with its reason when no certificate match
 });
 
 test('an order that needs approval names its approver before submit', async () => {
-  await renderCheckout({ 'POST /checkout/quote': buildQuote(cart, { approvalReasons: OVER_LIMIT, approverNames: ['Ana'] }) });
+  await renderCheckout({
+    'POST /checkout/quote': buildQuote(cart, { approvalReasons: OVER_LIMIT, approverNames: ['Ana'] }),
+  });
 
   expect(await screen.findByText('Goes to Ana')).toBeOnTheScreen();
 });
@@ -93,14 +112,19 @@ test('a nearer saved address is suggested', async () => {
   const device = createFakeDevice();
   device.permissions.setStatus('location', 'granted');
 
-  await renderCheckout({ 'GET /addresses': buildPage([address, buildAddress({ label: 'Studio', ...SAN_FRANCISCO })]) }, device);
+  await renderCheckout(
+    { 'GET /addresses': buildPage([address, buildAddress({ label: 'Studio', ...SAN_FRANCISCO })]) },
+    device,
+  );
 
   expect(await screen.findByText('You are near Studio.')).toBeOnTheScreen();
 });
 
 test("a changed total shows the server's new quote", async () => {
   const quote = buildQuote(cart, { taxCents: 600, totalCents: 10_600 });
-  await renderCheckout({ 'POST /orders': buildErrorReply(409, 'total_changed', 'Your total is now $106.00.', { quote }) });
+  await renderCheckout({
+    'POST /orders': buildErrorReply(409, 'total_changed', 'Your total is now $106.00.', { quote }),
+  });
 
   await pressButton('Place order, $100.00');
 

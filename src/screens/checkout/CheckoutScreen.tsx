@@ -45,7 +45,9 @@ export function CheckoutScreen({ navigation }: AppScreenProps<'Checkout'>): Reac
     <Screen>
       <TopBar title="Checkout" />
       <OfflineBanner message="You can place this order when you reconnect." />
-      <QueryView query={optionsQuery} skeleton={<CheckoutSkeleton />}>{renderContent}</QueryView>
+      <QueryView query={optionsQuery} skeleton={<CheckoutSkeleton />}>
+        {renderContent}
+      </QueryView>
       <SubmissionSheets submission={submission} onRetry={submitOrder} />
     </Screen>
   );

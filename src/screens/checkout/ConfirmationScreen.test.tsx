@@ -5,7 +5,10 @@ import type { Order } from '../../types/orders';
 import { ConfirmationScreen } from './ConfirmationScreen';
 
 function renderConfirmation(order: Order) {
-  return renderScreen(ConfirmationScreen, { params: { orderId: order.id }, routes: { [`GET /orders/${order.id}`]: order } });
+  return renderScreen(ConfirmationScreen, {
+    params: { orderId: order.id },
+    routes: { [`GET /orders/${order.id}`]: order },
+  });
 }
 
 test('a placed order shows when it is expected', async () => {

@@ -26,8 +26,17 @@ export function ConfirmationScreen({ navigation, route }: AppScreenProps<'Confir
       </ScrollContent>
       <StickyFooter>
         <View style={styles.actions}>
-          <Button label="Keep shopping" variant="secondary" onPress={() => navigation.popTo('Tabs', { screen: 'HomeTab' })} style={styles.action} />
-          <Button label="View order" onPress={() => navigation.replace('OrderDetail', { orderId })} style={styles.action} />
+          <Button
+            label="Keep shopping"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'HomeTab' })}
+            style={styles.action}
+          />
+          <Button
+            label="View order"
+            onPress={() => navigation.replace('OrderDetail', { orderId })}
+            style={styles.action}
+          />
         </View>
       </StickyFooter>
     </Screen>
@@ -43,7 +52,9 @@ function OrderOutcome({ order }: { order: Order }): ReactElement {
       <View style={styles.summary}>
         <ConfirmationTick tone={isPlaced ? 'success' : 'brand'} />
         <View>
-          <AppText role="heading" variant="largeTitle" align="center">{title}</AppText>
+          <AppText role="heading" variant="largeTitle" align="center">
+            {title}
+          </AppText>
           <AppText variant="bodyLarge" color="textSecondary" align="center" selectable>
             {order.number} · {formatMoney(order.totalCents, order.currency)}
           </AppText>
@@ -51,7 +62,9 @@ function OrderOutcome({ order }: { order: Order }): ReactElement {
         <ThumbnailRow urls={order.imageUrls} totalCount={order.lineCount} maxCount={4} size={52} />
       </View>
       <NextSteps order={order} />
-      <PushPermissionNotice message={isPlaced ? 'Know when it ships and when it arrives.' : 'Know when it is approved and when it ships.'} />
+      <PushPermissionNotice
+        message={isPlaced ? 'Know when it ships and when it arrives.' : 'Know when it is approved and when it ships.'}
+      />
     </>
   );
 }
