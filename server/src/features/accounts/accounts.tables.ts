@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { createCentsColumn, createIdColumn, createTimeColumn } from '../../database/columns.js';
 
 export const ALL_ROLES = ['buyer', 'approver', 'admin'] as const;
@@ -43,7 +43,8 @@ export const members = pgTable(
   table => [
     unique().on(table.businessId, table.id),
     unique().on(table.businessId, table.email),
-    uniqueIndex()
+    index().on(table.userId),
+    uniqueIndex('members_active_user_id_index')
       .on(table.userId)
       .where(sql`${table.status} = 'active'`),
   ],

@@ -1,0 +1,31 @@
+import { and, arrayContains, eq, ne, type SQL } from 'drizzle-orm';
+import type { MemberContext } from '../../context.js';
+import type { Transaction } from '../../database/database.js';
+import { ApiError } from '../../http/apiError.js';
+import { members, type Business, type Member } from '../accounts/accounts.tables.js';
+import { lockBusiness } from '../accounts/businesses.js';
+
+const isActiveAdmin = (businessId: string): SQL | undefined =>
+  and(eq(members.businessId, businessId), eq(members.status, 'active'), arrayContains(members.roles, ['admin']));
+
+/** Checks the caller's role again under the lock, since another admin can have demoted them during the wait. */
+export async function lockBusinessAsAdmin(transaction: Transaction, context: MemberContext): Promise<Business> {
+  const business = await lockBusiness(transaction, context.business.id);
+  const rowCount = await transaction.$count(members, and(isActiveAdmin(business.id), eq(members.id, context.member.id)));
+  if (rowCount === 0) throw new ApiError(403, 'role_required', 'You need the admin role to do this.');
+  return business;
+}
+
+/** Returns the longest-serving admin besides `member`, or refuses with 409. The caller holds the business's lock. */
+export async function getOtherAdmin(transaction: Transaction, member: Member): Promise<Member> {
+  const [admin] = await transaction
+    .select()
+    .from(members)
+    .where(and(isActiveAdmin(member.businessId), ne(members.id, member.id)))
+    .orderBy(members.createdAt)
+    .limit(1);
+  if (!admin) {
+    throw new ApiError(409, 'last_admin', "You're the last admin. Make someone else an admin first.");
+  }
+  return admin;
+}

@@ -1,0 +1,13 @@
+import { randomUUID } from 'node:crypto';
+import { ALL_ROLES } from '../../src/features/accounts/accounts.tables.js';
+import type { TestServer } from '../testServer.js';
+import { createBusiness, createMember } from './accounts.js';
+
+export const createEmailAddress = () => `${randomUUID()}@example.com`;
+
+/** A new business whose only member holds every role, and that member's client. */
+export async function createSoleAdmin(server: TestServer) {
+  const business = await createBusiness(server.database);
+  const admin = await createMember(server.database, business, { roles: [...ALL_ROLES], displayName: 'Alex Admin' });
+  return { business, admin, client: await server.signIn(admin) };
+}
