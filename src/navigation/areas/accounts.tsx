@@ -1,16 +1,32 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { AcceptInviteScreen } from '../../screens/accounts/AcceptInviteScreen';
+import { AccountScreen } from '../../screens/accounts/AccountScreen';
+import { BusinessProfileScreen } from '../../screens/accounts/BusinessProfileScreen';
+import { CreateAccountScreen } from '../../screens/accounts/CreateAccountScreen';
+import { ForgotPasswordScreen } from '../../screens/accounts/ForgotPasswordScreen';
+import { NotificationSettingsScreen } from '../../screens/accounts/NotificationSettingsScreen';
+import { ResetPasswordScreen } from '../../screens/accounts/ResetPasswordScreen';
+import { VerifyEmailScreen } from '../../screens/accounts/VerifyEmailScreen';
+import { MenuScreen } from '../../screens/menu/MenuScreen';
+import { InviteMemberScreen } from '../../screens/team/InviteMemberScreen';
+import { TeamMemberScreen } from '../../screens/team/TeamMemberScreen';
+import { TeamScreen } from '../../screens/team/TeamScreen';
 import { Stack, Tab } from '../navigators';
+
+/** A link that a mail client cut short has no parameters. */
+type LinkParams = { token?: string } | undefined;
 
 export type AccountsParamList = {
   CreateAccount: undefined;
   ForgotPassword: undefined;
-  VerifyEmail: { token: string };
-  AcceptInvite: { token: string };
-  ResetPassword: { token: string };
+  VerifyEmail: LinkParams;
+  AcceptInvite: LinkParams;
+  ResetPassword: LinkParams;
   Account: undefined;
   Team: undefined;
+  TeamMember: { memberId: string };
+  InviteMember: undefined;
   BusinessProfile: undefined;
   NotificationSettings: undefined;
 };
@@ -23,15 +39,20 @@ export const ACCOUNTS_LINK_PATHS: PathConfigMap<AccountsParamList> = {
 };
 
 export function renderMenuTab(): ReactElement {
-  return (
-    <Tab.Screen name="MenuTab" options={{ title: 'Menu' }}>
-      {() => <View />}
-    </Tab.Screen>
-  );
+  return <Tab.Screen name="MenuTab" component={MenuScreen} options={{ title: 'Menu' }} />;
 }
 
 export function renderAccountsScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="BusinessProfile" component={BusinessProfileScreen} />
+      <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+      <Stack.Screen name="Team" component={TeamScreen} />
+      <Stack.Screen name="TeamMember" component={TeamMemberScreen} />
+      <Stack.Screen name="InviteMember" component={InviteMemberScreen} />
+    </Stack.Group>
+  );
 }
 
 /** Links to these routes open without a session. Every other link is held until sign-in. */
@@ -39,5 +60,13 @@ export const PUBLIC_ROUTE_NAMES: readonly string[] = ['VerifyEmail', 'AcceptInvi
 
 /** Screens that exist with and without a session. */
 export function renderPublicScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+      <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+      <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    </Stack.Group>
+  );
 }

@@ -38,7 +38,9 @@ export async function closeBusiness(
     await assertNoOpenOrder(transaction, business.id);
 
     const isInBusiness = eq(members.businessId, business.id);
-    const memberIds = (await transaction.select({ id: members.id }).from(members).where(isInBusiness)).map(row => row.id);
+    const memberIds = (await transaction.select({ id: members.id }).from(members).where(isInBusiness)).map(
+      row => row.id,
+    );
     // Only active members are notified, so this precedes their removal.
     await enqueueNotification(transaction, memberIds, {
       category: 'account',

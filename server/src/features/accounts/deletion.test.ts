@@ -17,7 +17,8 @@ const server = setUpTestServer();
 const CONFIRMATION = { currentPassword: DEV_PASSWORD };
 
 const deleteAccount = (client: TestClient) => client.post('/me/delete').send(CONFIRMATION);
-const closeBusiness = (client: TestClient, values = {}) => client.post('/business/close').send({ ...CONFIRMATION, ...values });
+const closeBusiness = (client: TestClient, values = {}) =>
+  client.post('/business/close').send({ ...CONFIRMATION, ...values });
 const signIn = (email: string) => server.anonymous.post('/auth/login').send({ email, password: DEV_PASSWORD });
 
 async function createTeam() {
@@ -45,7 +46,10 @@ describe('deleting an account', () => {
 
     await deleteAccount(buyerClient).expect(204);
 
-    expect((await adminClient.get(`/products/${product.id}/reviews`)).body).toMatchObject({ items: [], ratingCount: 0 });
+    expect((await adminClient.get(`/products/${product.id}/reviews`)).body).toMatchObject({
+      items: [],
+      ratingCount: 0,
+    });
   });
 
   test('deletes credentials', async () => {
@@ -111,7 +115,10 @@ describe('closing a business', () => {
   test('cancels open invites', async () => {
     const { adminClient } = await createTeam();
     const email = createEmailAddress();
-    await adminClient.post('/team/invites').send({ email, roles: ['admin'] }).expect(201);
+    await adminClient
+      .post('/team/invites')
+      .send({ email, roles: ['admin'] })
+      .expect(201);
     const token = await readLinkToken(server, email);
 
     await closeBusiness(adminClient).expect(204);

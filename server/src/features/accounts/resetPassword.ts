@@ -54,7 +54,10 @@ export async function getPasswordResetUser(executor: Executor, token: string, no
 }
 
 /** Revokes every session and starts a new one. Returns null for a user without a business. */
-export async function resetPassword(context: ServerContext, { token, password }: LinkPassword): Promise<Session | null> {
+export async function resetPassword(
+  context: ServerContext,
+  { token, password }: LinkPassword,
+): Promise<Session | null> {
   const now = context.clock.now();
   const user = await getPasswordResetUser(context.database, token, now);
   const passwordHash = await hashPassword(password);

@@ -49,7 +49,10 @@ test("the reply for a member's address equals the reply for a new one", async ()
 
   const responses = [await requestSignUp(admin.email), await requestSignUp(createEmailAddress())];
 
-  expect(responses.map(({ status, text }) => [status, text])).toEqual([[202, ''], [202, '']]);
+  expect(responses.map(({ status, text }) => [status, text])).toEqual([
+    [202, ''],
+    [202, ''],
+  ]);
 });
 
 test('a member is e-mailed a reminder without a link token', async () => {

@@ -48,7 +48,12 @@ export async function acceptInvite(
   return runTransaction(context.database, async transaction => {
     const business = await lockBusiness(transaction, invite.business.id);
     // A resend, a revocation or another acceptance can have committed before the lock.
-    getRowOrLinkExpired(await transaction.delete(invites).where(eq(invites.tokenHash, hashSecretToken(token))).returning());
+    getRowOrLinkExpired(
+      await transaction
+        .delete(invites)
+        .where(eq(invites.tokenHash, hashSecretToken(token)))
+        .returning(),
+    );
 
     const user = await prepareJoiningUser(transaction, invite.member.email, passwordHash);
     const member = getOnlyRow(

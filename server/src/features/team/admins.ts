@@ -11,7 +11,10 @@ const isActiveAdmin = (businessId: string): SQL | undefined =>
 /** Checks the caller's role again under the lock, since another admin can have demoted them during the wait. */
 export async function lockBusinessAsAdmin(transaction: Transaction, context: MemberContext): Promise<Business> {
   const business = await lockBusiness(transaction, context.business.id);
-  const rowCount = await transaction.$count(members, and(isActiveAdmin(business.id), eq(members.id, context.member.id)));
+  const rowCount = await transaction.$count(
+    members,
+    and(isActiveAdmin(business.id), eq(members.id, context.member.id)),
+  );
   if (rowCount === 0) throw new ApiError(403, 'role_required', 'You need the admin role to do this.');
   return business;
 }

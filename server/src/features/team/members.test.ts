@@ -11,7 +11,8 @@ const server = setUpTestServer();
 
 const BUYER_ACCESS = { roles: ['buyer'], approvalLimitCents: 0 };
 
-const demoteMember = (client: TestClient, member: Member) => client.put(`/team/members/${member.id}`).send(BUYER_ACCESS);
+const demoteMember = (client: TestClient, member: Member) =>
+  client.put(`/team/members/${member.id}`).send(BUYER_ACCESS);
 const removeMember = (client: TestClient, member: Member) => client.delete(`/team/members/${member.id}`);
 const getNames = (page: { items: TeamMember[] }) => page.items.map(member => member.displayName);
 
@@ -21,7 +22,10 @@ describe('list', () => {
     await createMember(server.database, business, { displayName: 'Zoe', roles: ['approver'] });
     await createMember(server.database, business, { displayName: 'ben 100%' });
     await createMember(server.database, business, { displayName: 'Removed', status: 'removed' });
-    await client.post('/team/invites').send({ email: 'zed@example.com', roles: ['approver'] }).expect(201);
+    await client
+      .post('/team/invites')
+      .send({ email: 'zed@example.com', roles: ['approver'] })
+      .expect(201);
     return client;
   }
 
@@ -31,7 +35,12 @@ describe('list', () => {
     const { body: firstPage } = await client.get('/team/members').query({ limit: 2 });
     const { body: lastPage } = await client.get('/team/members').query({ limit: 2, cursor: firstPage.nextCursor });
 
-    expect([...getNames(firstPage), ...getNames(lastPage)]).toEqual(['zed@example.com', 'Alex Admin', 'ben 100%', 'Zoe']);
+    expect([...getNames(firstPage), ...getNames(lastPage)]).toEqual([
+      'zed@example.com',
+      'Alex Admin',
+      'ben 100%',
+      'Zoe',
+    ]);
     expect(lastPage.nextCursor).toBeNull();
   });
 
@@ -89,7 +98,10 @@ describe.each([
 
   test('is refused for the last admin, even with an invited admin', async () => {
     const { admin, client } = await createSoleAdmin(server);
-    await client.post('/team/invites').send({ email: createEmailAddress(), roles: ['admin'] }).expect(201);
+    await client
+      .post('/team/invites')
+      .send({ email: createEmailAddress(), roles: ['admin'] })
+      .expect(201);
 
     const response = await changeMember(client, admin).expect(409);
 

@@ -34,7 +34,10 @@ test('a member who becomes an approver gets the pending orders', async () => {
   const { business, client } = await createPendingOrder();
   const member = await createMember(server.database, business);
 
-  await client.put(`/team/members/${member.id}`).send({ roles: ['approver'], approvalLimitCents: null }).expect(200);
+  await client
+    .put(`/team/members/${member.id}`)
+    .send({ roles: ['approver'], approvalLimitCents: null })
+    .expect(200);
 
   expect(await getWaitingCount(await server.signIn(member))).toBe(1);
 });
@@ -42,10 +45,15 @@ test('a member who becomes an approver gets the pending orders', async () => {
 test('an approver who accepts an invite gets the pending orders', async () => {
   const { client } = await createPendingOrder();
   const email = createEmailAddress();
-  await client.post('/team/invites').send({ email, roles: ['approver'] }).expect(201);
+  await client
+    .post('/team/invites')
+    .send({ email, roles: ['approver'] })
+    .expect(201);
   const token = await readLinkToken(server, email);
 
-  const { body } = await server.anonymous.post('/invites/accept').send({ token, displayName: 'Riley', password: 'a long password' });
+  const { body } = await server.anonymous
+    .post('/invites/accept')
+    .send({ token, displayName: 'Riley', password: 'a long password' });
 
   expect(await getWaitingCount(server.createClient(body.accessToken))).toBe(1);
 });

@@ -11,7 +11,7 @@ import {
   TeamScene,
 } from './businessScenes';
 import { CartScene, ListsScene, OrdersScene, ReviewsScene, SearchScene } from './shoppingScenes';
-import { CameraScene, ErrorScene, OfflineScene } from './systemScenes';
+import { CameraScene, ErrorScene, MailScene, NotificationsScene, OfflineScene } from './systemScenes';
 
 const SCENES = {
   cart: CartScene,
@@ -28,6 +28,8 @@ const SCENES = {
   camera: CameraScene,
   offline: OfflineScene,
   error: ErrorScene,
+  mail: MailScene,
+  notifications: NotificationsScene,
 };
 
 export type IllustrationName = keyof typeof SCENES;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 import { colors, illustrationColors } from '../../../theme/colors';
-import { Parcel } from './shapes';
+import { CheckDisc, Parcel, TextLines } from './shapes';
 
 export function CameraScene(): ReactElement {
   return (
@@ -41,6 +41,36 @@ export function ErrorScene(): ReactElement {
       <Path d="M121 42q1-4 5-4h4q4 0 5 4l23 86H98Z" fill={colors.brand} />
       <Path d="M115 65h26l5 18h-36ZM106 99h44l4 15h-52Z" fill={colors.surface} />
       <Rect x={88} y={128} width={80} height={10} rx={4} fill={colors.brand} />
+    </>
+  );
+}
+
+export function MailScene(): ReactElement {
+  return (
+    <>
+      <Path d="M44 72l56-42 56 42v40H44Z" fill={colors.brandText} />
+      <Rect x={60} y={30} width={80} height={84} rx={7} fill={colors.surface} />
+      <TextLines x={74} y={46} lengths={[52, 36]} />
+      <Rect x={78} y={68} width={44} height={14} rx={7} fill={illustrationColors.gold} />
+      <Path d="M44 72l56 36 56-36v58q0 8-8 8H52q-8 0-8-8Z" fill={colors.brand} />
+      <Path d="M47 135l38-36M153 135l-38-36" />
+      <CheckDisc x={152} y={60} radius={16} />
+    </>
+  );
+}
+
+export function NotificationsScene(): ReactElement {
+  return (
+    <>
+      <Rect x={66} y={18} width={68} height={120} rx={13} fill={colors.brand} />
+      <Path d="M92 28h16M90 128h20" stroke={colors.brandTintStrong} strokeWidth={4} />
+      <Rect x={38} y={42} width={112} height={34} rx={10} fill={colors.surface} />
+      <CheckDisc x={56} y={59} radius={10} />
+      <TextLines x={75} y={54} lengths={[60, 38]} />
+      <Rect x={50} y={83} width={112} height={34} rx={10} fill={colors.surface} />
+      <Rect x={58} y={91} width={21} height={18} rx={3} fill={illustrationColors.cardboard} />
+      <Path d="M68.5 92v6" stroke={colors.brand} strokeWidth={4} />
+      <TextLines x={88} y={95} lengths={[60, 44]} />
     </>
   );
 }

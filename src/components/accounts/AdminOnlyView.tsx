@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { EmptyState } from '../shared/EmptyState';
+import { Screen } from '../shared/Screen';
+import { TopBar } from '../shared/TopBar';
+
+/** The whole screen for a member who followed a link to it, or lost the admin role while on it. */
+export function AdminOnlyView({ title, message }: { title: string; message: string }): ReactElement {
+  return (
+    <Screen>
+      <TopBar title={title} />
+      <EmptyState illustration="locked" title="You don't have access" message={message} />
+    </Screen>
+  );
+}

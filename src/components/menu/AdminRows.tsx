@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useMember } from '../../hooks/core/useMember';
+import { useTeamQuery } from '../../hooks/team/useTeam';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { formatCount } from '../../utils/text';
+import { Badge } from '../shared/Badge';
+import { ListGroup } from '../shared/ListGroup';
+import { ListRow } from '../shared/ListRow';
+
+export function AdminRows(): ReactElement {
+  const navigation = useAppNavigation();
+  const isPremium = useMember().business.plan === 'premium';
+  const memberCount = useTeamQuery().data?.pages[0]?.activeCount;
+
+  return (
+    <ListGroup title="Manage">
+      <ListRow
+        icon="chart-bar"
+        title="Dashboard"
+        trailing={!isPremium && <Badge label="Premium" icon="crown" tone="brand" />}
+        onPress={() => navigation.navigate('Dashboard')}
+      />
+      <ListRow
+        icon="account-multiple-outline"
+        title="Team"
+        value={memberCount === undefined ? undefined : formatCount(memberCount, 'member')}
+        onPress={() => navigation.navigate('Team')}
+      />
+      <ListRow icon="shield-check-outline" title="Policies" onPress={() => navigation.navigate('Policies')} />
+      <ListRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { startSession } from '../../services/core/session';
+import type { Session } from '../../types/member';
+
+/** Describes a single-use link. The result is not kept, so opening a used link again asks the server. */
+export function useLinkPreviewQuery<Preview>(
+  token: string,
+  previewLink: (token: string) => Promise<Preview>,
+): UseQueryResult<Preview> {
+  return useQuery({
+    queryKey: ['linkPreview', token],
+    queryFn: () => previewLink(token),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+/** Uses a link, and signs in with the session that it returns. */
+export function useCompleteLinkMutation<Body>(
+  completeLink: (body: Body) => Promise<Session | null>,
+): UseMutationResult<Session | null, Error, Body> {
+  return useMutation({ mutationFn: completeLink, onSuccess: session => (session ? startSession(session) : undefined) });
+}

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { EmailField } from '../../components/accounts/accountFields';
+import { Button } from '../../components/shared/Button';
+import { FormScreen } from '../../components/shared/FormScreen';
+import { SubmitButton } from '../../components/shared/SubmitButton';
+import { AccessFields } from '../../components/team/AccessFields';
+import { useCloseScreen } from '../../hooks/core/useCloseScreen';
+import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
+import { useResendInvite } from '../../hooks/team/useResendInvite';
+import { useTeamMutation } from '../../hooks/team/useTeam';
+import { inviteMember } from '../../services/api/team.service';
+import { hasErrorCode } from '../../services/core/apiError';
+import { showToast } from '../../store/toast.store';
+import { emailSchema, memberAccessSchema } from '../../utils/accountSchemas';
+
+const formSchema = memberAccessSchema.extend({ email: emailSchema });
+const openInviteSchema = z.object({ memberId: z.string() });
+
+function getOpenInviteId(error: unknown): string | undefined {
+  return hasErrorCode(error, 'already_invited') ? openInviteSchema.parse(error.details).memberId : undefined;
+}
+
+export function InviteMemberScreen(): ReactElement {
+  const { isClosing, closeScreen } = useCloseScreen();
+  const invitation = useTeamMutation(inviteMember);
+  const { resendInvite, isResending } = useResendInvite();
+  const form = useForm<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '', roles: ['buyer'], approvalLimitCents: '' },
+  });
+  const email = useWatch({ control: form.control, name: 'email' });
+  const openInviteId = invitation.variables?.email === email.trim() ? getOpenInviteId(invitation.error) : undefined;
+
+  const submitForm = useSubmitHandler(form, async invite => {
+    const member = await invitation.mutateAsync(invite);
+    showToast(`Invite sent to ${member.email}`);
+    closeScreen();
+  });
+
+  return (
+    <FormScreen
+      title="Invite a colleague"
+      hasUnsavedChanges={form.formState.isDirty && !isClosing}
+      footer={<SubmitButton control={form.control} label="Send invite" icon="send-outline" onPress={submitForm} />}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        label="Their work e-mail"
+        placeholder="colleague@company.com"
+        autoComplete="off"
+        hint="We'll e-mail a link that works for 14 days."
+        enterKeyHint="done"
+      />
+      {openInviteId && (
+        <Button
+          label="Resend their invite"
+          icon="email-sync-outline"
+          variant="tinted"
+          size="medium"
+          isLoading={isResending}
+          onPress={() => resendInvite(openInviteId, closeScreen)}
+        />
+      )}
+      <FormProvider {...form}>
+        <AccessFields />
+      </FormProvider>
+    </FormScreen>
+  );
+}
