@@ -4,8 +4,10 @@ import { InputSection } from './InputSection';
 import { LoginSection } from './LoginSection';
 import { MessageSections } from './MessageSections';
 import type { PreviewBridge } from './previewBridge';
+import { ReviewSection } from './ReviewSection';
 import { SettingsSection } from './SettingsSection';
 import { ShareSection } from './ShareSection';
+import { ShipmentSections } from './ShipmentSections';
 
 const queryClient = new QueryClient();
 
@@ -16,6 +18,9 @@ function DevPanel({ bridge }: { bridge: PreviewBridge }): ReactElement {
       <LoginSection bridge={bridge} />
       <SettingsSection device={device} />
       <InputSection device={device} />
+      <ShipmentSections device={device} />
+      <ReviewSection title="Exemptions to review" path="/operator/exemptions" />
+      <ReviewSection title="Credentials to review" path="/operator/credentials" />
       <MessageSections device={device} />
       <ShareSection device={device} />
     </QueryClientProvider>

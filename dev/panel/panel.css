@@ -32,9 +32,13 @@
   }
 
   ul {
-    max-height: 320px;
+    max-height: 200px;
     overflow-y: auto;
     scrollbar-width: thin;
+  }
+
+  ul:has(details[open]) {
+    max-height: none;
   }
 
   li,
@@ -58,7 +62,7 @@
 
   iframe {
     width: 100%;
-    height: 280px;
+    height: 420px;
     border: 0;
   }
 

@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { mkdir, readFile, rm, stat } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { findBundleViolations } from './releaseBundleRules';
@@ -9,6 +10,8 @@ const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, '.cache/bundle');
 const HERMES_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_COMPILER = path.join(PROJECT_ROOT, 'node_modules/hermes-compiler/hermesc', HERMES_DIRECTORY, 'hermesc');
 const REACT_NATIVE_CLI = path.join(PROJECT_ROOT, 'node_modules/.bin/react-native');
+// The two platforms bundle at once, and each additional worker repeats Babel's warm-up.
+const WORKERS_PER_PLATFORM = Math.ceil(availableParallelism() / 2);
 
 async function runCommand(command: string, args: string[]): Promise<void> {
   await promisify(execFile)(command, args, { cwd: PROJECT_ROOT, maxBuffer: 64 * 1024 * 1024 });
@@ -26,6 +29,7 @@ async function buildBundle(platform: 'ios' | 'android'): Promise<string[]> {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--max-workers=${WORKERS_PER_PLATFORM}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
