@@ -4,7 +4,7 @@ import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './ListSkeleton';
 import { OfflineState } from './OfflineState';
 
-interface QueryViewProps<Data> {
+export interface QueryViewProps<Data> {
   query: { data: Data | undefined; error: unknown; isFetching: boolean; refetch: () => Promise<unknown> };
   skeleton?: ReactNode;
   isCompact?: boolean;

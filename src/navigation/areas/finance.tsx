@@ -1,5 +1,15 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { DashboardScreen } from '../../screens/dashboard/DashboardScreen';
+import { AccountingFormScreen } from '../../screens/settings/AccountingFormScreen';
+import { AccountingScreen } from '../../screens/settings/AccountingScreen';
+import { CredentialFormScreen } from '../../screens/settings/CredentialFormScreen';
+import { CredentialsScreen } from '../../screens/settings/CredentialsScreen';
+import { ExemptionFormScreen } from '../../screens/settings/ExemptionFormScreen';
+import { ExemptionsScreen } from '../../screens/settings/ExemptionsScreen';
+import { MembershipScreen } from '../../screens/settings/MembershipScreen';
+import { PaymentsScreen } from '../../screens/settings/PaymentsScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../navigators';
 
 export type FinanceParamList = {
@@ -7,12 +17,19 @@ export type FinanceParamList = {
   Settings: undefined;
   Payments: undefined;
   Exemptions: undefined;
+  ExemptionForm: undefined;
+  /** `type` is the credential that a product needs. */
   Credentials: { type?: string } | undefined;
+  CredentialForm: { type?: string } | undefined;
   Accounting: undefined;
+  AccountingForm: undefined;
   Membership: undefined;
 };
 
 export const FINANCE_LINK_PATHS: PathConfigMap<FinanceParamList> = {
+  Dashboard: 'dashboard',
+  Settings: 'settings',
+  Membership: 'settings/membership',
   Payments: 'settings/payments',
   Exemptions: 'settings/exemptions',
   Credentials: 'settings/credentials',
@@ -20,5 +37,18 @@ export const FINANCE_LINK_PATHS: PathConfigMap<FinanceParamList> = {
 };
 
 export function renderFinanceScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Dashboard" component={DashboardScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Payments" component={PaymentsScreen} />
+      <Stack.Screen name="Exemptions" component={ExemptionsScreen} />
+      <Stack.Screen name="ExemptionForm" component={ExemptionFormScreen} />
+      <Stack.Screen name="Credentials" component={CredentialsScreen} />
+      <Stack.Screen name="CredentialForm" component={CredentialFormScreen} />
+      <Stack.Screen name="Accounting" component={AccountingScreen} />
+      <Stack.Screen name="AccountingForm" component={AccountingFormScreen} />
+      <Stack.Screen name="Membership" component={MembershipScreen} />
+    </Stack.Group>
+  );
 }

@@ -1,0 +1,5 @@
+import type { Submission } from '../../types/finance';
+
+export function isSubmissionActive({ status }: Submission): boolean {
+  return status === 'pending' || status === 'approved';
+}
