@@ -152,7 +152,7 @@ for (const [name, query] of [['blocked', 'office chair'], ['credential', 'MED-10
 scene('product states', async ({ page, app, capture }) => {
   const linkPath = '/app/products/00000000-0000-4000-8000-000000000000';
   await app.signIn('buyer@example.com', linkPath);
-  await page.getByText("We couldn't find that").waitFor();
+  await page.getByText('Nothing here').waitFor();
   await capture('product-not-found');
 
   await app.failRequests('GET /products/*');

@@ -119,6 +119,16 @@ test('a stepper tap re-renders only its tile and the cart pill', async () => {
   expect(renderedIds).toEqual(new Set(['paper', 'pill']));
 });
 
+test('ADD before the cart has loaded adds to a saved line instead of overwriting it', async () => {
+  await renderScreen(() => <ProductTile product={paper} />, {
+    routes: { 'GET /cart': () => new Promise(() => {}), 'POST /cart/lines': buildCart([buildCartLine(paper, 51)]) },
+  });
+
+  pressButton('Add Copy Paper');
+
+  expect(await screen.findByDisplayValue('51')).toBeOnTheScreen();
+});
+
 test('a blocked product shows its reason and cannot be added', async () => {
   const chair = buildProductSummary({ title: 'Chair', policyStatus: 'blocked', policyReason: 'Ask Facilities' });
 

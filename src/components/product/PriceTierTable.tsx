@@ -55,7 +55,7 @@ export function PriceTierTable({ product, quantity, isDisabled, onChangeQuantity
               isChecked={tier === currentTier && !isDisabled}
               isDisabled={isDisabled || tier.minQty > product.stock}
               onPress={() => onChangeQuantity(tier.minQty)}
-              style={styles.card}
+              style={[styles.card, priceTiers.length % 2 === 0 && styles.halfWidthCard]}
             >
               {savingPercent > 0 && (
                 <View style={styles.ribbon}>
@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
   table: { gap: 10 },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flex: 0, flexGrow: 1, flexBasis: 'auto', minWidth: '30%', gap: 0, paddingTop: 26, paddingRight: spacing.xs },
+  halfWidthCard: { minWidth: '48%' },
   ribbon: {
     position: 'absolute',
     top: -1.5,

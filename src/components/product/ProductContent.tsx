@@ -24,9 +24,10 @@ interface ProductContentProps {
   product: ProductSummary;
   /** Supplies the large pictures and the description, which a summary lacks. */
   detailQuery: UseQueryResult<Product>;
+  onScroll: (offset: number) => void;
 }
 
-export function ProductContent({ product, detailQuery }: ProductContentProps): ReactElement {
+export function ProductContent({ product, detailQuery, onScroll }: ProductContentProps): ReactElement {
   const navigation = useAppNavigation();
   const canBuy = useCanBuy();
   const purchase = usePurchaseQuantity(product);
@@ -34,7 +35,7 @@ export function ProductContent({ product, detailQuery }: ProductContentProps): R
   const quantityProps = { product, quantity: purchase.quantity, onChangeQuantity: purchase.changeQuantity };
   return (
     <>
-      <ScrollContent onRefresh={detailQuery.refetch} contentStyle={styles.content}>
+      <ScrollContent onScroll={onScroll} onRefresh={detailQuery.refetch} contentStyle={styles.content}>
         <ProductGallery
           title={product.title}
           previewUrl={product.imageUrl}

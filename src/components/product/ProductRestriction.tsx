@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useCredentialTypesQuery } from '../../hooks/finance/useSubmissions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ProductSummary } from '../../types/catalog';
 import { Notice } from '../shared/Notice';
@@ -21,18 +22,7 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
     return <Notice tone="neutral" title="No longer sold" message="This product has left the catalogue." />;
   }
   if (requiresCredential && product.isCredentialMissing) {
-    return (
-      <Notice
-        tone="warning"
-        icon="card-account-details-outline"
-        title="Needs a professional credential"
-        message={`You can buy this once your credential is approved: ${requiresCredential}.`}
-        action={{
-          label: 'Add a credential',
-          onPress: () => navigation.navigate('Credentials', { type: requiresCredential }),
-        }}
-      />
-    );
+    return <CredentialNotice type={requiresCredential} />;
   }
   if (policyStatus === 'non_preferred') {
     return (
@@ -49,4 +39,18 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
     );
   }
   return null;
+}
+
+function CredentialNotice({ type }: { type: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const label = useCredentialTypesQuery().data?.find(credentialType => credentialType.type === type)?.label;
+  return (
+    <Notice
+      tone="warning"
+      icon="card-account-details-outline"
+      title={`${label ?? 'Credential'} required`}
+      message="You can buy this once your credential is approved."
+      action={{ label: 'Add a credential', onPress: () => navigation.navigate('Credentials', { type }) }}
+    />
+  );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCategoryPagesQuery } from '../../hooks/catalog/useCategoriesQuery';
 import { usePreferencesStore } from '../../store/preferences.store';
+import { spacing } from '../../theme/spacing';
 import type { Category } from '../../types/catalog';
 import { CategoryTiles } from '../catalog/CategoryTiles';
 import { Chip } from '../shared/Chip';
@@ -21,7 +23,7 @@ interface SearchSuggestionsProps {
 export function SearchSuggestions({ text, onSelectQuery, onSelectCategory }: SearchSuggestionsProps): ReactElement {
   const prefix = text.trim();
   return (
-    <ScrollContent>
+    <ScrollContent contentStyle={styles.content}>
       {prefix === '' ? (
         <>
           <RecentSearches onSelectQuery={onSelectQuery} />
@@ -70,3 +72,7 @@ function CategoryShortcuts({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});

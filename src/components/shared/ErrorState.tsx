@@ -4,7 +4,7 @@ import { EmptyState } from './EmptyState';
 
 const REFUSAL_STATES: Partial<Record<number, { illustration: 'locked' | 'search'; title: string }>> = {
   403: { illustration: 'locked', title: "You don't have access" },
-  404: { illustration: 'search', title: "We couldn't find that" },
+  404: { illustration: 'search', title: 'Nothing here' },
 };
 
 interface ErrorStateProps {

@@ -14,7 +14,7 @@ interface OfflineBannerProps {
 
 /** Goes directly below the TopBar. It renders nothing while online. */
 export function OfflineBanner({
-  message = 'Showing what was saved on this phone.',
+  message = 'This updates when you reconnect.',
   style,
 }: OfflineBannerProps): ReactElement | null {
   if (!useIsOffline()) {

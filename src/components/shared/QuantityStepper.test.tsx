@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { QuantityStepper } from './QuantityStepper';
 
@@ -16,6 +16,14 @@ test('a typed quantity is reported once, when the input loses focus', async () =
   fireEvent(input, 'blur');
 
   expect(onChange.mock.calls).toEqual([[75]]);
+});
+
+test('a typed quantity is reported after a pause while the input keeps focus', async () => {
+  const { onChange, input } = await renderStepper();
+
+  fireEvent.changeText(input, '75');
+
+  await waitFor(() => expect(onChange).toHaveBeenCalledWith(75));
 });
 
 test('a typed quantity above max is clamped', async () => {

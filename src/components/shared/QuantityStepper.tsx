@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, sizes } from '../../theme/spacing';
@@ -8,6 +8,7 @@ import { AppTextInput } from './AppTextInput';
 import { Icon, type IconName } from './Icon';
 
 export const MAX_QUANTITY = 9999;
+const TYPING_PAUSE_MS = 700;
 const SIZES = {
   small: { height: 36, buttonWidth: 28, inputWidth: 38, fontSize: 14, borderRadius: radii.control },
   medium: { height: 40, buttonWidth: 36, inputWidth: 44, fontSize: 16, borderRadius: radii.notice },
@@ -25,7 +26,7 @@ interface QuantityStepperProps {
   /** Shows a bin in place of the minus when the next step removes the item. */
   isRemovable?: boolean;
   isDisabled?: boolean;
-  /** Reports each keystroke. Otherwise typed text is reported when the input loses focus. */
+  /** Reports each keystroke. Otherwise typed text is reported after a pause, or when the input loses focus. */
   isLive?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -67,6 +68,16 @@ export function QuantityStepper({
       }
     }
   }
+
+  // On a phone, a tap on a button outside the list leaves the input focused. A typed 0 removes the item, so it waits.
+  const reportDraft = useEffectEvent(() => reportValue(currentValue));
+  useEffect(() => {
+    if (Number(draft) === 0) {
+      return undefined;
+    }
+    const timer = setTimeout(() => reportDraft(), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [draft]);
 
   const isRemoval = isRemovable && currentValue === 1;
   return (

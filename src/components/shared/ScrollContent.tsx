@@ -12,6 +12,7 @@ interface ScrollContentProps {
   onRefresh?: () => Promise<unknown>;
   /** The distance kept between a focused field and the keyboard. */
   keyboardOffset?: number;
+  onScroll?: (offset: number) => void;
   contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -20,15 +21,20 @@ export function ScrollContent({
   children,
   onRefresh,
   keyboardOffset = spacing.xxxl,
+  onScroll,
   contentStyle,
 }: ScrollContentProps): ReactElement {
   const paddingBottom = useContentBottomPadding();
+  const updateTabBar = useTabBarScrollHandler();
   return (
     <KeyboardAwareScrollView
       bottomOffset={keyboardOffset}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
-      onScroll={useTabBarScrollHandler()}
+      onScroll={event => {
+        updateTabBar(event);
+        onScroll?.(event.nativeEvent.contentOffset.y);
+      }}
       scrollEventThrottle={16}
       contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
     >

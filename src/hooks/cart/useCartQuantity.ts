@@ -1,5 +1,5 @@
 import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
-import { removeCartLine, setCartLineQuantity } from '../../services/api/cart.service';
+import { addCartLine, removeCartLine, setCartLineQuantity } from '../../services/api/cart.service';
 import { getErrorMessage } from '../../services/core/apiError';
 import {
   addPendingChange,
@@ -9,6 +9,7 @@ import {
   usePendingQuantitiesStore,
 } from '../../store/pendingQuantities.store';
 import { showToast } from '../../store/toast.store';
+import type { Cart } from '../../types/cart';
 import type { ProductSummary } from '../../types/catalog';
 import { CART_MUTATION_OPTIONS, storeCart } from './useCartMutation';
 import { CART_QUERY_KEY, useCartSelector } from './useCartQuery';
@@ -19,16 +20,20 @@ interface CartQuantity {
   setQuantity: (quantity: number) => void;
 }
 
-async function saveChange(queryClient: QueryClient, change: QuantityChange): Promise<void> {
-  // Quantities are absolute, so a change that was replaced while it waited in the queue needs no request.
-  if (!isNewestChange(change)) {
-    return;
+function sendChange(queryClient: QueryClient, { product, quantity }: QuantityChange): Promise<Cart> {
+  if (quantity === 0) {
+    return removeCartLine(product.id);
   }
-  const { product, quantity } = change;
-  await storeCart(
-    queryClient,
-    await (quantity === 0 ? removeCartLine(product.id) : setCartLineQuantity(product.id, quantity)),
-  );
+  // Until the cart has loaded, ADD shows for every product, and setting 1 could overwrite a saved line of 500.
+  const isCartLoaded = queryClient.getQueryData(CART_QUERY_KEY) !== undefined;
+  return isCartLoaded ? setCartLineQuantity(product.id, quantity) : addCartLine(product.id, quantity);
+}
+
+async function saveChange(queryClient: QueryClient, change: QuantityChange): Promise<void> {
+  // A change that was replaced while it waited in the queue needs no request.
+  if (isNewestChange(change)) {
+    await storeCart(queryClient, await sendChange(queryClient, change));
+  }
 }
 
 export function useCartQuantity(product: ProductSummary): CartQuantity {

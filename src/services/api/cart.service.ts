@@ -7,6 +7,11 @@ export async function getCart(signal?: AbortSignal): Promise<Cart> {
   return data;
 }
 
+export async function addCartLine(productId: string, quantity: number): Promise<Cart> {
+  const { data } = await apiClient.post<Cart>('/cart/lines', { productId, quantity });
+  return data;
+}
+
 export async function setCartLineQuantity(productId: string, quantity: number): Promise<Cart> {
   const { data } = await apiClient.put<Cart>(`/cart/lines/${productId}`, { quantity });
   return data;
