@@ -37,8 +37,8 @@ const NORTHGATE_ADDRESSES = [
 ];
 
 /** Creates the test logins and their businesses, and returns the premium business's team. */
-export async function seedAccounts(context: ServerContext): Promise<DemoTeam> {
-  const { database, clock } = context;
+export async function seedAccounts(context: ServerContext, foundedAt: Date): Promise<DemoTeam> {
+  const { database } = context;
   const passwordHash = await hashPassword(DEV_PASSWORD);
 
   async function addMember(
@@ -53,7 +53,7 @@ export async function seedAccounts(context: ServerContext): Promise<DemoTeam> {
     const member = getOnlyRow(
       await database
         .insert(members)
-        .values({ ...values, roles: [...roles], status: 'active', createdAt: clock.now() })
+        .values({ ...values, roles: [...roles], status: 'active', createdAt: business.createdAt })
         .returning(),
     );
     return { ...context, member, business, sessionId: '' };
@@ -70,6 +70,7 @@ export async function seedAccounts(context: ServerContext): Promise<DemoTeam> {
           type: 'company',
           timeZone,
           premiumUntil,
+          createdAt: foundedAt,
         }),
         await insertBusiness(transaction, context, { name: 'Juniper Bookkeeping', type: 'solo', timeZone }),
       ] as const,
