@@ -18,7 +18,11 @@ export type SampleActors = Record<'buyer' | 'approver' | 'receiver', MemberConte
 async function fulfilOrder({ receiver, clock }: SampleActors, order: Order, outcome: SampleOutcome): Promise<void> {
   clock.advanceTime({ hours: 22 });
   const trackingCode = `SF${order.sequenceNumber}7740215`;
-  const shipment = await createShipment(receiver, order.id, { carrier: 'Sample Freight', trackingCode, status: 'in_transit' });
+  const shipment = await createShipment(receiver, order.id, {
+    carrier: 'Sample Freight',
+    trackingCode,
+    status: 'in_transit',
+  });
   if (outcome === 'shipped') return;
 
   clock.advanceTime({ hours: 47 });
@@ -31,12 +35,21 @@ async function fulfilOrder({ receiver, clock }: SampleActors, order: Order, outc
     damagedQty: 0,
     extraQty: 0,
   }));
-  await recordReceipt(receiver, { shipmentId: shipment.id, scannedCode: shipment.labelBarcode, note: null, lines }, randomUUID());
+  await recordReceipt(
+    receiver,
+    { shipmentId: shipment.id, scannedCode: shipment.labelBarcode, note: null, lines },
+    randomUUID(),
+  );
 
   if (outcome === 'credited' && shortLine) {
     clock.advanceTime({ days: 1 });
     const creditedLines = [{ orderLineId: shortLine.orderLineId, quantity: MISSING_UNIT_COUNT }];
-    await creditShortage(receiver, order.id, { reason: 'Missing from the package', lines: creditedLines }, randomUUID());
+    await creditShortage(
+      receiver,
+      order.id,
+      { reason: 'Missing from the package', lines: creditedLines },
+      randomUUID(),
+    );
   }
 }
 

@@ -6,6 +6,7 @@ import { taxRates } from '../../src/features/tax/tax.tables.js';
 import { SAMPLE_TAX_RATES } from './sampleTaxRates.js';
 import { seedAccounts } from './seedAccounts.js';
 import { seedCatalog } from './seedCatalog.js';
+import { seedDocuments } from './seedDocuments.js';
 import { seedOffers } from './seedOffers.js';
 import { seedOrders } from './seedOrders.js';
 import { seedPolicies } from './seedPolicies.js';
@@ -24,6 +25,7 @@ export async function seedDemoData(context: ServerContext): Promise<void> {
   const team = await seedAccounts(context, subYears(new Date(), 1));
   await seedPolicies(team);
   await seedOrders(team);
+  await seedDocuments(context, team);
   await seedOffers(context);
   await seedReviews(context, team);
   await discardNotifications(context);

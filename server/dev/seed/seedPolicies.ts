@@ -15,7 +15,10 @@ async function getCategoryId({ database }: MemberContext, name: string): Promise
 }
 
 export async function seedPolicies({ admin, approver }: DemoTeam): Promise<void> {
-  const preferredProducts = await admin.database.select().from(products).where(inArray(products.sku, PREFERRED_BREAKROOM_SKUS));
+  const preferredProducts = await admin.database
+    .select()
+    .from(products)
+    .where(inArray(products.sku, PREFERRED_BREAKROOM_SKUS));
   await savePolicy(admin, {
     categoryId: await getCategoryId(admin, 'Furniture'),
     kind: 'block',
@@ -28,7 +31,12 @@ export async function seedPolicies({ admin, approver }: DemoTeam): Promise<void>
     reason: 'Our agreed breakroom range',
     preferredProductIds: preferredProducts.map(product => product.id),
   });
-  await savePolicy(admin, { categoryId: await getCategoryId(admin, 'Paper'), kind: 'prefer', reason: null, preferredProductIds: [] });
+  await savePolicy(admin, {
+    categoryId: await getCategoryId(admin, 'Paper'),
+    kind: 'prefer',
+    reason: null,
+    preferredProductIds: [],
+  });
   await saveApprovalRule(admin, { thresholdAmountCents: 100_000, approverIds: [approver.member.id, admin.member.id] });
   for (const [name, monthlyBudgetCents] of Object.entries(SAMPLE_BUDGETS_CENTS)) {
     await saveCostCentre(admin, { name, monthlyBudgetCents });
