@@ -81,7 +81,7 @@ function describeSubtotals(order: Order, amounts: Pick<Order, 'subtotalCents' | 
 
 function describeExemption(order: Order): string | null {
   if (!order.taxExemptionId) return null;
-  return `Lines marked Exempt are covered by the customer's exemption certificate for ${order.address.regionCode}, on file as ${order.taxExemptionId}.`;
+  return `Lines marked Exempt are covered by the customer's exemption certificate for ${order.address.regionCode}.\nCertificate reference: ${order.taxExemptionId}`;
 }
 
 export function describeInvoice(invoice: Invoice, order: Order, lines: OrderLine[]): DocumentContent {
