@@ -26,7 +26,7 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactElement {
   const navigation = useAppNavigation();
   const isOwnOrder = useMember().id === order.buyerId;
   const total = formatMoney(order.totalCents, order.currency);
-  const origin = [!isOwnOrder && order.buyerName, formatRelativeDay(order.createdAt)].filter(Boolean).join(' · ');
+  const origin = [formatRelativeDay(order.createdAt), !isOwnOrder && order.buyerName].filter(Boolean).join(' · ');
   const productCount = formatCount(order.lineCount, 'product');
   const openOrder = (): void => navigation.navigate('OrderDetail', { orderId: order.id });
 
@@ -40,7 +40,7 @@ export function OrderCard({ order }: { order: OrderSummary }): ReactElement {
       >
         <View style={styles.row}>
           <Badge label={order.number} style={styles.number} />
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.hint}>
             {origin}
           </AppText>
         </View>

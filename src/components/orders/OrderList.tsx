@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { OrderListQuery } from '../../hooks/orders/useOrderListQuery';
 import type { OrderSummary } from '../../types/orders';
-import { ListSkeleton } from '../shared/ListSkeleton';
 import { PagedList } from '../shared/PagedList';
 import { OrderCard } from './OrderCard';
+import { OrderListSkeleton } from './OrderListSkeleton';
 
 interface OrderListProps {
   query: OrderListQuery;
@@ -21,7 +21,7 @@ export function OrderList(props: OrderListProps): ReactElement {
       {...props}
       renderItem={renderOrder}
       keyExtractor={order => order.id}
-      skeleton={<ListSkeleton rowCount={4} rowHeight={160} />}
+      skeleton={<OrderListSkeleton />}
     />
   );
 }

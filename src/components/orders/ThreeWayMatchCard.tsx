@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { MatchLine } from '../../types/orders';
@@ -19,8 +19,6 @@ const MATCH_STATUSES = {
 } as const;
 
 const COLUMN_TITLES = ['Ordered', 'Received', 'Invoiced'];
-/** Below this width the product takes a row of its own, above its quantities. */
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 export function ThreeWayMatchCard({ lines }: { lines: MatchLine[] }): ReactElement {
   return (
@@ -61,8 +59,6 @@ function OverallBadge({ lines }: { lines: MatchLine[] }): ReactElement {
 }
 
 function MatchRow({ line }: { line: MatchLine }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   const { title, orderedQty, receivedQty, invoicedQty } = line;
   const { label, tone, icon } = MATCH_STATUSES[line.status];
   const differences = formatQuantities({
@@ -76,31 +72,31 @@ function MatchRow({ line }: { line: MatchLine }): ReactElement {
       accessible
       role="group"
       aria-label={`${title}: ${label}. Ordered ${orderedQty}, received ${receivedQty}, invoiced ${invoicedQty}. ${differences}`}
-      style={isStacked ? styles.stackedRow : styles.row}
+      style={styles.row}
     >
-      <View style={[styles.product, !isStacked && styles.fill]}>
-        <ProductImage url={line.imageUrl} size={36} />
-        <View style={styles.fill}>
-          <AppText variant="footnote" weight="semiBold" numberOfLines={2}>
-            {title}
-          </AppText>
+      <ProductImage url={line.imageUrl} size={40} />
+      <View style={styles.texts}>
+        <AppText variant="footnote" weight="semiBold" numberOfLines={2}>
+          {title}
+        </AppText>
+        <View style={styles.figures}>
           <View style={styles.status}>
-            <Icon name={icon} size={13} color={tone} />
+            <Icon name={icon} size={14} color={tone} />
             <AppText variant="caption" weight="semiBold" color={tone}>
               {label}
             </AppText>
           </View>
-          {!!differences && (
-            <AppText variant="caption" color="textSecondary">
-              {differences}
-            </AppText>
-          )}
+          <View style={styles.columns}>
+            <QuantityCell quantity={orderedQty} />
+            <QuantityCell quantity={receivedQty} color={line.status === 'matched' ? undefined : tone} />
+            <QuantityCell quantity={invoicedQty} />
+          </View>
         </View>
-      </View>
-      <View style={styles.columns}>
-        <QuantityCell quantity={orderedQty} />
-        <QuantityCell quantity={receivedQty} color={line.status === 'matched' ? undefined : tone} />
-        <QuantityCell quantity={invoicedQty} />
+        {!!differences && (
+          <AppText variant="caption" color="textSecondary">
+            {differences}
+          </AppText>
+        )}
       </View>
     </View>
   );
@@ -122,11 +118,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  stackedRow: { gap: spacing.xs },
-  product: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: 2 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  columns: { flexDirection: 'row', justifyContent: 'flex-end' },
-  cell: { width: 56, textAlign: 'center' },
+  columns: { flexGrow: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  cell: { width: 58, textAlign: 'center' },
 });

@@ -64,10 +64,10 @@ export function getOrderHeadline(detail: OrderDetail): OrderHeadline {
     case 'partially_received':
       return describeDelivery(detail);
     case 'received':
-      return { caption: order.refundedCents > 0 ? 'Received or credited' : 'All units are here', title: lastEventDate };
+      return { caption: `Completed ${lastEventDate}`, title: order.refundedCents > 0 ? 'Received or credited' : 'All units are here' };
     case 'rejected':
       return { caption: 'Nothing was charged', title: 'Not approved' };
     case 'cancelled':
-      return { caption: order.placedAt ? 'Refunded in full' : 'Nothing was charged', title: lastEventDate };
+      return { caption: `Closed ${lastEventDate}`, title: order.placedAt ? 'Refunded in full' : 'Nothing was charged' };
   }
 }

@@ -110,7 +110,7 @@ interface StatusFilterRowProps {
 
 function StatusFilterRow({ selectedFilter, onSelect }: StatusFilterRowProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Order status">
+    <View role="radiogroup" aria-label="Order status" style={styles.filters}>
       <ChipRow>
         {STATUS_FILTERS.map(filter => (
           <Chip
@@ -127,5 +127,6 @@ function StatusFilterRow({ selectedFilter, onSelect }: StatusFilterRowProps): Re
 }
 
 const styles = StyleSheet.create({
-  scansToConfirm: { marginBottom: spacing.md },
+  filters: { paddingBottom: spacing.xs },
+  scansToConfirm: { marginBottom: spacing.lg },
 });
