@@ -17,11 +17,6 @@ function renderOrder({ item }: { item: OrderSummary }): ReactElement {
 
 export function OrderList(props: OrderListProps): ReactElement {
   return (
-    <PagedList
-      {...props}
-      renderItem={renderOrder}
-      keyExtractor={order => order.id}
-      skeleton={<OrderListSkeleton />}
-    />
+    <PagedList {...props} renderItem={renderOrder} keyExtractor={order => order.id} skeleton={<OrderListSkeleton />} />
   );
 }

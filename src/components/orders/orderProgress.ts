@@ -64,7 +64,10 @@ export function getOrderHeadline(detail: OrderDetail): OrderHeadline {
     case 'partially_received':
       return describeDelivery(detail);
     case 'received':
-      return { caption: `Completed ${lastEventDate}`, title: order.refundedCents > 0 ? 'Received or credited' : 'All units are here' };
+      return {
+        caption: `Completed ${lastEventDate}`,
+        title: order.refundedCents > 0 ? 'Received or credited' : 'All units are here',
+      };
     case 'rejected':
       return { caption: 'Nothing was charged', title: 'Not approved' };
     case 'cancelled':

@@ -22,9 +22,16 @@ function SignedInScans() {
 
 const buildScan = (value: string) => ({ value, scannedAt: '2027-01-08T17:00:00.000Z' });
 
-async function queueOffline(codes: string[], lookupReply: ApiRoutes[string] = { productIds: [], shipments: [buildShipment()] }) {
+async function queueOffline(
+  codes: string[],
+  lookupReply: ApiRoutes[string] = { productIds: [], shipments: [buildShipment()] },
+) {
   const member = buildMember();
-  const result = await renderScreen(SignedInScans, { member, isOffline: true, routes: { [LOOKUP_ROUTE]: lookupReply } });
+  const result = await renderScreen(SignedInScans, {
+    member,
+    isOffline: true,
+    routes: { [LOOKUP_ROUTE]: lookupReply },
+  });
   act(() => codes.forEach(code => enqueueScan(member.id, buildScan(code))));
   return { ...result, member, reconnect: () => act(() => result.device.network.setConnected(true)) };
 }
@@ -55,7 +62,10 @@ test('a code without a shipment is listed as no match', async () => {
 });
 
 test('a server error leaves the scan unsent', async () => {
-  const { queryClient, reconnect } = await queueOffline(['label'], buildErrorReply(500, 'internal_error', 'Try again.'));
+  const { queryClient, reconnect } = await queueOffline(
+    ['label'],
+    buildErrorReply(500, 'internal_error', 'Try again.'),
+  );
 
   reconnect();
 

@@ -13,6 +13,7 @@ export type OrdersParamList = {
   Receive: { orderId?: string; scan?: Scan } | undefined;
   FilteredOrders: {
     title: string;
+    status?: string;
     from?: string;
     to?: string;
     categoryId?: string;

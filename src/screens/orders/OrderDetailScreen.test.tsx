@@ -39,7 +39,10 @@ test('a shipment shows its carrier and tracking code', async () => {
 
 test('the three-way match names the cause of a mismatch', async () => {
   const matchLines = [buildMatchLine({ status: 'mismatch', receivedQty: 8, missingQty: 2 })];
-  await renderDetail({ order: { status: 'partially_received' }, fulfilment: { shipments: [buildShipment()], matchLines } });
+  await renderDetail({
+    order: { status: 'partially_received' },
+    fulfilment: { shipments: [buildShipment()], matchLines },
+  });
 
   const expectedLabel = 'Nitrile Gloves: Mismatch. Ordered 10, received 8, invoiced 10. 2 missing';
   expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
@@ -65,7 +68,9 @@ test('a rejected order goes back in the cart', async () => {
 
 test('Reorder lists each skipped product with its reason', async () => {
   const skippedItems = [{ productId: 'chair', title: 'Task Chair', reason: 'Out of stock.' }];
-  await renderDetail({ routes: { 'POST /orders/order-1/reorder': { cart: buildCart([]), addedCount: 1, skippedItems } } });
+  await renderDetail({
+    routes: { 'POST /orders/order-1/reorder': { cart: buildCart([]), addedCount: 1, skippedItems } },
+  });
 
   pressButton('Reorder');
 

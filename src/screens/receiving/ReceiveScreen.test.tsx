@@ -46,7 +46,9 @@ test('damaged units come out of the received quantity, and extra units do not ad
   await pressButton('Confirm 9 units received');
 
   await screen.findByText('That completes the order.');
-  expect(api.getRequests('POST /receipts')).toMatchObject([{ body: { lines: [{ qty: 9, damagedQty: 1, extraQty: 1 }] } }]);
+  expect(api.getRequests('POST /receipts')).toMatchObject([
+    { body: { lines: [{ qty: 9, damagedQty: 1, extraQty: 1 }] } },
+  ]);
 });
 
 test('a retry after a lost reply carries the same idempotency key', async () => {

@@ -32,7 +32,11 @@ async function readInvoice(client: TestClient, orderId: string): Promise<string[
 }
 
 async function listSequenceNumbers(orderIds: string[]): Promise<number[]> {
-  const rows = await database.select().from(invoices).where(inArray(invoices.orderId, orderIds)).orderBy(invoices.number);
+  const rows = await database
+    .select()
+    .from(invoices)
+    .where(inArray(invoices.orderId, orderIds))
+    .orderBy(invoices.number);
   return rows.map(invoice => Number(invoice.number.slice(-6)));
 }
 
@@ -120,7 +124,12 @@ test('prints every line once over numbered pages', async () => {
 
   const pages = await readInvoice(client, order.id);
 
-  expect(pages.join(' ').match(/Binder \d+/g)?.toSorted()).toEqual(titles);
+  expect(
+    pages
+      .join(' ')
+      .match(/Binder \d+/g)
+      ?.toSorted(),
+  ).toEqual(titles);
   expect(pages.map(page => /Page \d of \d/.exec(page)?.[0])).toEqual(['Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3']);
 });
 

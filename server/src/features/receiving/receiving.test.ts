@@ -211,7 +211,10 @@ test('missing units that arrive later clear the mismatch', async () => {
 
 test("a receipt with another package's label is 422", async () => {
   const { member, postReceipt } = await createReceiver();
-  const [shipment, otherShipment] = [await createShippedOrder(database, member), await createShippedOrder(database, member)];
+  const [shipment, otherShipment] = [
+    await createShippedOrder(database, member),
+    await createShippedOrder(database, member),
+  ];
 
   await postReceipt({ ...buildReceiptBody(shipment), scannedCode: otherShipment.labelBarcode }).expect(422);
 });

@@ -26,8 +26,14 @@ async function createPlacedOrder() {
     getOrder,
     shipUnits: (quantity: number) => shipOrder(database, buyer, order.id, { lines: [{ orderLineId, quantity }] }),
     receiveUnits: (shipment: ShipmentDetail, qty: number) =>
-      client.post('/receipts').set('Idempotency-Key', randomUUID()).send(buildReceiptBody(shipment, [{ qty }])),
-    creditUnits: (quantity: number, { key = String(randomUUID()), ...body }: { key?: string; shipmentId?: string } = {}) =>
+      client
+        .post('/receipts')
+        .set('Idempotency-Key', randomUUID())
+        .send(buildReceiptBody(shipment, [{ qty }])),
+    creditUnits: (
+      quantity: number,
+      { key = String(randomUUID()), ...body }: { key?: string; shipmentId?: string } = {},
+    ) =>
       operator
         .post(`/operator/orders/${order.id}/credit-notes`)
         .set('Idempotency-Key', key)

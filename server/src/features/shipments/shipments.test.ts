@@ -180,7 +180,10 @@ test('a reported shortage moves the order from in_transit to short', async () =>
   const { buyer, client } = await createBuyer();
   const shipment = await createShippedOrder(database, buyer);
 
-  await client.post('/receipts').set('Idempotency-Key', 'key').send(buildReceiptBody(shipment, [{ qty: 8 }]));
+  await client
+    .post('/receipts')
+    .set('Idempotency-Key', 'key')
+    .send(buildReceiptBody(shipment, [{ qty: 8 }]));
 
   expect(await listOrderIds('in_transit')).not.toContain(shipment.orderId);
   expect(await listOrderIds('short')).toContain(shipment.orderId);
