@@ -9,9 +9,9 @@ export const SILENCE_TIMEOUT_MS = 1500;
 function startSession(listener: DictationListener): DictationSession {
   let text = '';
   let isActive = true;
-  let timer = setTimeout(stop, SPEECH_START_TIMEOUT_MS);
+  let timer = setTimeout(stopSession, SPEECH_START_TIMEOUT_MS);
 
-  function cancel(): void {
+  function cancelSession(): void {
     if (!isActive) {
       return;
     }
@@ -23,9 +23,9 @@ function startSession(listener: DictationListener): DictationSession {
     VoiceKit.stopListening().catch(() => undefined);
   }
 
-  function stop(): void {
+  function stopSession(): void {
     if (isActive) {
-      cancel();
+      cancelSession();
       listener.onFinalText(text);
     }
   }
@@ -33,16 +33,16 @@ function startSession(listener: DictationListener): DictationSession {
   function handlePartialText(partialText: string): void {
     text = partialText;
     clearTimeout(timer);
-    timer = setTimeout(stop, SILENCE_TIMEOUT_MS);
+    timer = setTimeout(stopSession, SILENCE_TIMEOUT_MS);
     listener.onPartialText(text);
   }
 
   function handleError(error: VoiceError): void {
     // On Android, VoiceKit reports INVALID_STATE when the recognizer finds no match.
     if (text !== '' || error.code === VoiceErrorCode.INVALID_STATE) {
-      stop();
+      stopSession();
     } else if (isActive) {
-      cancel();
+      cancelSession();
       listener.onError(error);
     }
   }
@@ -50,7 +50,7 @@ function startSession(listener: DictationListener): DictationSession {
   VoiceKit.addListener(VoiceEvent.PartialResult, handlePartialText);
   VoiceKit.addListener(VoiceEvent.Error, handleError);
   VoiceKit.startListening({ mode: VoiceMode.Continuous }).catch(handleError);
-  return { stop, cancel };
+  return { stop: stopSession, cancel: cancelSession };
 }
 
 export function createVoiceKitDictation(): Dictation {
