@@ -6,7 +6,7 @@ import { Screen } from '../../components/shared/Screen';
 import { TopBar } from '../../components/shared/TopBar';
 import { useOrderListQuery } from '../../hooks/orders/useOrderListQuery';
 import type { AppScreenProps } from '../../navigation/routes';
-import { formatFullDate } from '../../utils/dates';
+import { formatPeriod } from '../../utils/periods';
 
 /** The orders behind one figure of the dashboard. */
 export function FilteredOrdersScreen({ route, navigation }: AppScreenProps<'FilteredOrders'>): ReactElement {
@@ -15,7 +15,7 @@ export function FilteredOrdersScreen({ route, navigation }: AppScreenProps<'Filt
   const { from, to } = filters;
   return (
     <Screen>
-      <TopBar title={title} subtitle={from && to ? `${formatFullDate(from)} – ${formatFullDate(to)}` : undefined} />
+      <TopBar title={title} subtitle={from && to ? formatPeriod({ from, to }) : undefined} />
       <OfflineBanner />
       <OrderList
         query={query}
