@@ -72,8 +72,12 @@ scene('finding a package', async ({ app, capture, connectApi, database, page }) 
   await capture('offline');
 
   await app.setOffline(false);
+  await expect(page.getByText('Tap to confirm').last()).toBeVisible();
+  await capture('scans-to-confirm');
+
   await app.holdRequests('GET /shipments/by-code');
   await scanCode(page, { value: gloves.gtin, symbology: 'itf' });
+  await expect(page.getByText('Finding the package…')).toBeVisible();
   await capture('searching');
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
@@ -12,10 +12,11 @@ interface PanelHeadingProps {
   tone: Tone;
   title: string;
   subtitle: string;
+  trailing?: ReactNode;
 }
 
 /** States the result of a scan. It is announced, because a scan moves no focus. */
-export function PanelHeading({ icon, tone, title, subtitle }: PanelHeadingProps): ReactElement {
+export function PanelHeading({ icon, tone, title, subtitle, trailing }: PanelHeadingProps): ReactElement {
   useAnnouncement(`${title}. ${subtitle}`);
   return (
     <View style={styles.row}>
@@ -28,6 +29,7 @@ export function PanelHeading({ icon, tone, title, subtitle }: PanelHeadingProps)
           {subtitle}
         </AppText>
       </View>
+      {trailing}
     </View>
   );
 }

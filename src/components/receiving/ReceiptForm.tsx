@@ -4,44 +4,60 @@ import type { LineCount, ReceiptDraft } from '../../hooks/receiving/useReceiptDr
 import { spacing } from '../../theme/spacing';
 import type { Shipment } from '../../types/orders';
 import { formatPackageName, formatQuantities, sumBy } from '../../utils/shipments';
-import { formatCount, formatNumber } from '../../utils/text';
+import { formatNumber } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Divider } from '../shared/Divider';
+import { IconButton } from '../shared/IconButton';
 import { Notice } from '../shared/Notice';
 import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
 import { TextLink } from '../shared/TextLink';
+import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { DiscrepancySheet } from './DiscrepancySheet';
-import { PanelHeading } from './PanelHeading';
 import { EarlierReceipts } from './EarlierReceipts';
+import { PanelHeading } from './PanelHeading';
 
-export function ReceiptForm({ shipment, draft }: { shipment: Shipment; draft: ReceiptDraft }): ReactElement {
+const MATCH_HEADING = { icon: 'check-bold', tone: 'success', title: 'Package matched' } as const;
+const REPEAT_HEADING = { icon: 'alert-outline', tone: 'warning', title: 'Already partly received' } as const;
+
+interface ReceiptFormProps {
+  shipment: Shipment;
+  draft: ReceiptDraft;
+  onScanAgain: () => void;
+}
+
+export function ReceiptForm({ shipment, draft, onScanAgain }: ReceiptFormProps): ReactElement {
   const [isReporting, setIsReporting] = useState(false);
   const isRepeat = shipment.receipts.some(receipt =>
     receipt.lines.some(line => draft.counts.some(count => count.orderLineId === line.orderLineId)),
   );
-  const subtitle = formatPackageName(shipment);
   return (
     <>
-      {isRepeat ? (
-        <>
-          <PanelHeading icon="alert-outline" tone="warning" title="Already partly received" subtitle={subtitle} />
-          <EarlierReceipts shipment={shipment} />
-        </>
-      ) : (
-        <PanelHeading icon="check-bold" tone="success" title="Package matched" subtitle={subtitle} />
-      )}
+      <PanelHeading
+        {...(isRepeat ? REPEAT_HEADING : MATCH_HEADING)}
+        subtitle={formatPackageName(shipment)}
+        trailing={
+          <IconButton
+            variant="plain"
+            icon="barcode-scan"
+            label="Scan something else"
+            color="brandText"
+            onPress={onScanAgain}
+          />
+        }
+      />
+      {isRepeat && <EarlierReceipts shipment={shipment} />}
       {draft.counts.map((count, index) => (
         <Fragment key={count.orderLineId}>
           {index > 0 && <Divider />}
           <CountRow count={count} onChange={qty => draft.editCount(count.orderLineId, { qty })} />
         </Fragment>
       ))}
-      {draft.hiddenLineCount > 0 && (
+      {draft.hasHiddenLines && (
         <View style={styles.link}>
           <TextLink
             icon="plus-box-multiple-outline"
-            label={`Add the package's ${formatCount(draft.hiddenLineCount, 'other product')}`}
+            label="Add the rest of the package"
             onPress={draft.includeWholePackage}
           />
         </View>
@@ -54,6 +70,7 @@ export function ReceiptForm({ shipment, draft }: { shipment: Shipment; draft: Re
         />
       </View>
       <OpenUnitsNotice counts={draft.counts} />
+      <UnsavedChangesGuard hasUnsavedChanges={draft.isEdited} />
       <DiscrepancySheet draft={draft} isOpen={isReporting} onClose={() => setIsReporting(false)} />
     </>
   );

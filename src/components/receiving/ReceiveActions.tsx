@@ -55,13 +55,9 @@ function ConfirmActions({ flow, match }: { flow: ReceiveFlow; match: MatchedStat
         isDisabled={isOffline}
         onPress={flow.confirmReceipt}
       />
-      <Button
-        label={isOffline ? 'Save scan for later' : 'Scan something else'}
-        variant="text"
-        size="medium"
-        isDisabled={flow.isConfirming}
-        onPress={isOffline ? () => flow.queueScan(match.scan) : flow.resumeScanning}
-      />
+      {isOffline && (
+        <Button label="Save scan for later" variant="text" size="medium" onPress={() => flow.queueScan(match.scan)} />
+      )}
     </>
   );
 }

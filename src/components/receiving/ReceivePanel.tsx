@@ -49,7 +49,7 @@ export function ReceivePanel({ flow }: { flow: ReceiveFlow }): ReactElement {
     case 'choosing':
       return <ShipmentChooser match={state.match} onChoose={flow.chooseShipment} />;
     case 'matched':
-      return <ReceiptForm shipment={state.shipment} draft={flow.draft} />;
+      return <ReceiptForm shipment={state.shipment} draft={flow.draft} onScanAgain={flow.resumeScanning} />;
     case 'repeated':
       return (
         <>

@@ -1,14 +1,13 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/spacing';
-import { ConfirmSheet } from './ConfirmSheet';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
 import { StickyFooter } from './StickyFooter';
 import { TopBar } from './TopBar';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface FormScreenProps {
   title: string;
@@ -26,18 +25,8 @@ export function FormScreen({
   actions,
   hasUnsavedChanges = false,
 }: FormScreenProps): ReactElement {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
-
-  function discardChanges(): void {
-    setBlockedAction(null);
-    if (blockedAction) {
-      navigation.dispatch(blockedAction);
-    }
-  }
 
   return (
     <Screen>
@@ -53,16 +42,7 @@ export function FormScreen({
           <StickyFooter>{footer}</StickyFooter>
         </KeyboardStickyView>
       )}
-      <ConfirmSheet
-        isOpen={blockedAction !== null}
-        onClose={() => setBlockedAction(null)}
-        title="Discard changes?"
-        message="What you entered here has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={discardChanges}
-      />
+      <UnsavedChangesGuard hasUnsavedChanges={hasUnsavedChanges} />
     </Screen>
   );
 }

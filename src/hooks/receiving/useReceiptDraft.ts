@@ -15,9 +15,10 @@ interface DraftEdits {
 
 export interface ReceiptDraft {
   counts: LineCount[];
-  /** The package's other open products, which a product scan leaves out. */
-  hiddenLineCount: number;
+  /** True when a product scan leaves out other open products of the package. */
+  hasHiddenLines: boolean;
   note: string;
+  isEdited: boolean;
   editCount: (orderLineId: string, edit: CountEdit) => void;
   setNote: (note: string) => void;
   includeWholePackage: () => void;
@@ -46,8 +47,9 @@ export function useReceiptDraft(match: MatchedState | undefined): ReceiptDraft {
   const lines = openLines.filter(line => productIds.length === 0 || productIds.includes(line.productId));
   return {
     counts: lines.map(line => countLine(line, editsByLineId[line.orderLineId])),
-    hiddenLineCount: openLines.length - lines.length,
+    hasHiddenLines: openLines.length > lines.length,
     note: edits.note,
+    isEdited: edits.note !== '' || Object.keys(editsByLineId).length > 0,
     editCount: (orderLineId, edit) =>
       saveEdits({ editsByLineId: { ...editsByLineId, [orderLineId]: { ...editsByLineId[orderLineId], ...edit } } }),
     setNote: note => saveEdits({ note }),

@@ -2,7 +2,7 @@ import { hasErrorCode } from '../../services/core/apiError';
 import type { RecordedReceipt, Shipment } from '../../types/orders';
 import { type ReceiptDraft, useReceiptDraft } from './useReceiptDraft';
 import { useRecordReceipt } from './useRecordReceipt';
-import { type LookupState, type ScanLookup, useScanLookup } from './useScanLookup';
+import { type LookupState, type MatchedState, type ScanLookup, useScanLookup } from './useScanLookup';
 
 export type ReceiveState =
   LookupState | { step: 'repeated'; shipment: Shipment } | { step: 'recorded'; receipt: RecordedReceipt };
@@ -30,25 +30,18 @@ export function useReceiveFlow(orderId: string | undefined): ReceiveFlow {
     return match && draft.counts.length === 0 ? { step: 'repeated', shipment: match.shipment } : lookup.state;
   }
 
+  // A colleague was first. The lookup shows what they received; a product code could match another package instead.
+  function showEarlierReceipt({ scan, shipment, productIds }: MatchedState): void {
+    lookup.lookUpScan(productIds.length > 0 ? { value: shipment.labelBarcode, scannedAt: scan.scannedAt } : scan);
+  }
+
   function confirmReceipt(): void {
-    if (!match) {
-      return;
+    if (match) {
+      recording.mutate(
+        { match, draft },
+        { onError: error => hasErrorCode(error, 'already_received') && showEarlierReceipt(match) },
+      );
     }
-    recording.mutate(
-      { match, draft },
-      {
-        onError: error => {
-          // A colleague was first. The label's lookup shows what they received and what is still open.
-          if (hasErrorCode(error, 'already_received')) {
-            lookup.lookUpScan(
-              match.productIds.length > 0
-                ? { value: match.shipment.labelBarcode, scannedAt: match.scan.scannedAt }
-                : match.scan,
-            );
-          }
-        },
-      },
-    );
   }
 
   return {

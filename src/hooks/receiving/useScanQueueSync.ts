@@ -11,8 +11,10 @@ import {
   useScanQueueStore,
 } from '../../store/scanQueue.store';
 import { useSessionStore } from '../../store/session.store';
+import { showToast } from '../../store/toast.store';
 import type { ScanMatch } from '../../types/orders';
 import { countOpenUnits, formatPackageName } from '../../utils/shipments';
+import { formatCount } from '../../utils/text';
 import { useIsOffline } from '../core/useIsOffline';
 import { useMember } from '../core/useMember';
 import { useQueuedScans } from './useQueuedScans';
@@ -51,6 +53,10 @@ function findUnsentScan(memberId: string): Scan | undefined {
 async function sendQueuedScans(memberId: string, signal: AbortSignal): Promise<null> {
   for (let scan = findUnsentScan(memberId); scan && !signal.aborted; scan = findUnsentScan(memberId)) {
     saveScanOutcome(memberId, scan.value, await sendScan(scan));
+  }
+  const openScanCount = getQueuedScans(memberId).filter(scan => scan.outcome?.kind === 'open').length;
+  if (openScanCount > 0 && !signal.aborted) {
+    showToast(`${formatCount(openScanCount, 'scan')} to confirm in Orders`);
   }
   return null;
 }
