@@ -5,7 +5,6 @@ import { createAddress } from '../../server/test/factories/addresses.js';
 import { createCategory, createProduct } from '../../server/test/factories/catalog.js';
 import { createPolicy } from '../../server/test/factories/policies.js';
 import type { ProductPage } from '../../src/types/catalog';
-import { SAN_FRANCISCO } from '../fakes/fakeLocationSource';
 import { expect, test } from './support/fixtures.js';
 import { searchFor } from './support/searchSteps.js';
 
@@ -107,7 +106,7 @@ test('1,000 results keep a bounded number of tiles mounted', async ({ page, app,
 
 test('Home with offers needs at most 3 requests', async ({ page, app, database }) => {
   const business = await createBusiness(database);
-  await createAddress(database, business, SAN_FRANCISCO);
+  await createAddress(database, business, { lat: 37.78, lng: -122.41 });
   await app.signIn(await createMember(database, business));
   await page.getByRole('button', { name: 'Use my location' }).click();
   const paths: string[] = [];

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { createBusiness, createMember } from '../../server/test/factories/accounts.js';
 import type { ProductPage } from '../../src/types/catalog';
 import { searchFor } from '../browser/support/searchSteps.js';
 import { scene } from './support/scene.js';
@@ -46,6 +47,20 @@ scene('search', async ({ page, app, capture }) => {
   await page.getByRole('searchbox').press('Enter');
   await page.getByText('No products found').waitFor();
   await capture('search-empty');
+});
+
+scene('adding to the cart', async ({ page, app, database, capture }) => {
+  await app.signIn(await createMember(database, await createBusiness(database)));
+  await searchFor(page, 'paper');
+  await page.getByRole('button', { name: /^Add Glossy/ }).click();
+  await page.getByRole('button', { name: /^Add Multipurpose/ }).click();
+  await page.getByRole('textbox', { name: 'Quantity of Multipurpose' }).fill('50');
+  await page.getByRole('textbox', { name: 'Quantity of Multipurpose' }).blur();
+  await capture('search-in-cart');
+
+  await getTile(page, 'Glossy Photo Paper').click();
+  await page.getByRole('button', { name: 'View cart' }).waitFor();
+  await capture('product-in-cart');
 });
 
 scene('search by voice', async ({ page, app, capture }) => {

@@ -48,6 +48,24 @@ scene('location denied', async ({ page, app, capture }) => {
   await capture('deliver-to');
 });
 
+scene('long names and a seven-figure cart', async ({ page, app, connectApi, capture }) => {
+  const { items } = await (await (await connectApi('admin@example.com')).get('/products')).json();
+  await app.editReplies<{ address: object }>('GET /cart', cart => ({
+    ...cart,
+    lines: items.map((product: { id: string }) => ({ productId: product.id, product, quantity: 9999 })),
+    subtotalCents: 123_456_789,
+    address: { ...cart.address, label: 'Northern Regional Distribution and Returns Centre' },
+  }));
+  await app.editReplies<{ business: object }>('GET /me', member => ({
+    ...member,
+    business: { ...member.business, name: 'Consolidated Amalgamated Holdings International' },
+  }));
+  await app.signIn('admin@example.com');
+  await page.getByRole('heading', { name: 'Shop by category' }).waitFor();
+  await page.getByRole('heading', { name: 'Consolidated' }).waitFor();
+  await capture('long-text');
+});
+
 scene('a new business', async ({ page, app, capture }) => {
   await app.signIn('solo@example.com');
   await page.getByRole('heading', { name: 'Shop by category' }).waitFor();

@@ -30,7 +30,7 @@ export function CategoryTiles({ categories, onSelect }: CategoryTilesProps): Rea
           <View style={styles.picture}>
             <ProductImage url={category.imageUrl} />
           </View>
-          <AppText variant="caption" weight="semiBold" align="center" numberOfLines={2} style={styles.name}>
+          <AppText variant="caption" weight="semiBold" align="center" numberOfLines={2}>
             {category.name}
           </AppText>
         </AppPressable>
@@ -41,7 +41,6 @@ export function CategoryTiles({ categories, onSelect }: CategoryTilesProps): Rea
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -5 },
-  name: { paddingHorizontal: 2 },
   cell: { gap: 6 },
   picture: {
     marginHorizontal: 5,

@@ -37,7 +37,7 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
           icon="map-marker-plus-outline"
           iconTone="brand"
           title="Where should we deliver?"
-          subtitle="Add an address before your first order"
+          subtitle="Add your first address"
           trailing={
             <Button
               label="Add"

@@ -9,6 +9,7 @@ import { radii, sizes, spacing } from '../../theme/spacing';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
+import { BottomFade } from './BottomFade';
 import { CartShortcut } from './CartShortcut';
 import { useTabBarStore } from './tabBarVisibility';
 
@@ -29,6 +30,9 @@ export function AppTabBar({ state, descriptors, navigation, insets }: BottomTabB
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>
+      <Animated.View aria-hidden style={[styles.fade, slideStyle]}>
+        <BottomFade />
+      </Animated.View>
       <Animated.View role="tablist" style={[styles.capsule, slideStyle]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   capsule: {
     flex: 1,
     flexDirection: 'row',

@@ -53,6 +53,7 @@ export function HomeScreen(): ReactElement {
         ref={scrollViewRef}
         bottomOffset={spacing.xxxl}
         keyboardShouldPersistTaps="handled"
+        scrollEnabled={!homeQuery.isPending}
         onScroll={handleScroll}
         scrollEventThrottle={16}
         refreshControl={refreshControl}

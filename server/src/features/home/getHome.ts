@@ -5,12 +5,12 @@ import { listAddresses } from '../addresses/addresses.js';
 import { addresses } from '../addresses/addresses.tables.js';
 import { countWaitingApprovals } from '../approvals/listApprovals.js';
 import { cartAddressId } from '../cart/cartAddress.js';
-import { listCategories } from '../catalog/categories.js';
 import { listLocalOffers } from '../offers/offers.js';
 import { listOrders } from '../orders/listOrders.js';
 import { listArrivingOrders } from '../shipments/listArrivingOrders.js';
 import type { Home } from './home.schemas.js';
 import { listBuyAgainProducts } from './listBuyAgainProducts.js';
+import { listFeaturedCategories } from './listFeaturedCategories.js';
 
 const ARRIVING_ORDER_COUNT = 2;
 const CATEGORY_COUNT = 8;
@@ -38,13 +38,13 @@ async function getCartRegionOffers(context: MemberContext): Promise<Home['offers
 export async function getHome(context: MemberContext): Promise<Home> {
   const { database, member } = context;
   const canApprove = member.roles.includes('approver') || member.roles.includes('admin');
-  const [pendingApprovalCount, arrivingOrders, categoryPage, activeAddresses, offers, buyAgainProducts, orderPage] =
+  const [pendingApprovalCount, arrivingOrders, categories, activeAddresses, offers, buyAgainProducts, orderPage] =
     await Promise.all([
       canApprove ? countWaitingApprovals(context) : 0,
       member.roles.includes('buyer') || member.roles.includes('admin')
         ? listArrivingOrders(database, context, ARRIVING_ORDER_COUNT)
         : [],
-      listCategories(database, { sort: 'size', limit: CATEGORY_COUNT }),
+      listFeaturedCategories(context, CATEGORY_COUNT),
       listAddresses(context),
       getCartRegionOffers(context),
       listBuyAgainProducts(context, RAIL_PRODUCT_COUNT),
@@ -53,7 +53,7 @@ export async function getHome(context: MemberContext): Promise<Home> {
   return {
     pendingApprovalCount,
     arrivingOrders,
-    categories: categoryPage.items,
+    categories,
     addresses: activeAddresses,
     offers,
     buyAgainProducts,

@@ -37,6 +37,16 @@ test('counts the orders that wait for the approver', async () => {
   expect((await approverClient.get('/home')).body.pendingApprovalCount).toBe(1);
 });
 
+test('does not feature a blocked category', async () => {
+  const { client, business } = await createShopper(server);
+  await createProduct(database);
+  const [featuredCategory] = (await client.get('/home')).body.categories;
+
+  await createPolicy(database, business, { categoryId: featuredCategory.id });
+
+  expect((await client.get('/home')).body.categories).not.toContainEqual(featuredCategory);
+});
+
 test('Buy again lists the most often bought product first', async () => {
   const { client, member } = await createShopper(server);
   const [paper, toner] = [await createProduct(database), await createProduct(database)];
