@@ -10,6 +10,7 @@ import {
 const TOKEN_PREFIX = 'fake:';
 
 export interface FakePurchaseVerifier extends PurchaseVerifier {
+  acknowledgedTokens: Set<string>;
   /** Sets what the store answers for a token from now on: changed fields, or an error. */
   setAnswer(purchaseToken: string, answer: Partial<StoreSubscription> | Error): void;
 }
@@ -17,6 +18,7 @@ export interface FakePurchaseVerifier extends PurchaseVerifier {
 /** Accepts the token `fake:<businessId>` as a subscription that is paid for the next month. */
 export function createFakePurchaseVerifier(clock: Clock): FakePurchaseVerifier {
   const answersByToken = new Map<string, Partial<StoreSubscription> | Error>();
+  const acknowledgedTokens = new Set<string>();
 
   async function getSubscription(store: Store, token: string): Promise<StoreSubscription> {
     const answer = answersByToken.get(token);
@@ -30,11 +32,16 @@ export function createFakePurchaseVerifier(clock: Clock): FakePurchaseVerifier {
       state: 'active',
       expiresAt: addMonths(clock.now(), 1),
       isAutoRenewing: true,
+      needsAcknowledgement: !acknowledgedTokens.has(token),
       ...answer,
     };
   }
 
   return {
+    acknowledgedTokens,
+    async acknowledgeSubscription(reference) {
+      acknowledgedTokens.add(reference.subscriptionId);
+    },
     setAnswer(purchaseToken, answer) {
       answersByToken.set(purchaseToken, answer);
     },

@@ -30,15 +30,12 @@ export function usePurchaseMutation(): UseMutationResult<PurchaseOutcome, Error,
   const { businessId } = useMember();
   const queryClient = useQueryClient();
 
-  // The purchase is finished only after the server has granted it, so the store refunds one that never was.
   async function redeemPurchase(purchase: StorePurchase): Promise<PurchaseOutcome> {
     const membership = await submitPurchase(purchase);
-    await queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY });
-    try {
-      await billing.finishPurchase(purchase);
-    } finally {
-      queryClient.setQueryData(MEMBERSHIP_QUERY_KEY, membership);
-    }
+    // Finishing follows the grant, so that the store refunds a purchase that was never granted.
+    // Its failure loses nothing: the server acknowledges a granted purchase too.
+    await Promise.allSettled([billing.finishPurchase(purchase), queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY })]);
+    queryClient.setQueryData(MEMBERSHIP_QUERY_KEY, membership);
     return 'purchased';
   }
 

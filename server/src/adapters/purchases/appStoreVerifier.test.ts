@@ -20,6 +20,7 @@ test('returns an active subscription with its account token in lower case', asyn
     state: 'active',
     expiresAt: new Date(TRANSACTION.expiresDate),
     isAutoRenewing: true,
+    needsAcknowledgement: false,
   });
 });
 

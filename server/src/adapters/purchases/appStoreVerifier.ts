@@ -96,11 +96,14 @@ export function createAppStoreVerifier(settings: AppStoreSettings): PurchaseVeri
       state,
       expiresAt: new Date(gracePeriodEnd ?? transaction.expiresDate),
       isAutoRenewing: renewalInfo.autoRenewStatus === 1,
+      needsAcknowledgement: false,
     };
   }
 
   return {
     fetchSubscription,
+    // The App Store has no acknowledgement.
+    acknowledgeSubscription: () => Promise.resolve(),
     async verifyPurchase({ store, purchaseToken }) {
       const transaction = await readSignedData(purchaseToken, transactionSchema).catch((error: unknown) => {
         throw new PurchaseRefusedError('invalid_purchase', String(error));

@@ -54,13 +54,13 @@ export function createPurchaseVerifier(environment: Environment): PurchaseVerifi
     google_play: serviceAccount && createGooglePlayVerifier(serviceAccount, settings.GOOGLE_PLAY_API_URL),
   };
 
-  async function queryStore(
-    store: Store,
-    query: (verifier: PurchaseVerifier) => Promise<StoreSubscription>,
-  ): Promise<StoreSubscription> {
+  function getVerifier(store: Store): PurchaseVerifier {
     const verifier = verifiersByStore[store];
     if (!verifier) throw new PurchaseRefusedError('store_not_configured', `store=${store}`);
-    const subscription = await query(verifier);
+    return verifier;
+  }
+
+  function refuseTestPurchase(subscription: StoreSubscription): StoreSubscription {
     if (subscription.isTest && !settings.ALLOW_TEST_PURCHASES) {
       throw new PurchaseRefusedError('invalid_purchase', 'isTest=true ALLOW_TEST_PURCHASES=false');
     }
@@ -68,7 +68,8 @@ export function createPurchaseVerifier(environment: Environment): PurchaseVerifi
   }
 
   return {
-    verifyPurchase: purchase => queryStore(purchase.store, verifier => verifier.verifyPurchase(purchase)),
-    fetchSubscription: reference => queryStore(reference.store, verifier => verifier.fetchSubscription(reference)),
+    verifyPurchase: async purchase => refuseTestPurchase(await getVerifier(purchase.store).verifyPurchase(purchase)),
+    fetchSubscription: async reference => refuseTestPurchase(await getVerifier(reference.store).fetchSubscription(reference)),
+    acknowledgeSubscription: async reference => getVerifier(reference.store).acknowledgeSubscription(reference),
   };
 }

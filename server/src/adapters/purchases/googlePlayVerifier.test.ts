@@ -4,25 +4,24 @@ import { startGoogleApiMock } from '../../../test/mocks/googleApi.js';
 import { createPurchaseVerifier } from './createPurchaseVerifier.js';
 import { PurchaseRefusedError } from './purchaseVerifier.js';
 
-const TOKEN_PATH = '/androidpublisher/v3/applications/com.tallycrate.app/purchases/subscriptionsv2/tokens/token-1';
+const PURCHASES_PATH = '/androidpublisher/v3/applications/com.tallycrate.app/purchases';
 const LINE_ITEM = { productId: 'premium_monthly', expiryTime: '2027-02-10T00:00:00.123456Z' };
 const PURCHASE = {
   kind: 'androidpublisher#subscriptionPurchaseV2',
   subscriptionState: 'SUBSCRIPTION_STATE_ACTIVE',
+  acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
   externalAccountIdentifiers: { obfuscatedExternalAccountId: 'business-1' },
   lineItems: [{ ...LINE_ITEM, autoRenewingPlan: { autoRenewEnabled: true } }],
 };
 
-async function verifyToken(overrides = {}, status = 200) {
-  const router = Router().get(TOKEN_PATH, (_request, response) =>
-    response.status(status).json({ ...PURCHASE, ...overrides }),
-  );
+async function createVerifier(router: Router) {
   const mock = await startGoogleApiMock('https://www.googleapis.com/auth/androidpublisher', router);
-  const verifier = createPurchaseVerifier({
-    GOOGLE_PLAY_SERVICE_ACCOUNT: mock.serviceAccountJson,
-    GOOGLE_PLAY_API_URL: mock.url,
-  });
-  return verifier.verifyPurchase({ store: 'google_play', purchaseToken: 'token-1' });
+  return createPurchaseVerifier({ GOOGLE_PLAY_SERVICE_ACCOUNT: mock.serviceAccountJson, GOOGLE_PLAY_API_URL: mock.url });
+}
+
+async function verifyToken(overrides = {}, status = 200) {
+  const router = Router().get(`${PURCHASES_PATH}/subscriptionsv2/tokens/token-1`, (_request, response) => response.status(status).json({ ...PURCHASE, ...overrides }));
+  return (await createVerifier(router)).verifyPurchase({ store: 'google_play', purchaseToken: 'token-1' });
 }
 
 test('returns an active subscription with its account token', async () => {
@@ -34,6 +33,7 @@ test('returns an active subscription with its account token', async () => {
     state: 'active',
     expiresAt: new Date('2027-02-10T00:00:00.123Z'),
     isAutoRenewing: true,
+    needsAcknowledgement: true,
   });
 });
 
@@ -68,4 +68,17 @@ test('refuses a token that Google Play no longer knows', async () => {
 
 test('does not report an outage as a refused purchase', async () => {
   await expect(verifyToken({}, 503)).rejects.not.toBeInstanceOf(PurchaseRefusedError);
+});
+
+test('acknowledges a purchase by its product and token', async () => {
+  const paths: string[] = [];
+  const router = Router().post('/*path', (request, response) => {
+    paths.push(request.path);
+    response.sendStatus(204);
+  });
+  const verifier = await createVerifier(router);
+
+  await verifier.acknowledgeSubscription({ store: 'google_play', subscriptionId: 'token-1', isTest: false });
+
+  expect(paths).toEqual([`${PURCHASES_PATH}/subscriptions/premium_monthly/tokens/token-1:acknowledge`]);
 });

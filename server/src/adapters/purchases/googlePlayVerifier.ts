@@ -23,6 +23,7 @@ const STATES: Partial<Record<string, StoreSubscription['state']>> = {
 
 const subscriptionPurchaseSchema = z.object({
   subscriptionState: z.string(),
+  acknowledgementState: z.string().optional(),
   testPurchase: z.object({}).nullish(),
   externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).nullish(),
   lineItems: z.array(
@@ -54,20 +55,21 @@ function toSubscription(
     state: STATES[purchase.subscriptionState] ?? 'expired',
     expiresAt: new Date(lineItem.expiryTime),
     isAutoRenewing: lineItem.autoRenewingPlan?.autoRenewEnabled ?? false,
+    needsAcknowledgement: purchase.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
   };
 }
 
 export function createGooglePlayVerifier(serviceAccount: ServiceAccount, baseUrl: string): PurchaseVerifier {
   const tokenSource = createAccessTokenSource(serviceAccount, SCOPE);
-  const tokensUrl = `${baseUrl}/androidpublisher/v3/applications/${APP_ID}/purchases/subscriptionsv2/tokens`;
+  const purchasesUrl = `${baseUrl}/androidpublisher/v3/applications/${APP_ID}/purchases`;
 
-  /** Calls purchases.subscriptionsv2.get of the Google Play Developer API. */
-  async function fetchByToken(purchaseToken: string): Promise<StoreSubscription> {
-    const response = await fetch(`${tokensUrl}/${encodeURIComponent(purchaseToken)}`, {
+  async function sendRequest(method: 'GET' | 'POST', path: string): Promise<Response> {
+    const response = await fetch(`${purchasesUrl}/${path}`, {
+      method,
       headers: { authorization: `Bearer ${await tokenSource.getAccessToken()}` },
       signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
     });
-    if (response.ok) return toSubscription(purchaseToken, subscriptionPurchaseSchema.parse(await response.json()));
+    if (response.ok) return response;
 
     const detail = `status=${response.status} body=${await response.text()}`;
     if (INVALID_TOKEN_STATUSES.includes(response.status)) throw new PurchaseRefusedError('invalid_purchase', detail);
@@ -75,8 +77,17 @@ export function createGooglePlayVerifier(serviceAccount: ServiceAccount, baseUrl
     throw new Error(`Google Play request failed: ${detail}`);
   }
 
+  async function fetchByToken(purchaseToken: string): Promise<StoreSubscription> {
+    const response = await sendRequest('GET', `subscriptionsv2/tokens/${encodeURIComponent(purchaseToken)}`);
+    return toSubscription(purchaseToken, subscriptionPurchaseSchema.parse(await response.json()));
+  }
+
   return {
     verifyPurchase: purchase => fetchByToken(purchase.purchaseToken),
     fetchSubscription: reference => fetchByToken(reference.subscriptionId),
+    async acknowledgeSubscription({ subscriptionId }) {
+      const path = `subscriptions/${PREMIUM_PRODUCT_ID}/tokens/${encodeURIComponent(subscriptionId)}:acknowledge`;
+      await (await sendRequest('POST', path)).body?.cancel();
+    },
   };
 }

@@ -25,6 +25,8 @@ export interface StoreSubscription extends SubscriptionReference {
   /** The end of the paid period or of the grace period. */
   expiresAt: Date;
   isAutoRenewing: boolean;
+  /** Google Play refunds a purchase that is not acknowledged within three days. */
+  needsAcknowledgement: boolean;
 }
 
 /** A definite refusal. Any other error means that the store gave no answer, and a retry can succeed. */
@@ -37,8 +39,9 @@ export class PurchaseRefusedError extends Error {
   }
 }
 
-/** Both functions return what the store says now, not what it said at the time of purchase. */
+/** A subscription is what the store says now, not what it said at the time of purchase. */
 export interface PurchaseVerifier {
   verifyPurchase(purchase: StorePurchase): Promise<StoreSubscription>;
   fetchSubscription(reference: SubscriptionReference): Promise<StoreSubscription>;
+  acknowledgeSubscription(reference: SubscriptionReference): Promise<void>;
 }

@@ -33,6 +33,14 @@ test('grants premium for a verified purchase', async () => {
   expect(body).toMatchObject({ plan: 'premium', subscription: { state: 'active', isAutoRenewing: true } });
 });
 
+test('acknowledges a granted purchase with its store', async () => {
+  const customer = await createCustomer();
+
+  await customer.submitPurchase();
+
+  expect(purchaseVerifier.acknowledgedTokens).toContain(customer.token);
+});
+
 test('lets only an admin submit a purchase', async () => {
   const customer = await createCustomer(['buyer', 'approver']);
 

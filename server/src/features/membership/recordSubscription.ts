@@ -30,15 +30,15 @@ function computeSchedule(
 
 /** Stores the store's answer and updates the plan. Returns undefined if the subscription is another business's. */
 export async function recordSubscription(
-  { database, clock }: ServerContext,
+  { database, clock, purchaseVerifier, logger }: ServerContext,
   businessId: string,
   subscription: StoreSubscription,
 ): Promise<Business | undefined> {
-  const { accountToken, ...storeFields } = subscription;
+  const { accountToken, needsAcknowledgement, ...storeFields } = subscription;
   if (accountToken !== null && accountToken !== businessId) return undefined;
   const values = { ...storeFields, ...computeSchedule(subscription, clock.now()), businessId };
 
-  return runTransaction(database, async transaction => {
+  const business = await runTransaction(database, async transaction => {
     await lockBusiness(transaction, businessId);
     const { rowCount } = await transaction
       .insert(subscriptions)
@@ -64,4 +64,12 @@ export async function recordSubscription(
         .returning(),
     );
   });
+
+  if (business && values.entitledUntil && needsAcknowledgement) {
+    // The grant stands after a failure, and the next check acknowledges again.
+    await purchaseVerifier
+      .acknowledgeSubscription(subscription)
+      .catch((error: unknown) => logger.warn({ err: error, businessId }, 'Purchase acknowledgement failed'));
+  }
+  return business;
 }
