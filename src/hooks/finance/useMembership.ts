@@ -34,7 +34,10 @@ export function usePurchaseMutation(): UseMutationResult<PurchaseOutcome, Error,
     const membership = await submitPurchase(purchase);
     // Finishing follows the grant, so that the store refunds a purchase that was never granted.
     // Its failure loses nothing: the server acknowledges a granted purchase too.
-    await Promise.allSettled([billing.finishPurchase(purchase), queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY })]);
+    await Promise.allSettled([
+      billing.finishPurchase(purchase),
+      queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY }),
+    ]);
     queryClient.setQueryData(MEMBERSHIP_QUERY_KEY, membership);
     return 'purchased';
   }

@@ -69,7 +69,8 @@ export function createPurchaseVerifier(environment: Environment): PurchaseVerifi
 
   return {
     verifyPurchase: async purchase => refuseTestPurchase(await getVerifier(purchase.store).verifyPurchase(purchase)),
-    fetchSubscription: async reference => refuseTestPurchase(await getVerifier(reference.store).fetchSubscription(reference)),
+    fetchSubscription: async reference =>
+      refuseTestPurchase(await getVerifier(reference.store).fetchSubscription(reference)),
     acknowledgeSubscription: async reference => getVerifier(reference.store).acknowledgeSubscription(reference),
   };
 }

@@ -16,11 +16,16 @@ const PURCHASE = {
 
 async function createVerifier(router: Router) {
   const mock = await startGoogleApiMock('https://www.googleapis.com/auth/androidpublisher', router);
-  return createPurchaseVerifier({ GOOGLE_PLAY_SERVICE_ACCOUNT: mock.serviceAccountJson, GOOGLE_PLAY_API_URL: mock.url });
+  return createPurchaseVerifier({
+    GOOGLE_PLAY_SERVICE_ACCOUNT: mock.serviceAccountJson,
+    GOOGLE_PLAY_API_URL: mock.url,
+  });
 }
 
 async function verifyToken(overrides = {}, status = 200) {
-  const router = Router().get(`${PURCHASES_PATH}/subscriptionsv2/tokens/token-1`, (_request, response) => response.status(status).json({ ...PURCHASE, ...overrides }));
+  const router = Router().get(`${PURCHASES_PATH}/subscriptionsv2/tokens/token-1`, (_request, response) =>
+    response.status(status).json({ ...PURCHASE, ...overrides }),
+  );
   return (await createVerifier(router)).verifyPurchase({ store: 'google_play', purchaseToken: 'token-1' });
 }
 

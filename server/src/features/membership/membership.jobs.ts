@@ -12,7 +12,14 @@ import { recordSubscription } from './recordSubscription.js';
 async function fetchCurrentState(context: ServerContext, stored: Subscription): Promise<StoreSubscription | undefined> {
   const { store, subscriptionId, isTest, expiresAt } = stored;
   const reference = { store, subscriptionId, isTest };
-  const ended = { ...reference, accountToken: null, state: 'expired', expiresAt, isAutoRenewing: false, needsAcknowledgement: false } as const;
+  const ended = {
+    ...reference,
+    accountToken: null,
+    state: 'expired',
+    expiresAt,
+    isAutoRenewing: false,
+    needsAcknowledgement: false,
+  } as const;
   try {
     const subscription = await context.purchaseVerifier.fetchSubscription(reference);
     return (subscription.accountToken ?? stored.businessId) === stored.businessId ? subscription : ended;

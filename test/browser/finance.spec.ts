@@ -1,0 +1,110 @@
+import type { Database } from '../../server/src/database/database.js';
+import { createBusiness, createMember, FAR_FUTURE } from '../../server/test/factories/accounts.js';
+import { createAddress } from '../../server/test/factories/addresses.js';
+import { createCategory, createProduct } from '../../server/test/factories/catalog.js';
+import { createOrder } from '../../server/test/factories/orders.js';
+import { chooseDocument, fillExemptionForm } from './support/financeSteps.js';
+import { expect, test } from './support/fixtures.js';
+
+async function createAdmin(database: Database, premiumUntil: Date | null = null) {
+  const business = await createBusiness(database, { premiumUntil });
+  await createAddress(database, business);
+  return createMember(database, business, { roles: ['admin', 'buyer'] });
+}
+
+test('acceptance 8: Dashboard lock', async ({ page, app, database }) => {
+  await app.signIn(await createAdmin(database));
+
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await page.getByRole('button', { name: 'Dashboard' }).click();
+
+  await expect(page.getByRole('button', { name: 'Unlock with Premium' })).toBeVisible();
+});
+
+test('buying premium unlocks the dashboard', async ({ page, app, database }) => {
+  const admin = await createAdmin(database);
+  await createOrder(database, admin);
+  await app.signIn(admin, '/app/dashboard');
+
+  await page.getByRole('button', { name: 'Unlock with Premium' }).click();
+  await page.getByRole('button', { name: 'Subscribe for $49.99 a month' }).click();
+  await page.getByRole('button', { name: 'Open the dashboard' }).click();
+
+  await expect(page.getByRole('button', { name: /\d{4}, \$10\.00$/ })).toBeVisible();
+});
+
+test("a category's row opens only the orders behind it", async ({ page, app, database }) => {
+  const admin = await createAdmin(database, FAR_FUTURE);
+  const category = await createCategory(database);
+  const product = await createProduct(database, { categoryId: category.id, basePriceCents: 4200 });
+  const order = await createOrder(database, admin, { lines: [{ productId: product.id, quantity: 1 }] });
+  await createOrder(database, admin);
+  await app.signIn(admin, '/app/dashboard');
+
+  await page.getByRole('button', { name: category.name }).click();
+
+  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toContainText([order.number]);
+  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toHaveCount(1);
+});
+
+test('an admin on the standard plan shares the export', async ({ page, app, database }) => {
+  const admin = await createAdmin(database);
+  const order = await createOrder(database, admin);
+  await app.signIn(admin, '/app/dashboard');
+
+  await page.getByRole('button', { name: 'Export order lines' }).click();
+  await page.getByRole('radio', { name: 'This month' }).click();
+  await page.getByRole('button', { name: 'Export CSV' }).click();
+
+  const readSharedFiles = () =>
+    page.evaluate(() =>
+      Promise.all(window.fakeDevice.shareSheet.sharedFiles.map(async file => (await fetch(file.uri)).text())),
+    );
+  await expect.poll(readSharedFiles).toEqual([expect.stringContaining(`,${order.number},placed,`)]);
+});
+
+test('an uploaded exemption shows as approved after the operator approves it', async ({
+  page,
+  app,
+  database,
+  connectApi,
+  operatorApi,
+}) => {
+  const admin = await createAdmin(database);
+  await app.signIn(admin, '/app/settings/exemptions');
+  await page.getByRole('button', { name: 'Add a certificate' }).click();
+  await fillExemptionForm(page);
+  await page.getByRole('button', { name: 'Send for review' }).click();
+  await expect(page.getByText('In review')).toBeVisible();
+
+  const { items } = await (await (await connectApi(admin)).get('/exemptions')).json();
+  await operatorApi.post(`/operator/exemptions/${items[0].id}/approve`);
+  await page.goto('/app/settings/exemptions');
+
+  await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+});
+
+test('a credential-only product leads to the upload of its credential', async ({ page, app, database }) => {
+  const product = await createProduct(database, { requiresCredential: 'dental_license' });
+  await app.signIn(await createAdmin(database), `/app/products/${product.id}`);
+
+  await page.getByRole('button', { name: 'Add a credential' }).first().click();
+  await page.getByText('Dental license needed').waitFor();
+  await page.getByRole('button', { name: 'Add a credential' }).click();
+  await chooseDocument(page);
+  await page.getByRole('button', { name: 'Send for review' }).click();
+
+  await expect(page.getByRole('button', { name: 'Withdraw Dental license' })).toBeVisible();
+});
+
+test("connecting a partner syncs today's order", async ({ page, app, database }) => {
+  const admin = await createAdmin(database);
+  await createOrder(database, admin);
+  await app.signIn(admin, '/app/settings/accounting');
+
+  await page.getByRole('button', { name: 'Connect a partner' }).click();
+  await page.getByLabel('Webhook address').fill('https://books.example.test/hooks');
+  await page.getByRole('button', { name: 'Connect', exact: true }).click();
+
+  await expect(page.getByText('Last synced')).toBeVisible();
+});
