@@ -36,6 +36,7 @@ export const ACCOUNTS_LINK_PATHS: PathConfigMap<AccountsParamList> = {
   AcceptInvite: 'invite',
   ResetPassword: 'reset-password',
   Team: 'team',
+  NotificationSettings: 'settings/notifications',
 };
 
 export function renderMenuTab(): ReactElement {
