@@ -3,7 +3,6 @@ import type { MemberContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';
 import { deleteMemberDocuments } from '../credentials/deleteMemberDocuments.js';
 import { deleteMemberReviews } from '../reviews/deleteReviews.js';
-import { getOtherAdmin } from '../team/admins.js';
 import { deactivateMember } from '../team/removeMember.js';
 import { members, users, type User } from './accounts.tables.js';
 import { lockBusiness } from './businesses.js';
@@ -29,8 +28,7 @@ export async function deleteAccount(context: MemberContext, currentPassword: str
   await runTransaction(context.database, async transaction => {
     await lockBusiness(transaction, context.business.id);
     await lockConfirmedUser(transaction, user);
-    const remainingAdmin = await getOtherAdmin(transaction, context.member);
-    await deactivateMember(transaction, context, context.member, remainingAdmin);
+    await deactivateMember(transaction, context, context.member);
     await eraseUser(transaction, user);
   });
 }

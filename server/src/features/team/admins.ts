@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, ne, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
@@ -19,16 +19,10 @@ export async function lockBusinessAsAdmin(transaction: Transaction, context: Mem
   return business;
 }
 
-/** Returns the longest-serving admin besides `member`, or refuses with 409. The caller holds the business's lock. */
-export async function getOtherAdmin(transaction: Transaction, member: Member): Promise<Member> {
-  const [admin] = await transaction
-    .select()
-    .from(members)
-    .where(and(isActiveAdmin(member.businessId), ne(members.id, member.id)))
-    .orderBy(members.createdAt)
-    .limit(1);
-  if (!admin) {
+/** The caller holds the business's lock. Roles are read here, since `member` can predate the lock. */
+export async function assertNotLastAdmin(transaction: Transaction, member: Member): Promise<void> {
+  const admins = await transaction.select({ id: members.id }).from(members).where(isActiveAdmin(member.businessId)).limit(2);
+  if (admins.length === 1 && admins[0]?.id === member.id) {
     throw new ApiError(409, 'last_admin', "You're the last admin. Make someone else an admin first.");
   }
-  return admin;
 }

@@ -6,17 +6,17 @@ import { reroutePendingOrders } from '../approvals/reroutePendingOrders.js';
 import { revokeMemberSessions } from '../auth/sessions.js';
 import { carts } from '../cart/cart.tables.js';
 import { cancelPendingOrdersOfBuyer } from '../orders/closePendingOrder.js';
-import { getOtherAdmin, lockBusinessAsAdmin } from './admins.js';
+import { assertNotLastAdmin, lockBusinessAsAdmin } from './admins.js';
 import { invites } from './team.tables.js';
 import { getTeamRow } from './teamMembers.js';
 
-/** Ends a membership, and passes its shared lists to `successor`. The caller holds the business's lock. */
+/** Ends a membership. The caller holds the business's lock. */
 export async function deactivateMember(
   transaction: Transaction,
   context: MemberContext,
   member: Member,
-  successor: Member,
 ): Promise<void> {
+  await assertNotLastAdmin(transaction, member);
   await transaction.update(members).set({ status: 'removed' }).where(eq(members.id, member.id));
   await transaction.delete(invites).where(eq(invites.memberId, member.id));
   await transaction.delete(carts).where(eq(carts.memberId, member.id));
@@ -29,7 +29,6 @@ export async function removeMember(context: MemberContext, memberId: string): Pr
   await runTransaction(context.database, async transaction => {
     const business = await lockBusinessAsAdmin(transaction, context);
     const { member } = await getTeamRow(transaction, business.id, memberId);
-    const successor = member.id === context.member.id ? await getOtherAdmin(transaction, member) : context.member;
-    await deactivateMember(transaction, context, member, successor);
+    await deactivateMember(transaction, context, member);
   });
 }

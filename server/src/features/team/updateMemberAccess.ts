@@ -3,7 +3,7 @@ import type { MemberContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { members } from '../accounts/accounts.tables.js';
 import { reroutePendingOrders } from '../approvals/reroutePendingOrders.js';
-import { getOtherAdmin, lockBusinessAsAdmin } from './admins.js';
+import { assertNotLastAdmin, lockBusinessAsAdmin } from './admins.js';
 import type { MemberAccess, TeamMember } from './team.schemas.js';
 import { getTeamRow, toTeamMember } from './teamMembers.js';
 
@@ -15,7 +15,7 @@ export async function updateMemberAccess(
   return runTransaction(context.database, async transaction => {
     const business = await lockBusinessAsAdmin(transaction, context);
     const row = await getTeamRow(transaction, business.id, memberId);
-    if (!access.roles.includes('admin')) await getOtherAdmin(transaction, row.member);
+    if (!access.roles.includes('admin')) await assertNotLastAdmin(transaction, row.member);
 
     await transaction.update(members).set(access).where(eq(members.id, memberId));
     await reroutePendingOrders(transaction, context.business.id);
