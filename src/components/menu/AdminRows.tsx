@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/core/useMember';
+import { useHasSyncFailed } from '../../hooks/finance/useAccounting';
 import { useTeamQuery } from '../../hooks/team/useTeam';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatCount } from '../../utils/text';
@@ -10,6 +11,7 @@ import { ListRow } from '../shared/ListRow';
 export function AdminRows(): ReactElement {
   const navigation = useAppNavigation();
   const isPremium = useMember().business.plan === 'premium';
+  const hasSyncFailed = useHasSyncFailed();
   const memberCount = useTeamQuery().data?.pages[0]?.activeCount;
 
   return (
@@ -27,7 +29,7 @@ export function AdminRows(): ReactElement {
         onPress={() => navigation.navigate('Team')}
       />
       <ListRow icon="shield-check-outline" title="Policies" onPress={() => navigation.navigate('Policies')} />
-      <ListRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
+      <ListRow icon="cog-outline" title="Settings" trailing={hasSyncFailed && <Badge label="Sync failed" icon="sync-alert" tone="error" />} onPress={() => navigation.navigate('Settings')} />
     </ListGroup>
   );
 }

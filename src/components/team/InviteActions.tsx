@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
-import { useResendInvite } from '../../hooks/team/useResendInvite';
 import { useTeamMutation } from '../../hooks/team/useTeam';
-import { revokeInvite } from '../../services/api/team.service';
+import { resendInvite, revokeInvite } from '../../services/api/team.service';
 import { getErrorMessage } from '../../services/core/apiError';
+import { showToast } from '../../store/toast.store';
 import type { TeamMember } from '../../types/team';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { ListGroup } from '../shared/ListGroup';
@@ -12,8 +12,15 @@ import { ListRow } from '../shared/ListRow';
 export function InviteActions({ member, onRevoked }: { member: TeamMember; onRevoked: () => void }): ReactElement {
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { resendInvite, isResending } = useResendInvite();
+  const resend = useTeamMutation(resendInvite);
   const revocation = useTeamMutation(revokeInvite);
+
+  function sendNewInvite(): void {
+    resend.mutate(member.id, {
+      onSuccess: () => showToast(`New invite sent to ${member.email}`),
+      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    });
+  }
 
   function closeSheet(): void {
     setIsConfirming(false);
@@ -25,10 +32,10 @@ export function InviteActions({ member, onRevoked }: { member: TeamMember; onRev
       <ListGroup>
         <ListRow
           icon="email-sync-outline"
-          title={isResending ? 'Sending…' : 'Resend invite'}
+          title={resend.isPending ? 'Sending…' : 'Resend invite'}
           hasChevron={false}
-          isDisabled={isOffline || isResending}
-          onPress={() => resendInvite(member.id)}
+          isDisabled={isOffline || resend.isPending}
+          onPress={sendNewInvite}
         />
         <ListRow
           icon="email-remove-outline"

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useCloseScreen } from '../../hooks/core/useCloseScreen';
+import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useMember } from '../../hooks/core/useMember';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useTeamMutation } from '../../hooks/team/useTeam';
 import { updateMemberAccess } from '../../services/api/team.service';
-import { showToast } from '../../store/toast.store';
 import type { MemberAccess, TeamMember } from '../../types/team';
 import { memberAccessSchema } from '../../utils/accountSchemas';
 import { formatAmountInput } from '../../utils/amountInput';
@@ -22,7 +21,8 @@ import { RemoveMemberAction } from './RemoveMemberAction';
 
 export function TeamMemberForm({ member }: { member: TeamMember }): ReactElement {
   const isSelf = useMember().id === member.id;
-  const { isClosing, closeScreen } = useCloseScreen();
+  const [outcomeMessage, setOutcomeMessage] = useState('');
+  useGoBackWhenSaved(outcomeMessage !== '', outcomeMessage);
   const accessUpdate = useTeamMutation((access: MemberAccess) => updateMemberAccess(member.id, access));
   const form = useForm({
     resolver: zodResolver(memberAccessSchema),
@@ -30,20 +30,15 @@ export function TeamMemberForm({ member }: { member: TeamMember }): ReactElement
   });
   const { isDirty } = form.formState;
 
-  function closeWithToast(message: string): void {
-    showToast(message);
-    closeScreen();
-  }
-
   const submitForm = useSubmitHandler(form, async access => {
     await accessUpdate.mutateAsync(access);
-    closeWithToast('Changes saved');
+    setOutcomeMessage('Changes saved');
   });
 
   return (
     <FormScreen
       title={member.invite ? 'Invite' : 'Team member'}
-      hasUnsavedChanges={isDirty && !isClosing}
+      hasUnsavedChanges={isDirty && outcomeMessage === ''}
       footer={<SubmitButton control={form.control} label="Save changes" isDisabled={!isDirty} onPress={submitForm} />}
     >
       {member.invite ? (
@@ -51,7 +46,7 @@ export function TeamMemberForm({ member }: { member: TeamMember }): ReactElement
           <ProfileCard name={member.email} subtitle="Hasn't joined yet">
             <InviteBadge invite={member.invite} />
           </ProfileCard>
-          <InviteActions member={member} onRevoked={() => closeWithToast('Invite revoked')} />
+          <InviteActions member={member} onRevoked={() => setOutcomeMessage('Invite revoked')} />
         </>
       ) : (
         <ProfileCard name={member.displayName} subtitle={member.email} />
@@ -63,7 +58,7 @@ export function TeamMemberForm({ member }: { member: TeamMember }): ReactElement
         <Notice tone="neutral" message="This is you. Without the Admin role you can no longer manage the team." />
       )}
       {!member.invite && !isSelf && (
-        <RemoveMemberAction member={member} onRemoved={() => closeWithToast(`${member.displayName} was removed`)} />
+        <RemoveMemberAction member={member} onRemoved={() => setOutcomeMessage(`${member.displayName} was removed`)} />
       )}
     </FormScreen>
   );

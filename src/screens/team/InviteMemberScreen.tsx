@@ -7,13 +7,11 @@ import { Button } from '../../components/shared/Button';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { SubmitButton } from '../../components/shared/SubmitButton';
 import { AccessFields } from '../../components/team/AccessFields';
-import { useCloseScreen } from '../../hooks/core/useCloseScreen';
+import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
-import { useResendInvite } from '../../hooks/team/useResendInvite';
 import { useTeamMutation } from '../../hooks/team/useTeam';
-import { inviteMember } from '../../services/api/team.service';
-import { hasErrorCode } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { inviteMember, resendInvite } from '../../services/api/team.service';
+import { getErrorMessage, hasErrorCode } from '../../services/core/apiError';
 import { emailSchema, memberAccessSchema } from '../../utils/accountSchemas';
 
 const formSchema = memberAccessSchema.extend({ email: emailSchema });
@@ -24,9 +22,10 @@ function getOpenInviteId(error: unknown): string | undefined {
 }
 
 export function InviteMemberScreen(): ReactElement {
-  const { isClosing, closeScreen } = useCloseScreen();
   const invitation = useTeamMutation(inviteMember);
-  const { resendInvite, isResending } = useResendInvite();
+  const resend = useTeamMutation(resendInvite);
+  const invitedMember = invitation.data ?? resend.data;
+  useGoBackWhenSaved(invitedMember !== undefined, `Invite sent to ${invitedMember?.email}`);
   const form = useForm<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', roles: ['buyer'], approvalLimitCents: '' },
@@ -34,16 +33,12 @@ export function InviteMemberScreen(): ReactElement {
   const email = useWatch({ control: form.control, name: 'email' });
   const openInviteId = invitation.variables?.email === email.trim() ? getOpenInviteId(invitation.error) : undefined;
 
-  const submitForm = useSubmitHandler(form, async invite => {
-    const member = await invitation.mutateAsync(invite);
-    showToast(`Invite sent to ${member.email}`);
-    closeScreen();
-  });
+  const submitForm = useSubmitHandler(form, invitation.mutateAsync);
 
   return (
     <FormScreen
       title="Invite a colleague"
-      hasUnsavedChanges={form.formState.isDirty && !isClosing}
+      hasUnsavedChanges={form.formState.isDirty && !invitedMember}
       footer={<SubmitButton control={form.control} label="Send invite" icon="send-outline" onPress={submitForm} />}
     >
       <EmailField
@@ -61,8 +56,8 @@ export function InviteMemberScreen(): ReactElement {
           icon="email-sync-outline"
           variant="tinted"
           size="medium"
-          isLoading={isResending}
-          onPress={() => resendInvite(openInviteId, closeScreen)}
+          isLoading={resend.isPending}
+          onPress={() => resend.mutate(openInviteId, { onError: error => form.setError('root', { message: getErrorMessage(error) }) })}
         />
       )}
       <FormProvider {...form}>
