@@ -20,7 +20,9 @@ export function formatTimeZone(timeZone: string): string {
 
 /** The current zone comes first, then the common ones, then the rest by label. */
 export function buildTimeZoneOptions(timeZones: string[], currentTimeZone: string): { value: string; label: string }[] {
-  const sortedZones = [...timeZones].sort((left, right) => (formatTimeZone(left) < formatTimeZone(right) ? -1 : 1));
+  const sortedZones = [...timeZones].sort((left, right) =>
+    formatTimeZone(left).toLowerCase() < formatTimeZone(right).toLowerCase() ? -1 : 1,
+  );
   const orderedZones = new Set([currentTimeZone, ...Object.keys(COMMON_ZONE_LABELS), ...sortedZones]);
   return [...orderedZones].map(timeZone => ({ value: timeZone, label: formatTimeZone(timeZone) }));
 }

@@ -23,7 +23,11 @@ test('signing up through the e-mailed link opens an empty business', async ({ pa
   await expect(page.getByText("It's just you so far")).toBeVisible();
 });
 
-test('a password reset through the e-mailed link signs in, and the link then expires', async ({ page, app, database }) => {
+test('a password reset through the e-mailed link signs in, and the link then expires', async ({
+  page,
+  app,
+  database,
+}) => {
   const member = await createMember(database, await createBusiness(database));
   await page.goto('/');
   await page.getByRole('button', { name: 'Forgot password?' }).click();

@@ -12,6 +12,13 @@ scene('menu', async ({ page, app, capture }) => {
     await capture(`menu-${login}`);
   }
 
+  await app.editReplies('GET /approvals/count', () => ({ waitingCount: 3 }));
+  await app.editReplies('GET /accounting', (status: object) => ({ ...status, failedCount: 1 }));
+  await page.reload();
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await page.getByText('Sync failed').last().waitFor();
+  await capture('menu-badges');
+
   await app.setOffline(true);
   await page.getByRole('alert').waitFor();
   await capture('menu-offline');

@@ -1,4 +1,4 @@
-import { createUser } from '../../server/test/factories/accounts.js';
+import { createBusiness, createMember, createUser } from '../../server/test/factories/accounts.js';
 import { createEmailAddress } from '../../server/test/factories/team.js';
 import { submitSignUp } from '../browser/support/accountSteps.js';
 import { waitForLink } from '../browser/support/mailbox.js';
@@ -55,9 +55,9 @@ scene('password reset', async ({ page, app, database, capture }) => {
   await capture('reset-password-expired');
 });
 
-scene('invite link', async ({ page, app, connectApi, capture }) => {
+scene('invite link', async ({ page, app, database, connectApi, capture }) => {
   const api = await connectApi('admin@example.com');
-  const email = 'solo@example.com';
+  const { email } = await createMember(database, await createBusiness(database, { name: 'Juniper Bookkeeping' }));
   const invite = await api.post('/team/invites', { data: { email, roles: ['buyer', 'approver'], approvalLimitCents: 50_000 } });
   const link = await waitForLink(page, email, 'invite');
   await page.goto(link);

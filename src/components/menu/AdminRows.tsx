@@ -29,7 +29,12 @@ export function AdminRows(): ReactElement {
         onPress={() => navigation.navigate('Team')}
       />
       <ListRow icon="shield-check-outline" title="Policies" onPress={() => navigation.navigate('Policies')} />
-      <ListRow icon="cog-outline" title="Settings" trailing={hasSyncFailed && <Badge label="Sync failed" icon="sync-alert" tone="error" />} onPress={() => navigation.navigate('Settings')} />
+      <ListRow
+        icon="cog-outline"
+        title="Settings"
+        trailing={hasSyncFailed && <Badge label="Sync failed" icon="sync-alert" tone="error" />}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </ListGroup>
   );
 }

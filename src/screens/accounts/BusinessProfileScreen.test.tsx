@@ -9,7 +9,10 @@ const TIME_ZONE_ROUTE = { 'GET /time-zones': { items: ['UTC'], nextCursor: null 
 
 test('saving sends the whole profile', async () => {
   const member = buildMember();
-  const { api } = await renderScreen(BusinessProfileScreen, { member, routes: { ...TIME_ZONE_ROUTE, 'PUT /business': member } });
+  const { api } = await renderScreen(BusinessProfileScreen, {
+    member,
+    routes: { ...TIME_ZONE_ROUTE, 'PUT /business': member },
+  });
   await fillField('Business name', 'Elm Studio');
 
   await pressButton('Save changes');

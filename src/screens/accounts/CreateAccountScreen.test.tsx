@@ -19,7 +19,9 @@ test('submitting requests the link and asks the user to check their e-mail', asy
   const api = await submitSignUp();
 
   expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen();
-  expect(api.getRequests('POST /sign-ups')).toMatchObject([{ body: { businessName: 'Elm School', businessType: 'school' } }]);
+  expect(api.getRequests('POST /sign-ups')).toMatchObject([
+    { body: { businessName: 'Elm School', businessType: 'school' } },
+  ]);
 });
 
 test('going back to correct the address keeps the input', async () => {

@@ -49,12 +49,12 @@ export function NotificationSettingsScreen(): ReactElement {
               isCompact
               illustration="notifications"
               title="Notifications are off"
-              message="Allow them for Tallycrate in your phone's Settings. Until then, updates reach you by e-mail."
+              message="Allow them for Tallycrate in your phone's Settings."
             />
           </Card>
         )}
         {isGranted && <Notice tone="success" message="Notifications are allowed on this phone." />}
-        <ListGroup title="On this phone" footnote={`These updates are always e-mailed to ${email} too.`}>
+        <ListGroup title="Notify me about" footnote={`These updates are always e-mailed to ${email} too.`}>
           <SwitchRow
             icon="clipboard-check-outline"
             iconTone="brand"

@@ -5,7 +5,11 @@ import { pressButton } from '../../../test/support/userActions';
 import { ResetPasswordScreen } from './ResetPasswordScreen';
 
 const renderLink = (previewReply: unknown, params?: object) =>
-  renderScreen(ResetPasswordScreen, { member: null, params, routes: { 'POST /password-resets/preview': previewReply } });
+  renderScreen(ResetPasswordScreen, {
+    member: null,
+    params,
+    routes: { 'POST /password-resets/preview': previewReply },
+  });
 
 test('an expired link offers a new one', async () => {
   const { navigationActions } = await renderLink(buildErrorReply(410, 'link_expired', 'Expired.'), { token: 'abc' });

@@ -57,7 +57,11 @@ export function InviteMemberScreen(): ReactElement {
           variant="tinted"
           size="medium"
           isLoading={resend.isPending}
-          onPress={() => resend.mutate(openInviteId, { onError: error => form.setError('root', { message: getErrorMessage(error) }) })}
+          onPress={() =>
+            resend.mutate(openInviteId, {
+              onError: error => form.setError('root', { message: getErrorMessage(error) }),
+            })
+          }
         />
       )}
       <FormProvider {...form}>

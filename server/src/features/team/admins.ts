@@ -21,7 +21,11 @@ export async function lockBusinessAsAdmin(transaction: Transaction, context: Mem
 
 /** The caller holds the business's lock. Roles are read here, since `member` can predate the lock. */
 export async function assertNotLastAdmin(transaction: Transaction, member: Member): Promise<void> {
-  const admins = await transaction.select({ id: members.id }).from(members).where(isActiveAdmin(member.businessId)).limit(2);
+  const admins = await transaction
+    .select({ id: members.id })
+    .from(members)
+    .where(isActiveAdmin(member.businessId))
+    .limit(2);
   if (admins.length === 1 && admins[0]?.id === member.id) {
     throw new ApiError(409, 'last_admin', "You're the last admin. Make someone else an admin first.");
   }
