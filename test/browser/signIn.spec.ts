@@ -25,9 +25,10 @@ test('an account without a business is refused', async ({ page, database }) => {
 test('a member whose session was revoked returns to Sign-in with an explanation', async ({ page, app, database }) => {
   const member = await createMember(database, await createBusiness(database));
   await app.signIn(member);
+  await page.getByRole('tab', { name: 'Orders' }).waitFor();
   await database.$client.query('delete from sessions where member_id = $1', [member.id]);
 
-  await page.reload();
+  await app.openLink('/app/cart');
 
   await expect(page.getByText('You were signed out.')).toBeVisible();
 });

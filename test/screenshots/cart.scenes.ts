@@ -10,6 +10,8 @@ scene('cart', async ({ page, app, database, capture }) => {
   await app.signIn(buyer, '/app/cart');
   await page.getByText('Your business prefers').waitFor();
   await capture('filled');
+  await page.getByRole('button', { name: /^Swap/ }).evaluate(button => button.scrollIntoView());
+  await capture('swap');
 
   await app.setOffline(true);
   await capture('offline');

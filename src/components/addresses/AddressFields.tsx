@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
+import { Platform } from 'react-native';
 import type { AddressInput, Region } from '../../types/checkout';
 import { formatWeekday } from '../../utils/addresses';
 import { FormTextField } from '../shared/FormTextField';
@@ -32,7 +33,7 @@ export function AddressFields({ form: { control, setFocus }, regions }: AddressF
         control={control}
         name="label"
         label="Name"
-        placeholder="Head office"
+        placeholder="Such as Head office"
         maxLength={60}
         {...getNextFieldProps('lines')}
       />
@@ -49,7 +50,7 @@ export function AddressFields({ form: { control, setFocus }, regions }: AddressF
         control={control}
         name="city"
         label="City"
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         autoCapitalize="words"
         maxLength={100}

@@ -13,7 +13,7 @@ export function NoAddressState({ isCompact }: { isCompact?: boolean }): ReactEle
     <EmptyState
       illustration="addresses"
       title="No delivery address yet"
-      message={isAdmin ? 'Add the place where your orders should arrive.' : 'Ask an admin of your business to add one.'}
+      message={isAdmin ? 'Tell us where to bring your orders.' : 'Ask an admin of your business to add one.'}
       action={
         isAdmin
           ? {

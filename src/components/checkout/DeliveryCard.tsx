@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../services/core/apiError';
 import { showToast } from '../../store/toast.store';
 import { spacing } from '../../theme/spacing';
 import type { Address, DeliveryPref, Quote } from '../../types/checkout';
-import { findNearestAddress, formatAddress } from '../../utils/addresses';
+import { findNearestAddress } from '../../utils/addresses';
 import { DELIVERY_PREF_LABELS, DELIVERY_PREFS } from '../../utils/checkoutLabels';
 import { formatWeekdayDate } from '../../utils/dates';
 import { DeliverToSheet } from '../addresses/DeliverToSheet';
@@ -44,8 +44,7 @@ export function DeliveryCard({
           icon="map-marker-outline"
           iconTone="neutral"
           caption={isNearest ? 'Deliver to · nearest to you' : 'Deliver to'}
-          title={address.label}
-          subtitle={formatAddress(address)}
+          title={`${address.label}, ${address.lines}`}
           trailing={
             <TextLink label="Change" accessibilityLabel="Change address" onPress={() => setIsChoosingAddress(true)} />
           }

@@ -4,7 +4,7 @@ import { formatDate } from '../../utils/dates';
 import { SwitchRow } from '../shared/SwitchRow';
 
 function describeExemption({ expiresAt, regionName, unavailableReason }: Quote['exemption']): string | undefined {
-  return expiresAt ? `${regionName} certificate, valid to ${formatDate(expiresAt)}` : (unavailableReason ?? undefined);
+  return expiresAt ? `${regionName}, valid to ${formatDate(expiresAt)}` : (unavailableReason ?? undefined);
 }
 
 interface ExemptionRowProps {

@@ -5,9 +5,8 @@ import type { Quote } from '../../types/checkout';
 import { hasRole } from '../../utils/roles';
 import { ApprovalNotice } from '../cart/ApprovalNotice';
 import { RemovedLinesNotice } from '../cart/RemovedLinesNotice';
-import { ListGroup } from '../shared/ListGroup';
-import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
+import { MissingApproverCard } from './MissingApproverCard';
 
 interface QuoteNoticesProps {
   quote: Quote;
@@ -38,34 +37,11 @@ export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }:
           }
         />
       )}
-      {isApproverMissing && (
-        <ListGroup>
-          <ListRow
-            icon="account-alert-outline"
-            iconTone="error"
-            title="Nobody can approve this order yet"
-            subtitle="You can submit it, but it waits until someone else can approve it."
-          />
-          {isAdmin && (
-            <ListRow
-              icon="account-plus-outline"
-              title="Add an approver in Team"
-              onPress={() => navigation.navigate('Team')}
-            />
-          )}
-          {isAdmin && (
-            <ListRow
-              icon="shield-edit-outline"
-              title="Change the rule in Policies"
-              onPress={() => navigation.navigate('Policies')}
-            />
-          )}
-        </ListGroup>
-      )}
       {/* The cart has shown every other reason already; a budget depends on the cost centre chosen here. */}
       {(isApproverMissing || quote.approvalReasons.some(reason => reason.code === 'over_budget')) && (
         <ApprovalNotice reasons={quote.approvalReasons} />
       )}
+      {isApproverMissing && <MissingApproverCard hasAdminLinks={isAdmin} />}
     </>
   );
 }

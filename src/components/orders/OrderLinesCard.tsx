@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import type { Order, OrderLine } from '../../types/orders';
 import { formatMoney } from '../../utils/money';
 import { formatCount, formatNumber } from '../../utils/text';
+import { OrderTotals } from '../checkout/OrderTotals';
+import { AmountRow } from '../shared/AmountRow';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
@@ -16,7 +17,6 @@ import { SectionTitle } from '../shared/SectionTitle';
 /** The order's products at the prices of the order, and its totals. */
 export function OrderLinesCard({ order }: { order: Order }): ReactElement {
   const formatAmount = (cents: number): string => formatMoney(cents, order.currency);
-  const taxLabel = order.taxExemptionId ? 'Tax (exemption applied)' : `Tax (${order.taxRatePpm / 10_000}%)`;
   return (
     <Card>
       <SectionTitle isSmall title={formatCount(order.lineCount, 'product')} />
@@ -24,24 +24,14 @@ export function OrderLinesCard({ order }: { order: Order }): ReactElement {
         <LineRow key={line.id} line={line} currency={order.currency} />
       ))}
       <Divider />
-      <View style={styles.amounts}>
-        <AmountRow label="Subtotal" amount={formatAmount(order.subtotalCents)} />
-        <AmountRow label="Delivery" amount="Free" />
-        <AmountRow label={taxLabel} amount={formatAmount(order.taxCents)} />
-      </View>
-      <Divider />
-      <View style={styles.amounts}>
-        <AmountRow isTotal label="Total" amount={formatAmount(order.totalCents)} />
+      <OrderTotals amounts={order} hasExemptLines={order.taxExemptionId !== null} currency={order.currency}>
         {order.refundedCents > 0 && (
           <>
             <AmountRow label="Credited" amount={formatAmount(-order.refundedCents)} />
             <AmountRow label="After credits" amount={formatAmount(order.totalCents - order.refundedCents)} />
           </>
         )}
-        {order.savingsCents > 0 && (
-          <AmountRow color="success" label="Savings included" amount={formatAmount(order.savingsCents)} />
-        )}
-      </View>
+      </OrderTotals>
     </Card>
   );
 }
@@ -72,30 +62,9 @@ function LineRow({ line, currency }: { line: OrderLine; currency: string }): Rea
   );
 }
 
-interface AmountRowProps {
-  label: string;
-  amount: string;
-  color?: ColorName;
-  isTotal?: boolean;
-}
-
-function AmountRow({ label, amount, color, isTotal = false }: AmountRowProps): ReactElement {
-  return (
-    <View accessible style={styles.amountRow}>
-      <AppText variant={isTotal ? 'subheading' : 'body'} color={color}>
-        {label}
-      </AppText>
-      <AppText variant={isTotal ? 'subheading' : 'label'} color={color} isTabular>
-        {amount}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lineTexts: { flex: 1, gap: 2 },
-  amounts: { gap: spacing.sm },
   amountRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

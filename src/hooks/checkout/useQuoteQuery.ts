@@ -1,9 +1,11 @@
 import { keepPreviousData, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { quoteCheckout } from '../../services/api/checkout.service';
+import { isRefusal } from '../../services/core/apiError';
 import type { Cart, CartLine } from '../../types/cart';
 import type { Quote, QuoteInput } from '../../types/checkout';
 import { useIsCartSaving } from '../cart/useCartMutation';
 import { CART_QUERY_KEY } from '../cart/useCartQuery';
+import { COST_CENTRES_QUERY_KEY } from './useCostCentresQuery';
 
 export const QUOTE_QUERY_KEY = ['quote'] as const;
 
@@ -17,10 +19,20 @@ export function useQuoteQuery(input: QuoteInput, cart: Cart): UseQueryResult<Quo
   const linesKey = getLinesKey(cart.lines);
   // A quote also sets the cart's address, so it must not overtake a cart write.
   const isCartSaving = useIsCartSaving();
+
+  // An admin may have archived the address or the cost centre, and a retry with the cached choice would fail again.
+  function refreshRefusedChoices(error: unknown): never {
+    if (isRefusal(error)) {
+      void queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });
+      void queryClient.invalidateQueries({ queryKey: COST_CENTRES_QUERY_KEY });
+    }
+    throw error;
+  }
+
   return useQuery({
     queryKey: [...QUOTE_QUERY_KEY, input, linesKey],
     queryFn: async ({ signal }) => {
-      const quote = await quoteCheckout(input, signal);
+      const quote = await quoteCheckout(input, signal).catch(refreshRefusedChoices);
       // The server found a new price or removed a blocked line, which the cached cart does not show yet.
       if (getLinesKey(quote.lines) !== linesKey) {
         void queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });

@@ -148,3 +148,16 @@ test('a business without an address is asked to add one', async () => {
 
   expect(await screen.findByRole('button', { name: 'Add an address' })).toBeOnTheScreen();
 });
+
+test('a cost centre that was archived meanwhile is dropped from the quote', async () => {
+  let costCentres = [buildCostCentre()];
+  await renderCheckout({
+    'GET /cost-centres': () => buildPage(costCentres),
+    'POST /checkout/quote': ({ body }) => {
+      costCentres = [];
+      return body.costCentreId ? buildErrorReply(404, 'not_found', 'That cost centre is gone.') : buildQuote(cart);
+    },
+  });
+
+  expect(await screen.findByRole('button', { name: 'Place order, $100.00' })).toBeEnabled();
+});
