@@ -2,16 +2,18 @@ import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../database/database.js';
 import { MAX_TERM_COUNT, type QueryTerm } from './analyzeQuery.js';
 import { matchAll, matchAny, matchAnywhere, matchCategories, matchInCategoryName, matchInTitle } from './lexemes.js';
-import type { Candidate } from './rankCandidates.js';
-import { searchDocuments } from './search.tables.js';
+import type { CandidateGroup } from './rankCandidates.js';
+import { searchDocuments, SEGMENTS } from './search.tables.js';
 import type { SearchFilters } from './searchFilters.js';
 
 /** Matches are ranked this many at a time, so the cost of a page does not grow with their number. */
 export const WINDOW_SIZE = 1_000;
 
 const FIELD_MATCHERS = [matchInTitle, matchInCategoryName, matchAnywhere];
+const TERM_MASK = (1 << MAX_TERM_COUNT) - 1;
 
-type CandidateRow = Pick<Candidate, 'productId' | 'categoryId' | 'titleTermCount'> & { matchBits: number };
+/** Candidates that differ only in their ids come as one row, which the driver parses far faster than one row each. */
+type GroupRow = Pick<CandidateGroup, 'categoryId' | 'titleTermCount'> & { matchBits: number; productIds: string };
 
 function selectMatchBits(terms: QueryTerm[]): SQL {
   const bits = FIELD_MATCHERS.flatMap((matchInField, fieldIndex) =>
@@ -23,15 +25,14 @@ function selectMatchBits(terms: QueryTerm[]): SQL {
   return sql.join(bits, sql` + `);
 }
 
-function toCandidate({ productId, categoryId, titleTermCount, matchBits }: CandidateRow): Candidate {
-  const getMask = (fieldIndex: number): number => (matchBits >> (fieldIndex * MAX_TERM_COUNT)) % 2 ** MAX_TERM_COUNT;
+function toCandidateGroup({ productIds, categoryId, titleTermCount, matchBits }: GroupRow): CandidateGroup {
   return {
-    productId,
+    productIds: productIds.split(','),
     categoryId,
     titleTermCount,
-    titleMask: getMask(0),
-    categoryMask: getMask(1),
-    documentMask: getMask(2),
+    titleMask: matchBits & TERM_MASK,
+    categoryMask: (matchBits >> MAX_TERM_COUNT) & TERM_MASK,
+    documentMask: matchBits >> (2 * MAX_TERM_COUNT),
   };
 }
 
@@ -47,8 +48,8 @@ function restrictToCategories(stages: string[], { categoryId, preferredOnly, pre
 }
 
 /**
- * Lists each match once: the products that a prefer policy lists, then each stage's new matches in table order.
- * PostgreSQL stops as soon as the caller's LIMIT is met, so a later stage runs only when it is needed.
+ * Lists each match once: the products that a prefer policy lists, then each stage's new matches, by segment.
+ * PostgreSQL stops as soon as the caller's LIMIT is met, so a later stage or segment is read only when it is needed.
  */
 function selectMatches(stages: string[], filters: SearchFilters): SQL {
   const { categoryId, minPriceCents, maxPriceCents, preferences } = filters;
@@ -61,17 +62,19 @@ function selectMatches(stages: string[], filters: SearchFilters): SQL {
   const earlierStages = stages.map((_, index) => (index === 0 ? null : matchAny(stages.slice(0, index))));
   const restrictedStages = restrictToCategories(stages, filters);
 
+  const segmentMatches = SEGMENTS.map(
+    segment => sql`
+      select * from search_documents
+      where segment = ${sql.raw(String(segment))} and lexemes @@ stage.query
+        and (lexemes @@ stage.earlier_query) is not true and ${isInPriceRange}`,
+  );
   // `offset 0` keeps the lateral subquery from being flattened. Planned on its own, without the query's text or the
-  // LIMIT, it always uses the GIN index; otherwise a wrong estimate can choose a scan of the whole table.
+  // LIMIT, it uses the GIN indexes; otherwise a wrong estimate can choose a scan of the whole table.
   const stagedMatches = sql`
     select document.*
     from unnest(${sql.param(restrictedStages)}::tsquery[], ${sql.param(earlierStages.slice(0, restrictedStages.length))}::tsquery[])
       as stage(query, earlier_query)
-    cross join lateral (
-      select * from search_documents
-      where lexemes @@ stage.query and (lexemes @@ stage.earlier_query) is not true and ${isInPriceRange}
-      offset 0
-    ) as document`;
+    cross join lateral (${sql.join(segmentMatches, sql` union all `)} offset 0) as document`;
   if (preferences.productIds.size === 0) {
     return stagedMatches;
   }
@@ -82,19 +85,28 @@ function selectMatches(stages: string[], filters: SearchFilters): SQL {
     union all ${stagedMatches} where not ${isListed}`;
 }
 
-/** Returns one window of the products that match a tsquery of `stages`, with the fields that hold each term. */
+/** Returns one window of the products that match a tsquery of `stages`, the largest group first. */
 export async function fetchCandidates(
   executor: Executor,
   terms: QueryTerm[],
   stages: string[],
   filters: SearchFilters,
   windowIndex = 0,
-): Promise<Candidate[]> {
-  const { rows } = await executor.execute<CandidateRow>(sql`
-    select product_id as "productId", category_id as "categoryId", title_term_count as "titleTermCount",
-      ${selectMatchBits(terms)} as "matchBits"
+): Promise<CandidateGroup[]> {
+  const { rows } = await executor.execute<GroupRow>(sql`
+    select category_id as "categoryId", title_term_count as "titleTermCount", ${selectMatchBits(terms)} as "matchBits",
+      string_agg(product_id::text, ',' order by product_id) as "productIds"
     from (
       select * from (${selectMatches(stages, filters)}) as match offset ${windowIndex * WINDOW_SIZE} limit ${WINDOW_SIZE}
-    ) as candidate`);
-  return rows.map(toCandidate);
+    ) as candidate
+    group by 1, 2, 3
+    order by count(*) desc, 1, 2, 3`);
+  return rows.map(toCandidateGroup);
+}
+
+/** Selects the id of every match, for a statement that orders them by another column. */
+export function selectMatchIds(query: string): SQL {
+  // The planner uses a partial index only if the condition names its predicate.
+  const isInSegment = sql.raw(SEGMENTS.map(segment => `segment = ${segment}`).join(' or '));
+  return sql`select product_id from search_documents where (${isInSegment}) and lexemes @@ ${query}::tsquery`;
 }

@@ -34,18 +34,18 @@ export async function findMatches(
     return { ranking: [], fullMatchCount: 0, hasNextWindow: false };
   }
   const fullMatches = await fetchCandidates(executor, terms, listStrictStages(terms), filters, windowIndex);
-  const fullMatchCount = fullMatches.length;
+  const fullMatchIds = fullMatches.flatMap(group => group.productIds);
+  const fullMatchCount = fullMatchIds.length;
   if (fullMatchCount >= minFullMatchCount || terms.length === 1 || windowIndex > 0) {
     const ranking = rankCandidates(fullMatches, terms, filters.preferences);
     return { ranking, fullMatchCount, hasNextWindow: fullMatchCount === WINDOW_SIZE };
   }
 
-  const candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms), filters);
+  const candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, fullMatchCount > 0), filters);
   const ranking = rankCandidates(candidates, terms, filters.preferences);
-  const fullMatchIds = new Set(fullMatches.map(match => match.productId));
   const minScore = (ranking[0]?.score ?? 0) * MIN_RELAXED_SCORE_SHARE;
   return {
-    ranking: ranking.filter(({ productId, score }) => score >= minScore || fullMatchIds.has(productId)),
+    ranking: ranking.filter(({ productId, score }) => score >= minScore || fullMatchIds.includes(productId)),
     fullMatchCount,
     hasNextWindow: false,
   };

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import type { Product } from '../catalog/catalog.tables.js';
 import { buildSearchDocument, listDocumentTerms, type DocumentTerm } from './lexemes.js';
-import { searchDocuments, searchTerms } from './search.tables.js';
+import { getSegmentIndexName, searchDocuments, searchTerms, SEGMENTS } from './search.tables.js';
 import { EVERY_DOCUMENT_TERM, type Vocabulary } from './vocabulary.js';
 
 export type IndexableProduct = Pick<
@@ -77,7 +77,7 @@ export async function indexProducts(
 
 /** Call after a bulk change: every search reads a GIN index's list of pending entries in full. */
 export async function flushSearchIndex(transaction: Transaction): Promise<void> {
-  await transaction.execute(sql`
-    select gin_clean_pending_list('search_documents_lexemes_index'), gin_clean_pending_list('search_terms_term_index')`);
+  const indexNames = [...SEGMENTS.map(getSegmentIndexName), 'search_terms_term_index'];
+  await transaction.execute(sql`select gin_clean_pending_list(unnest(${sql.param(indexNames)}::regclass[]))`);
   await transaction.execute(sql`analyze ${searchDocuments}, ${searchTerms}`);
 }

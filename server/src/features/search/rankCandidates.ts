@@ -1,8 +1,9 @@
 import type { QueryTerm } from './analyzeQuery.js';
 import type { Preferences } from './searchFilters.js';
 
-export interface Candidate {
-  productId: string;
+/** Candidates whose text matches the query in the same way, and so has one score. */
+export interface CandidateGroup {
+  productIds: string[];
   categoryId: string;
   titleTermCount: number;
   /** In each mask, bit `i` is set when that field has query term `i`. */
@@ -11,13 +12,15 @@ export interface Candidate {
   documentMask: number;
 }
 
-export interface Rank {
+export interface RankedProduct {
   productId: string;
   score: number;
+  categoryId: string;
 }
 
-export interface RankedProduct extends Rank {
-  categoryId: string;
+interface ScoredGroup {
+  group: CandidateGroup;
+  score: number;
 }
 
 // docs/catalog.md describes how these were chosen; `npm run evaluate:search` measures a change.
@@ -33,34 +36,32 @@ function sumWeights(terms: QueryTerm[], mask: number): number {
   return terms.reduce((sum, term, index) => sum + ((mask >> index) & 1) * term.weight, 0);
 }
 
-function hasAllTerms(candidate: Candidate, terms: QueryTerm[]): boolean {
-  return candidate.documentMask === 2 ** terms.length - 1;
+function hasAllTerms(group: CandidateGroup, terms: QueryTerm[]): boolean {
+  return group.documentMask === 2 ** terms.length - 1;
 }
 
-function scoreText(candidate: Candidate, terms: QueryTerm[]): number {
+function scoreText(group: CandidateGroup, terms: QueryTerm[]): number {
   // As in BM25, a match counts for more in a short title. The factor is 1 at three terms.
-  const lengthFactor = 1 - TITLE_LENGTH_WEIGHT + (TITLE_LENGTH_WEIGHT * 6) / (candidate.titleTermCount + 3);
+  const lengthFactor = 1 - TITLE_LENGTH_WEIGHT + (TITLE_LENGTH_WEIGHT * 6) / (group.titleTermCount + 3);
   return (
-    lengthFactor * sumWeights(terms, candidate.titleMask) +
-    CATEGORY_WEIGHT * sumWeights(terms, candidate.categoryMask) +
-    DOCUMENT_WEIGHT * sumWeights(terms, candidate.documentMask) +
-    (hasAllTerms(candidate, terms) ? ALL_TERMS_BONUS : 0)
+    lengthFactor * sumWeights(terms, group.titleMask) +
+    CATEGORY_WEIGHT * sumWeights(terms, group.categoryMask) +
+    DOCUMENT_WEIGHT * sumWeights(terms, group.documentMask) +
+    (hasAllTerms(group, terms) ? ALL_TERMS_BONUS : 0)
   );
 }
 
-/** Orders by descending score, then by id, so that the order is total. */
-export function compareRanks(first: Rank, second: Rank): number {
-  return (
-    second.score - first.score ||
-    Number(first.productId > second.productId) - Number(first.productId < second.productId)
-  );
+function compareScores(first: { score: number }, second: { score: number }): number {
+  return second.score - first.score;
 }
 
 /** Pseudo-relevance feedback: the categories of the best text matches are probably what the query is about. */
-function computeCategoryShares(ranking: RankedProduct[]): Map<string, number> {
-  const votes = ranking
+function computeCategoryShares(textRanking: ScoredGroup[]): Map<string, number> {
+  const votes = textRanking
     .slice(0, FEEDBACK_PRODUCT_COUNT)
-    .map(({ categoryId, score }, index) => ({ categoryId, weight: score / (index + 2) }));
+    .flatMap(entry => entry.group.productIds.slice(0, FEEDBACK_PRODUCT_COUNT).map(() => entry))
+    .slice(0, FEEDBACK_PRODUCT_COUNT)
+    .map(({ group, score }, index) => ({ categoryId: group.categoryId, weight: score / (index + 2) }));
   const totalWeight = votes.reduce((sum, vote) => sum + vote.weight, 0);
   const shares = new Map<string, number>();
   for (const { categoryId, weight } of votes) {
@@ -69,21 +70,19 @@ function computeCategoryShares(ranking: RankedProduct[]): Map<string, number> {
   return shares;
 }
 
-/** Returns the candidates best first. The weights of `terms` sum to 1. */
-export function rankCandidates(candidates: Candidate[], terms: QueryTerm[], preferences: Preferences): RankedProduct[] {
-  const textRanking = candidates
-    .map(candidate => ({
-      productId: candidate.productId,
-      categoryId: candidate.categoryId,
-      score: scoreText(candidate, terms),
-    }))
-    .sort(compareRanks);
+/** Returns the candidates best first; equal scores keep the order of `groups`. The weights of `terms` sum to 1. */
+export function rankCandidates(groups: CandidateGroup[], terms: QueryTerm[], preferences: Preferences): RankedProduct[] {
+  const textRanking = groups.map(group => ({ group, score: scoreText(group, terms) })).sort(compareScores);
   const categoryShares = computeCategoryShares(textRanking);
-  return textRanking
-    .map(({ productId, categoryId, score }) => {
-      const relevance = score + FEEDBACK_WEIGHT * (categoryShares.get(categoryId) ?? 0);
-      const isPreferred = preferences.categoryIds.has(categoryId) || preferences.productIds.has(productId);
-      return { productId, categoryId, score: relevance * (isPreferred ? PREFERRED_FACTOR : 1) };
-    })
-    .sort(compareRanks);
+  const ranking: RankedProduct[] = [];
+  for (const { group, score } of textRanking) {
+    const { categoryId } = group;
+    const relevance = score + FEEDBACK_WEIGHT * (categoryShares.get(categoryId) ?? 0);
+    const isCategoryPreferred = preferences.categoryIds.has(categoryId);
+    for (const productId of group.productIds) {
+      const isPreferred = isCategoryPreferred || preferences.productIds.has(productId);
+      ranking.push({ productId, categoryId, score: isPreferred ? relevance * PREFERRED_FACTOR : relevance });
+    }
+  }
+  return ranking.sort(compareScores);
 }

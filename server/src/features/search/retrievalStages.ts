@@ -1,7 +1,7 @@
 import type { QueryTerm } from './analyzeQuery.js';
 import { matchAll, matchAny, matchAnywhere, matchInName } from './lexemes.js';
 
-const RELAXED_WEIGHT_SHARES = [0.7, 0.5, 0.3, 0];
+const RELAXED_WEIGHT_SHARES = [0.7, 0.5, 0.35];
 
 /** Returns a tsquery for the names whose terms weigh more than `minimumWeight`, or null if there can be none. */
 function matchWeightAbove(terms: QueryTerm[], minimumWeight: number): string | null {
@@ -25,9 +25,10 @@ export function listStrictStages(terms: QueryTerm[]): string[] {
   return [matchAll(terms.map(term => matchInName(term.alternatives))), matchAllTerms(terms)];
 }
 
-/** Returns tsqueries that require less and less of the query, the most promising first. */
-export function listRelaxedStages(terms: QueryTerm[]): string[] {
+/** Returns tsqueries that require less and less of the query. Any one term is enough only without a full match. */
+export function listRelaxedStages(terms: QueryTerm[], hasFullMatch: boolean): string[] {
   const heaviestFirst = [...terms].sort((first, second) => second.weight - first.weight);
-  const queries = RELAXED_WEIGHT_SHARES.flatMap(share => matchWeightAbove(heaviestFirst, share) ?? []);
+  const shares = hasFullMatch ? RELAXED_WEIGHT_SHARES : [...RELAXED_WEIGHT_SHARES, 0];
+  const queries = shares.flatMap(share => matchWeightAbove(heaviestFirst, share) ?? []);
   return [...new Set([matchAllTerms(terms), ...queries])];
 }

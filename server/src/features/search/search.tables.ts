@@ -1,4 +1,15 @@
+import { sql } from 'drizzle-orm';
 import { customType, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+
+/**
+ * A GIN scan reads every match before it returns the first. Documents are therefore spread at random over three
+ * indexes, which hold 1/32, 7/32 and 24/32 of them, and a common term fills a page from the smallest.
+ */
+export const SEGMENTS = [0, 1, 2];
+
+export function getSegmentIndexName(segment: number): string {
+  return `search_documents_segment_${segment}_index`;
+}
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 
@@ -14,8 +25,12 @@ export const searchDocuments = pgTable(
     basePriceCents: integer().notNull(),
     titleTermCount: smallint().notNull(),
     lexemes: tsvector().notNull(),
+    segment: integer().notNull().generatedAlwaysAs(sql`width_bucket(get_byte(uuid_send(product_id), 0), array[8, 64])`),
   },
-  table => [index('search_documents_lexemes_index').using('gin', table.lexemes)],
+  table => [
+    ...SEGMENTS.map(segment => index(getSegmentIndexName(segment)).using('gin', table.lexemes).where(sql.raw(`segment = ${segment}`))),
+    index().on(table.basePriceCents),
+  ],
 );
 
 /** The vocabulary of `search_documents`, for term weights, spelling correction and type-ahead. */

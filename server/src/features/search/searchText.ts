@@ -4,9 +4,8 @@ import type { Executor } from '../../database/database.js';
 import { createPage, decodeCursor, encodeCursor, type Page } from '../../http/pagination.js';
 import { products } from '../catalog/catalog.tables.js';
 import type { AnalyzedQuery, QueryTerm } from './analyzeQuery.js';
-import { WINDOW_SIZE } from './fetchCandidates.js';
+import { selectMatchIds, WINDOW_SIZE } from './fetchCandidates.js';
 import { findMatches, MIN_FULL_MATCH_COUNT, type Matches } from './findMatches.js';
-import { compareRanks } from './rankCandidates.js';
 import { matchAllTerms } from './retrievalStages.js';
 import type { ProductPage, ProductQuery } from './search.schemas.js';
 import type { SearchFilters } from './searchFilters.js';
@@ -20,7 +19,8 @@ const MAX_WINDOW_INDEX = 99;
 
 const rankCursorSchema = z.object({
   windowIndex: z.int().min(0).max(MAX_WINDOW_INDEX),
-  lastRank: z.object({ score: z.number(), productId: z.string() }).optional(),
+  offset: z.int().min(0).max(WINDOW_SIZE),
+  lastProductId: z.string().optional(),
 });
 
 async function pageByRelevance(
@@ -29,17 +29,20 @@ async function pageByRelevance(
   filters: SearchFilters,
   { limit, cursor }: PageRequest,
 ): Promise<{ page: Page<string>; matches: Matches; isCapped: boolean }> {
-  const { windowIndex = 0, lastRank } = decodeCursor(cursor, rankCursorSchema) ?? {};
+  const { windowIndex = 0, offset = 0, lastProductId } = decodeCursor(cursor, rankCursorSchema) ?? {};
   const matches = await findMatches(executor, terms, filters, { minFullMatchCount: MIN_FULL_MATCH_COUNT, windowIndex });
-  const remainder = lastRank ? matches.ranking.filter(rank => compareRanks(rank, lastRank) > 0) : matches.ranking;
-  const page = createPage(remainder, limit, ({ score, productId }) => ({
+  const productIds = matches.ranking.map(rank => rank.productId);
+  // A page resumes after the previous page's last product, or at its position if it has left the results.
+  const startIndex = productIds.indexOf(lastProductId ?? '') + 1 || offset;
+  const page = createPage(productIds.slice(startIndex), limit, productId => ({
     windowIndex,
-    lastRank: { score, productId },
+    offset: startIndex + limit,
+    lastProductId: productId,
   }));
-  const nextWindowCursor =
-    matches.hasNextWindow && windowIndex < MAX_WINDOW_INDEX ? encodeCursor({ windowIndex: windowIndex + 1 }) : null;
+  const hasNextWindow = matches.hasNextWindow && windowIndex < MAX_WINDOW_INDEX;
+  const nextWindowCursor = hasNextWindow ? encodeCursor({ windowIndex: windowIndex + 1, offset: 0 }) : null;
   return {
-    page: { items: page.items.map(rank => rank.productId), nextCursor: page.nextCursor ?? nextWindowCursor },
+    page: { items: page.items, nextCursor: page.nextCursor ?? nextWindowCursor },
     matches,
     isCapped: matches.hasNextWindow || windowIndex > 0,
   };
@@ -54,7 +57,7 @@ async function pageBySortOrder(
   // A cheap partial match would be listed above the full ones, so partial matches are only a last resort here.
   const matches = await findMatches(executor, terms, filters, { minFullMatchCount: 1 });
   const isMatch = matches.hasNextWindow
-    ? sql`${products.id} in (select product_id from search_documents where lexemes @@ ${matchAllTerms(terms)}::tsquery)`
+    ? sql`${products.id} in (${selectMatchIds(matchAllTerms(terms))})`
     : matchProductIds(matches.ranking.map(rank => rank.productId));
   return { page: await sortProducts(executor, filters, request, isMatch), matches, isCapped: matches.hasNextWindow };
 }
