@@ -466,7 +466,8 @@ CREATE TABLE "search_documents" (
 	"category_id" uuid NOT NULL,
 	"base_price_cents" integer NOT NULL,
 	"title_term_count" smallint NOT NULL,
-	"lexemes" "tsvector" NOT NULL
+	"lexemes" "tsvector" NOT NULL,
+	"segment" integer GENERATED ALWAYS AS (width_bucket(get_byte(uuid_send(product_id), 0), array[8, 64])) STORED NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "search_terms" (
@@ -644,7 +645,10 @@ CREATE INDEX "receipts_shipment_id_index" ON "receipts" USING btree ("shipment_i
 CREATE INDEX "review_reports_member_id_index" ON "review_reports" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "reviews_product_id_created_at_id_index" ON "reviews" USING btree ("product_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_reported_at_id_index" ON "reviews" USING btree ("reported_at","id") WHERE "reviews"."reported_at" is not null;--> statement-breakpoint
-CREATE INDEX "search_documents_lexemes_index" ON "search_documents" USING gin ("lexemes");--> statement-breakpoint
+CREATE INDEX "search_documents_segment_0_index" ON "search_documents" USING gin ("lexemes") WHERE segment = 0;--> statement-breakpoint
+CREATE INDEX "search_documents_segment_1_index" ON "search_documents" USING gin ("lexemes") WHERE segment = 1;--> statement-breakpoint
+CREATE INDEX "search_documents_segment_2_index" ON "search_documents" USING gin ("lexemes") WHERE segment = 2;--> statement-breakpoint
+CREATE INDEX "search_documents_base_price_cents_index" ON "search_documents" USING btree ("base_price_cents");--> statement-breakpoint
 CREATE INDEX "search_terms_term_index" ON "search_terms" USING gin ("term" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "search_terms_word_index" ON "search_terms" USING btree ("word" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "shipment_lines_order_line_id_index" ON "shipment_lines" USING btree ("order_line_id");--> statement-breakpoint

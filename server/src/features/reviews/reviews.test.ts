@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createProduct } from '../../../test/factories/catalog.js';
+import { createOrder } from '../../../test/factories/orders.js';
 import { listAllPages } from '../../../test/listAllPages.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { runTransaction } from '../../database/database.js';
@@ -40,6 +41,23 @@ test("shows a review to other businesses with its author's display name", async 
     items: [{ stars: 2, text: 'It jams.', authorName: 'Dana Whitfield', isOwn: false, isVerifiedPurchase: false }],
     ownReview: null,
   });
+});
+
+test('marks a review as a verified purchase once its author has placed an order', async () => {
+  const { productId, author, reader } = await createReviewedProduct();
+
+  await createOrder(database, author.member, { lines: [{ productId, quantity: 1 }] });
+
+  expect((await reader.getReviews()).items).toMatchObject([{ isVerifiedPurchase: true }]);
+});
+
+test('does not count a cancelled order as a purchase', async () => {
+  const { productId, author, reader } = await createReviewedProduct();
+  const order = await createOrder(database, author.member, { lines: [{ productId, quantity: 1 }] });
+
+  await author.client.post(`/orders/${order.id}/cancel`).expect(200);
+
+  expect((await reader.getReviews()).items).toMatchObject([{ isVerifiedPurchase: false }]);
 });
 
 test('returns the whole distribution and the own review whatever the filter', async () => {

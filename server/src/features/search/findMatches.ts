@@ -20,6 +20,7 @@ export interface MatchOptions {
 }
 
 export const MIN_FULL_MATCH_COUNT = 10;
+const MIN_RELAXED_CANDIDATE_COUNT = 10;
 
 /** A partial match is shown only if it has this share of the best score. */
 const MIN_RELAXED_SCORE_SHARE = 0.35;
@@ -41,7 +42,11 @@ export async function findMatches(
     return { ranking, fullMatchCount, hasNextWindow: fullMatchCount === WINDOW_SIZE };
   }
 
-  const candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, fullMatchCount > 0), filters);
+  let candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, false), filters);
+  // Matching a common term alone is the costliest stage, so it runs only when the others found too little.
+  if (candidates.flatMap(group => group.productIds).length < MIN_RELAXED_CANDIDATE_COUNT) {
+    candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, true), filters);
+  }
   const ranking = rankCandidates(candidates, terms, filters.preferences);
   const minScore = (ranking[0]?.score ?? 0) * MIN_RELAXED_SCORE_SHARE;
   return {

@@ -71,7 +71,11 @@ function computeCategoryShares(textRanking: ScoredGroup[]): Map<string, number> 
 }
 
 /** Returns the candidates best first; equal scores keep the order of `groups`. The weights of `terms` sum to 1. */
-export function rankCandidates(groups: CandidateGroup[], terms: QueryTerm[], preferences: Preferences): RankedProduct[] {
+export function rankCandidates(
+  groups: CandidateGroup[],
+  terms: QueryTerm[],
+  preferences: Preferences,
+): RankedProduct[] {
   const textRanking = groups.map(group => ({ group, score: scoreText(group, terms) })).sort(compareScores);
   const categoryShares = computeCategoryShares(textRanking);
   const ranking: RankedProduct[] = [];

@@ -25,10 +25,10 @@ export function listStrictStages(terms: QueryTerm[]): string[] {
   return [matchAll(terms.map(term => matchInName(term.alternatives))), matchAllTerms(terms)];
 }
 
-/** Returns tsqueries that require less and less of the query. Any one term is enough only without a full match. */
-export function listRelaxedStages(terms: QueryTerm[], hasFullMatch: boolean): string[] {
+/** Returns tsqueries that require less and less of the query. The most promising comes first. */
+export function listRelaxedStages(terms: QueryTerm[], isOneTermEnough: boolean): string[] {
   const heaviestFirst = [...terms].sort((first, second) => second.weight - first.weight);
-  const shares = hasFullMatch ? RELAXED_WEIGHT_SHARES : [...RELAXED_WEIGHT_SHARES, 0];
+  const shares = isOneTermEnough ? [...RELAXED_WEIGHT_SHARES, 0] : RELAXED_WEIGHT_SHARES;
   const queries = shares.flatMap(share => matchWeightAbove(heaviestFirst, share) ?? []);
   return [...new Set([matchAllTerms(terms), ...queries])];
 }

@@ -25,10 +25,16 @@ export const searchDocuments = pgTable(
     basePriceCents: integer().notNull(),
     titleTermCount: smallint().notNull(),
     lexemes: tsvector().notNull(),
-    segment: integer().notNull().generatedAlwaysAs(sql`width_bucket(get_byte(uuid_send(product_id), 0), array[8, 64])`),
+    segment: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`width_bucket(get_byte(uuid_send(product_id), 0), array[8, 64])`),
   },
   table => [
-    ...SEGMENTS.map(segment => index(getSegmentIndexName(segment)).using('gin', table.lexemes).where(sql.raw(`segment = ${segment}`))),
+    ...SEGMENTS.map(segment =>
+      index(getSegmentIndexName(segment))
+        .using('gin', table.lexemes)
+        .where(sql.raw(`segment = ${segment}`)),
+    ),
     index().on(table.basePriceCents),
   ],
 );
