@@ -73,6 +73,9 @@ export const products = pgTable(
     index().on(table.ratingRank, table.sku),
     index().on(table.categoryId, table.basePriceCents, table.sku),
     index().on(table.categoryId, table.ratingRank, table.sku),
+    index()
+      .using('gin', table.imageIds)
+      .where(sql`${table.imageIds} <> '{}'`),
     check('products_stock_check', sql`${table.stock} >= 0`),
   ],
 );
