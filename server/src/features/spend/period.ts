@@ -21,8 +21,8 @@ export interface Period {
 
 const DEFAULT_MONTH_COUNT = 6;
 
-const parseDate = (date: string): Date => parseISO(date, { in: tz('UTC') });
-const formatDate = (date: Date): string => format(date, 'yyyy-MM-dd');
+export const parseDate = (date: string): Date => parseISO(date, { in: tz('UTC') });
+export const formatDate = (date: Date): string => format(date, 'yyyy-MM-dd');
 
 /** `to` defaults to `today`, and `from` to the start of the six calendar months that end with `to`. */
 export function resolvePeriod(dates: Partial<Period>, today: string): Period {
