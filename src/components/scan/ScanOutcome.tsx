@@ -8,10 +8,11 @@ import { Divider } from '../shared/Divider';
 import { Icon } from '../shared/Icon';
 import { Notice } from '../shared/Notice';
 import { Skeleton, SkeletonGroup } from '../shared/Skeleton';
-import { PanelHeading } from './PanelHeading';
+import { PanelHeading } from '../receiving/PanelHeading';
 
 export function ScanOutcome({ scan: { input, candidates, error } }: { scan: ProductScan }): ReactElement {
   const openProduct = useOpenProduct();
+  const subject = input?.code ? `Code ${input.code.value}` : 'Search by photo';
   if (error) {
     return (
       <>
@@ -19,7 +20,7 @@ export function ScanOutcome({ scan: { input, candidates, error } }: { scan: Prod
           icon={input?.photo ? 'image-off-outline' : 'barcode-off'}
           tone="error"
           title="That didn't work"
-          subtitle={input?.code?.value}
+          subtitle={subject}
         />
         <Notice tone="error" message={getErrorMessage(error)} />
       </>
@@ -28,7 +29,7 @@ export function ScanOutcome({ scan: { input, candidates, error } }: { scan: Prod
   if (!candidates) {
     return (
       <>
-        <PanelHeading icon="magnify" tone="brand" title="Finding your product…" subtitle={input?.code?.value} />
+        <PanelHeading icon="magnify" tone="brand" title="Finding your product…" subtitle={subject} />
         <SkeletonGroup>
           <Skeleton height={60} />
         </SkeletonGroup>

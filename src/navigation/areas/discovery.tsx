@@ -1,5 +1,7 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { AssistantScreen } from '../../screens/assistant/AssistantScreen';
+import { ScanScreen } from '../../screens/scan/ScanScreen';
 import { Stack } from '../navigators';
 
 export type DiscoveryParamList = {
@@ -9,8 +11,12 @@ export type DiscoveryParamList = {
 
 export const DISCOVERY_LINK_PATHS: PathConfigMap<DiscoveryParamList> = {
   Scan: 'scan',
+  Assistant: 'assistant',
 };
 
 export function renderDiscoveryScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return (<Stack.Group>
+<Stack.Screen name="Scan" component={ScanScreen} />
+<Stack.Screen name="Assistant" component={AssistantScreen} />
+</Stack.Group>);
 }

@@ -7,7 +7,7 @@ import type { AssistantMessage, AssistantReply } from './assistant.schemas.js';
 import type { Intent } from './intents.js';
 import { parseIntent } from './parseIntent.js';
 
-const BUYER_INTENT_KINDS: Intent['kind'][] = ['add_to_cart', 'rebuy', 'reorder', 'show_cart', 'place_order', 'remove_from_cart'];
+const BUYER_INTENT_KINDS: Intent['kind'][] = ['add_to_cart', 'rebuy', 'reorder', 'repeat_topic', 'show_cart', 'place_order', 'remove_from_cart'];
 const CART_LINK = { screen: 'cart', label: 'Open cart' } as const;
 
 export async function answerMessage(context: MemberContext, message: AssistantMessage): Promise<AssistantReply> {
@@ -25,7 +25,11 @@ export async function answerMessage(context: MemberContext, message: AssistantMe
     case 'rebuy':
       return proposeRebuy(context, intent, message.topic);
     case 'reorder':
-      return proposeReorder(context, intent.orderNumber ?? message.topic.orderNumber);
+      return proposeReorder(context, intent.orderNumber ?? undefined);
+    case 'repeat_topic':
+      return message.topic.productIds
+        ? proposeRebuy(context, { query: '', quantity: null }, message.topic)
+        : proposeReorder(context, message.topic.orderNumber);
     case 'show_cart':
       return describeCart(context);
     case 'track_order':

@@ -11,6 +11,7 @@ import { orders } from '../orders/orders.tables.js';
 import { shipments } from '../shipments/shipments.tables.js';
 import { parseDate } from '../spend/period.js';
 import type { AssistantReply } from './assistant.schemas.js';
+import { findOrderNumber } from './intents.js';
 
 const MAX_ORDER_COUNT = 3;
 const OPEN_STATUSES: OrderSummary['status'][] = ['pending_approval', 'placed', 'shipped', 'partially_received'];
@@ -46,6 +47,7 @@ export async function trackOrder(context: MemberContext, orderNumber: number | n
     text: items.length === 1 ? description : `Here are your latest open orders. ${description}`,
     orders: items,
     link: { screen: 'orders', label: 'See all orders' },
+    topic: { orderNumber: findOrderNumber(latestOrder.number.toLowerCase()) ?? undefined },
   };
 }
 

@@ -60,12 +60,13 @@ export const INTENT_RULES: IntentRule[] = [
     /^(?!.*\b(?:my (?:last |latest )?order|tc-?\d)).*(?:\bapprovals?\b(?! stamp)|\bto (?:approve|review|sign off)\b|\bsign-? ?off$|\bneeds? approving$|\b(?:waits?|waiting) (?:for|on) me$)/,
     /^(?:what is|what|is anything|anything) (?:waits|waiting|pending)$/,
   ),
+  createRule('repeat_topic', /^(?:reorder|repeat) (?:it|that|this)(?: one| order)?$/, /^(?:order|buy|get) (?:it|that|this) again$/),
   {
     patterns: [
       /^(?:reorder|repeat|redo)$/,
-      /^(?:reorder|repeat|redo|duplicate|copy)\b.*(?:\border\b|\btc[- ]?\d|\d{4}$|\blast time$|\b(?:it|that|this|everything)$)/,
+      /^(?:reorder|repeat|redo|duplicate|copy)\b.*(?:\border\b|\btc[- ]?\d|\d{4}$|\blast time$|\beverything$)/,
       /\bsame (?:\w+ ){0,2}(?:again|as (?:last time|before|usual))$|\b(?:my|the|our) usual(?: order)?$/,
-      /^(?:order|buy|get|place) (?:(?:it|that|everything|tc[- ]?\d+|.*\border(?: \S+)?) )?again$/,
+      /^(?:order|buy|get|place) (?:(?:everything|tc[- ]?\d+|.*\border(?: \S+)?) )?again$/,
     ],
     createIntent: (_, text) => ({ kind: 'reorder', orderNumber: findOrderNumber(text) }),
   },

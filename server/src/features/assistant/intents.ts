@@ -1,6 +1,6 @@
 import { parseQuantity } from './parseQuantity.js';
 
-export type SimpleIntentKind = 'accept' | 'decline' | 'help' | 'thanks' | 'list_approvals' | 'show_cart' | 'place_order' | 'decide_approval' | 'remove_from_cart';
+export type SimpleIntentKind = 'accept' | 'decline' | 'help' | 'thanks' | 'list_approvals' | 'show_cart' | 'repeat_topic' | 'place_order' | 'decide_approval' | 'remove_from_cart';
 
 /** `query` is empty when the message names no product, or refers to one that was shown before. */
 export type Intent =
