@@ -166,6 +166,20 @@ CREATE TABLE "cost_centres" (
 	CONSTRAINT "cost_centres_businessId_id_unique" UNIQUE("business_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "cover_words" (
+	"signature" bigint NOT NULL,
+	"word" integer NOT NULL,
+	"cover_id" integer NOT NULL,
+	"packed_keypoint" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "covers" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "covers_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"image_id" text NOT NULL,
+	"features" "bytea" NOT NULL,
+	CONSTRAINT "covers_imageId_unique" UNIQUE("image_id")
+);
+--> statement-breakpoint
 CREATE TABLE "credentials" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -554,6 +568,7 @@ ALTER TABLE "carts" ADD CONSTRAINT "carts_member_id_fk" FOREIGN KEY ("business_i
 ALTER TABLE "carts" ADD CONSTRAINT "carts_address_id_fk" FOREIGN KEY ("business_id","address_id") REFERENCES "public"."addresses"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_category_id_categories_id_fk" FOREIGN KEY ("category_id") REFERENCES "public"."categories"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cost_centres" ADD CONSTRAINT "cost_centres_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "covers" ADD CONSTRAINT "covers_image_id_images_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."images"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_document_id_private_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."private_documents"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_member_id_fk" FOREIGN KEY ("business_id","member_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tax_exemptions" ADD CONSTRAINT "tax_exemptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -614,7 +629,9 @@ CREATE INDEX "products_base_price_cents_sku_index" ON "products" USING btree ("b
 CREATE INDEX "products_rating_rank_sku_index" ON "products" USING btree ("rating_rank","sku");--> statement-breakpoint
 CREATE INDEX "products_category_id_base_price_cents_sku_index" ON "products" USING btree ("category_id","base_price_cents","sku");--> statement-breakpoint
 CREATE INDEX "products_category_id_rating_rank_sku_index" ON "products" USING btree ("category_id","rating_rank","sku");--> statement-breakpoint
+CREATE INDEX "products_image_ids_index" ON "products" USING gin ("image_ids") WHERE "products"."image_ids" <> '{}';--> statement-breakpoint
 CREATE UNIQUE INDEX "cost_centres_name_index" ON "cost_centres" USING btree ("business_id",lower("name")) WHERE "cost_centres"."archived_at" is null;--> statement-breakpoint
+CREATE INDEX "cover_words_index" ON "cover_words" USING btree ("word","cover_id","signature","packed_keypoint");--> statement-breakpoint
 CREATE UNIQUE INDEX "credentials_member_id_type_index" ON "credentials" USING btree ("member_id","type") WHERE "credentials"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "credentials_member_id_index" ON "credentials" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "credentials_business_id_sequence_number_index" ON "credentials" USING btree ("business_id","sequence_number");--> statement-breakpoint

@@ -27,7 +27,15 @@ export function AssistantWelcome({ starters, isDisabled, onSend }: AssistantWelc
       </View>
       <ListGroup title="Try asking">
         {starters.map(({ text, icon }) => (
-          <ListRow key={text} title={text} icon={icon} iconTone="brand" hasChevron={false} isDisabled={isDisabled} onPress={() => onSend(text)} />
+          <ListRow
+            key={text}
+            title={text}
+            icon={icon}
+            iconTone="brand"
+            hasChevron={false}
+            isDisabled={isDisabled}
+            onPress={() => onSend(text)}
+          />
         ))}
       </ListGroup>
     </>

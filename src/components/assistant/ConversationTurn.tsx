@@ -35,7 +35,11 @@ export function ConversationTurn({ turn, conversation }: ConversationTurnProps):
     <>
       <MemberBubble text={question} />
       {errorMessage ? (
-        <Notice tone="error" message={errorMessage} action={{ label: 'Retry', onPress: () => conversation.sendMessage(question) }} />
+        <Notice
+          tone="error"
+          message={errorMessage}
+          action={{ label: 'Retry', onPress: () => conversation.sendMessage(question) }}
+        />
       ) : (
         <AssistantBubble>
           {reply ? (
@@ -51,7 +55,9 @@ export function ConversationTurn({ turn, conversation }: ConversationTurnProps):
         </AssistantBubble>
       )}
       {reply?.products && <ProductRail products={reply.products} />}
-      {reply?.orders?.map(order => <OrderCard key={order.id} order={order} />)}
+      {reply?.orders?.map(order => (
+        <OrderCard key={order.id} order={order} />
+      ))}
       {reply?.proposal && turn === conversation.turns.at(-1) && (
         <ProposalCard proposal={reply.proposal} conversation={conversation} />
       )}

@@ -27,7 +27,12 @@ export function AssistantBubble({ children }: { children: ReactNode }): ReactEle
 
 const styles = StyleSheet.create({
   bubble: { paddingHorizontal: 14, paddingVertical: 10, borderRadius: radii.card },
-  member: { alignSelf: 'flex-end', maxWidth: '85%', borderBottomRightRadius: spacing.xs, backgroundColor: colors.brand },
+  member: {
+    alignSelf: 'flex-end',
+    maxWidth: '85%',
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.brand,
+  },
   assistantRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingRight: spacing.lg },
   assistant: {
     flexShrink: 1,

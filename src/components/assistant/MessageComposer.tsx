@@ -40,7 +40,12 @@ export function MessageComposer({ isSendingDisabled, onSend }: MessageComposerPr
         <IconButton icon="close" label="Cancel listening" variant="plain" onPress={dictation.cancelListening} />
         <View aria-live="polite" style={[styles.field, styles.listening]}>
           <Icon name="waveform" color="brandText" />
-          <AppText variant="bodyLarge" color={dictation.partialText ? 'text' : 'brandText'} numberOfLines={3} style={styles.partialText}>
+          <AppText
+            variant="bodyLarge"
+            color={dictation.partialText ? 'text' : 'brandText'}
+            numberOfLines={3}
+            style={styles.partialText}
+          >
             {dictation.partialText || 'Listening…'}
           </AppText>
         </View>
@@ -65,9 +70,21 @@ export function MessageComposer({ isSendingDisabled, onSend }: MessageComposerPr
         />
       </View>
       {canDictate && message === '' ? (
-        <IconButton icon="microphone" label="Speak" variant="filled" isDisabled={isSendingDisabled} onPress={startListening} />
+        <IconButton
+          icon="microphone"
+          label="Speak"
+          variant="filled"
+          isDisabled={isSendingDisabled}
+          onPress={startListening}
+        />
       ) : (
-        <IconButton icon="arrow-up" label="Send" variant="filled" isDisabled={isSendingDisabled || message === ''} onPress={sendDraft} />
+        <IconButton
+          icon="arrow-up"
+          label="Send"
+          variant="filled"
+          isDisabled={isSendingDisabled || message === ''}
+          onPress={sendDraft}
+        />
       )}
     </View>
   );

@@ -25,7 +25,13 @@ export function ProposalCard({ proposal, conversation }: ProposalCardProps): Rea
   const isOffline = useIsOffline();
   const buttons = (
     <View style={styles.buttons}>
-      <Button label="No, thanks" variant="secondary" size="medium" onPress={conversation.declineProposal} style={styles.button} />
+      <Button
+        label="No, thanks"
+        variant="secondary"
+        size="medium"
+        onPress={conversation.declineProposal}
+        style={styles.button}
+      />
       <Button
         label="Add to cart"
         icon="cart-plus"
@@ -71,14 +77,26 @@ function AdditionForm({ proposal, onChange }: AdditionFormProps): ReactElement {
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange({ ...proposal, selectedProductId: product.id })}
-              trailing={<Icon name={isSelected ? 'radiobox-marked' : 'radiobox-blank'} size={24} color={isSelected ? 'brand' : 'outline'} />}
+              trailing={
+                <Icon
+                  name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                  size={24}
+                  color={isSelected ? 'brand' : 'outline'}
+                />
+              }
             />
           );
         })}
       </View>
       <Divider />
       <View style={styles.quantityRow}>
-        <QuantityStepper label={selectedProduct?.title ?? 'the product'} value={quantity} min={1} isLive onChange={changeQuantity} />
+        <QuantityStepper
+          label={selectedProduct?.title ?? 'the product'}
+          value={quantity}
+          min={1}
+          isLive
+          onChange={changeQuantity}
+        />
         {selectedProduct ? (
           <AppText variant="heading" isTabular>
             {formatMoney(quantity * getUnitPriceCents(selectedProduct.priceTiers, quantity))}
@@ -87,14 +105,22 @@ function AdditionForm({ proposal, onChange }: AdditionFormProps): ReactElement {
           <AppText color="textSecondary">Choose a product</AppText>
         )}
       </View>
-      {selectedProduct && <NextTierHint product={selectedProduct} quantity={quantity} onChangeQuantity={changeQuantity} />}
+      {selectedProduct && (
+        <NextTierHint product={selectedProduct} quantity={quantity} onChangeQuantity={changeQuantity} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   options: { marginVertical: -spacing.sm },
-  quantityRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  quantityRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

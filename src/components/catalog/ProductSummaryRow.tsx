@@ -16,7 +16,12 @@ interface ProductSummaryRowProps extends Pick<AppPressableProps, 'role' | 'aria-
   trailing: ReactElement;
 }
 
-export function ProductSummaryRow({ product, quantity = 1, trailing, ...pressProps }: ProductSummaryRowProps): ReactElement {
+export function ProductSummaryRow({
+  product,
+  quantity = 1,
+  trailing,
+  ...pressProps
+}: ProductSummaryRowProps): ReactElement {
   return (
     <AppPressable feedback="dim" {...pressProps} style={styles.row}>
       <ProductImage url={product.imageUrl} size={60} />

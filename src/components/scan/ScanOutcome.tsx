@@ -39,7 +39,12 @@ export function ScanOutcome({ scan: { input, candidates, error } }: { scan: Prod
   if (candidates.length === 0) {
     return (
       <>
-        <PanelHeading icon="image-search-outline" tone="warning" title="No match" subtitle="We may not carry this one." />
+        <PanelHeading
+          icon="image-search-outline"
+          tone="warning"
+          title="No match"
+          subtitle="We may not carry this one."
+        />
         <Notice tone="neutral" message="Show the front of the package, fill the frame and avoid glare." />
       </>
     );

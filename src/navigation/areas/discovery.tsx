@@ -15,8 +15,10 @@ export const DISCOVERY_LINK_PATHS: PathConfigMap<DiscoveryParamList> = {
 };
 
 export function renderDiscoveryScreens(): ReactElement {
-  return (<Stack.Group>
-<Stack.Screen name="Scan" component={ScanScreen} />
-<Stack.Screen name="Assistant" component={AssistantScreen} />
-</Stack.Group>);
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Scan" component={ScanScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
+    </Stack.Group>
+  );
 }

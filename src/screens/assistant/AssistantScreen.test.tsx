@@ -60,7 +60,10 @@ test('a proposal without a selected product cannot be accepted', async () => {
 });
 
 test("a refused addition shows the server's message", async () => {
-  await renderWithReply({ proposal }, { 'POST /cart/lines': buildErrorReply(409, 'insufficient_stock', 'Only 5 left.') });
+  await renderWithReply(
+    { proposal },
+    { 'POST /cart/lines': buildErrorReply(409, 'insufficient_stock', 'Only 5 left.') },
+  );
 
   pressAddToCart();
 

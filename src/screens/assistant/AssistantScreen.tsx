@@ -84,7 +84,14 @@ export function AssistantScreen(): ReactElement {
 function CartButton(): ReactElement {
   const navigation = useAppNavigation();
   const { data: cart } = useCartQuery();
-  return <IconButton icon="cart-outline" label="Cart" count={cart?.lines.length} onPress={() => navigation.navigate('Cart')} />;
+  return (
+    <IconButton
+      icon="cart-outline"
+      label="Cart"
+      count={cart?.lines.length}
+      onPress={() => navigation.navigate('Cart')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

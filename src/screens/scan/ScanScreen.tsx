@@ -29,7 +29,8 @@ export function ScanScreen(): ReactElement {
 
   async function searchWithPhoto(source: 'camera' | 'library'): Promise<void> {
     try {
-      const photo = source === 'camera' ? await cameraRef.current?.takePhoto() : (await photoPicker.pickPhotos(source, 1))[0];
+      const photo =
+        source === 'camera' ? await cameraRef.current?.takePhoto() : (await photoPicker.pickPhotos(source, 1))[0];
       if (photo) {
         scan.lookUp({ photo });
       }

@@ -20,7 +20,11 @@ const MAX_OPTION_COUNT = 3;
 const RECENT_ORDER_COUNT = 200;
 const REPEATABLE_STATUSES = ORDER_STATUSES.filter(status => status !== 'rejected' && status !== 'cancelled');
 
-export async function proposeAddition(context: MemberContext, purchase: Purchase, topic: Topic): Promise<AssistantReply> {
+export async function proposeAddition(
+  context: MemberContext,
+  purchase: Purchase,
+  topic: Topic,
+): Promise<AssistantReply> {
   const found = await findProducts(context, purchase.query, topic);
   const topicQuantity = found.isFromTopic ? topic.quantity : undefined;
   return createProposalReply(found, purchase.query, purchase.quantity ?? topicQuantity ?? 1);
@@ -41,7 +45,12 @@ export async function proposeRebuy(context: MemberContext, purchase: Purchase, t
     .select({ productId: orderLines.productId, quantity: orderLines.quantity })
     .from(recentOrders)
     .innerJoin(orderLines, eq(orderLines.orderId, recentOrders.id))
-    .where(inArray(orderLines.productId, found.products.map(product => product.id)))
+    .where(
+      inArray(
+        orderLines.productId,
+        found.products.map(product => product.id),
+      ),
+    )
     .orderBy(desc(recentOrders.sequenceNumber))
     .limit(1);
   const products = found.products.filter(product => !lastLine || product.id === lastLine.productId);

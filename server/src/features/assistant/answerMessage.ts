@@ -7,7 +7,15 @@ import type { AssistantMessage, AssistantReply } from './assistant.schemas.js';
 import type { Intent } from './intents.js';
 import { parseIntent } from './parseIntent.js';
 
-const BUYER_INTENT_KINDS: Intent['kind'][] = ['add_to_cart', 'rebuy', 'reorder', 'repeat_topic', 'show_cart', 'place_order', 'remove_from_cart'];
+const BUYER_INTENT_KINDS: Intent['kind'][] = [
+  'add_to_cart',
+  'rebuy',
+  'reorder',
+  'repeat_topic',
+  'show_cart',
+  'place_order',
+  'remove_from_cart',
+];
 const CART_LINK = { screen: 'cart', label: 'Open cart' } as const;
 
 export async function answerMessage(context: MemberContext, message: AssistantMessage): Promise<AssistantReply> {
@@ -39,7 +47,10 @@ export async function answerMessage(context: MemberContext, message: AssistantMe
     case 'report_spend':
       return reportSpend(context, intent.text);
     case 'cancel_order':
-      return prefixReply("I don't cancel orders, but you can on the order's page until it ships.", await trackOrder(context, intent.orderNumber));
+      return prefixReply(
+        "I don't cancel orders, but you can on the order's page until it ships.",
+        await trackOrder(context, intent.orderNumber),
+      );
     case 'decide_approval':
       return prefixReply("I don't approve or reject orders.", await listWaitingApprovals(context));
     case 'place_order':

@@ -30,7 +30,10 @@ export async function findOrderByNumber(context: MemberContext, orderNumber: num
 export function createNoOrderReply(orderNumber?: number): AssistantReply {
   return orderNumber === undefined
     ? { text: "You haven't ordered anything yet. Tell me what you need and I'll find it." }
-    : { text: `I couldn't find ${formatOrderNumber(orderNumber)} among your orders.`, link: { screen: 'orders', label: 'See all orders' } };
+    : {
+        text: `I couldn't find ${formatOrderNumber(orderNumber)} among your orders.`,
+        link: { screen: 'orders', label: 'See all orders' },
+      };
 }
 
 export async function trackOrder(context: MemberContext, orderNumber: number | null): Promise<AssistantReply> {

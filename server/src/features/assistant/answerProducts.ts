@@ -10,7 +10,10 @@ import { createProductTopic, findProducts } from './findProducts.js';
 const MAX_LISTED_POLICY_COUNT = 10;
 
 export function createNoProductReply(query: string): AssistantReply {
-  return { text: `I couldn't find anything for “${query}”. Try another name, a brand or a SKU, or ask what I can do.`, suggestions: ['What can you do?'] };
+  return {
+    text: `I couldn't find anything for “${query}”. Try another name, a brand or a SKU, or ask what I can do.`,
+    suggestions: ['What can you do?'],
+  };
 }
 
 /** Explains why the caller cannot buy `quantity` units of `product`. Returns null if they can. */
@@ -71,7 +74,9 @@ async function listBlockedCategories({ database, business }: MemberContext): Pro
     return { text: "Your business doesn't block any category. Tell me the product's name and I'll check it." };
   }
   const lines = blocks.map(({ category, reason }, index) =>
-    index < MAX_LISTED_POLICY_COUNT ? `• ${category}: ${reason}` : "There are more. Tell me a product and I'll check it.",
+    index < MAX_LISTED_POLICY_COUNT
+      ? `• ${category}: ${reason}`
+      : "There are more. Tell me a product and I'll check it.",
   );
   return { text: ['Your business blocks:', ...lines].join('\n') };
 }

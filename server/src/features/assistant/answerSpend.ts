@@ -15,14 +15,20 @@ const FILLER_WORDS = /\b(?:in|during|over|for|the|so far|total|overall|supplies|
 /** Returns the words after "on" or "for", as in "spend on office supplies". */
 function findCategoryName(text: string): string {
   const subject = /\b(?:on|for) (.*)$/.exec(text)?.[1] ?? '';
-  return subject.replace(FILLER_WORDS, ' ').replace(/[\s,]+/g, ' ').trim();
+  return subject
+    .replace(FILLER_WORDS, ' ')
+    .replace(/[\s,]+/g, ' ')
+    .trim();
 }
 
 /** It has the dashboard's guards: an admin on the premium plan. */
 export async function reportSpend(context: MemberContext, text: string): Promise<AssistantReply> {
   const { database, member, business, clock, config } = context;
   if (!member.roles.includes('admin')) {
-    return { text: 'Only admins can see what the business spends.', link: { screen: 'orders', label: 'See your orders' } };
+    return {
+      text: 'Only admins can see what the business spends.',
+      link: { screen: 'orders', label: 'See your orders' },
+    };
   }
   if (getPlan(business, clock.now()) !== 'premium') {
     return { text: 'Spend totals come with Premium.', link: { screen: 'dashboard', label: 'See what Premium adds' } };
@@ -34,7 +40,8 @@ export async function reportSpend(context: MemberContext, text: string): Promise
     ? (await listCategories(database, { query: stemWord(categoryName), sort: 'name', limit: 1 })).items
     : [];
   const totalCents = await getSpendTotalCents(database, business, period, { categoryId: category?.id });
-  const caveat = categoryName && !category ? `I can total by category, and there's none called “${categoryName}”. ` : '';
+  const caveat =
+    categoryName && !category ? `I can total by category, and there's none called “${categoryName}”. ` : '';
   const scope = category ? `on ${category.name}` : 'in total';
   return {
     text: `${caveat}${business.name} spent ${formatMoney(totalCents, config.CURRENCY)} ${scope} ${label}, including tax.`,

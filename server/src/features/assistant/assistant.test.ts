@@ -23,14 +23,22 @@ async function createPremiumMember(roles: Member['roles']) {
 
 async function askAssistant(member: Member, text: string, extraFields = {}): Promise<AssistantReply> {
   const client = await server.signIn(member);
-  return (await client.post('/assistant/messages').send({ text, ...extraFields }).expect(200)).body;
+  return (
+    await client
+      .post('/assistant/messages')
+      .send({ text, ...extraFields })
+      .expect(200)
+  ).body;
 }
 
 async function createBlockedProduct(member: Member, title: string) {
   const product = await createProduct(database, { title });
-  await database
-    .insert(policies)
-    .values({ businessId: member.businessId, categoryId: product.categoryId, kind: 'block', reason: 'Ask Facilities.' });
+  await database.insert(policies).values({
+    businessId: member.businessId,
+    categoryId: product.categoryId,
+    kind: 'block',
+    reason: 'Ask Facilities.',
+  });
   return product;
 }
 
@@ -129,7 +137,10 @@ test.each(['where is', 'reorder'])(`"%s" does not reveal a colleague's order to 
   const business = await createBusiness(database);
   const order = await createOrder(database, await createMember(database, business));
 
-  const reply = await askAssistant(await createMember(database, business), `${verb} ${formatOrderNumber(order.sequenceNumber)}`);
+  const reply = await askAssistant(
+    await createMember(database, business),
+    `${verb} ${formatOrderNumber(order.sequenceNumber)}`,
+  );
 
   expect(reply).toEqual({ text: expect.stringContaining("couldn't find"), link: expect.anything() });
 });
@@ -178,7 +189,9 @@ test('spend can be totalled for one category', async () => {
 });
 
 test('spend is hidden from a member who is not an admin', async () => {
-  expect((await askAssistant(await createPremiumMember(['buyer']), 'what did we spend?')).text).toContain('Only admins');
+  expect((await askAssistant(await createPremiumMember(['buyer']), 'what did we spend?')).text).toContain(
+    'Only admins',
+  );
 });
 
 test('spend is hidden on the standard plan', async () => {
@@ -190,5 +203,8 @@ test('spend is hidden on the standard plan', async () => {
 test('a message of more than 300 characters is refused', async () => {
   const client = await server.signIn(await createBuyer());
 
-  await client.post('/assistant/messages').send({ text: 'a'.repeat(301) }).expect(422);
+  await client
+    .post('/assistant/messages')
+    .send({ text: 'a'.repeat(301) })
+    .expect(422);
 });

@@ -1,4 +1,11 @@
-import { createPurchaseIntent, createWishIntent, findOrderNumber, toQuery, type Intent, type SimpleIntentKind } from './intents.js';
+import {
+  createPurchaseIntent,
+  createWishIntent,
+  findOrderNumber,
+  toQuery,
+  type Intent,
+  type SimpleIntentKind,
+} from './intents.js';
 
 interface IntentRule {
   patterns: RegExp[];
@@ -29,21 +36,35 @@ export const INTENT_RULES: IntentRule[] = [
     /^(?:hi|hey|hello|help(?: me)?|good (?:morning|afternoon|evening))?(?: there)?$/,
     /^(?:what (?:can|do) you do|what can i (?:ask|say)|who are you|how does this work)/,
   ),
-  createRule('thanks', /^(?:(?:great|perfect|cool|thanks?|thank you|thx|cheers|bye)\b,? ?)+(?:a lot|(?:so|very) much)?$/),
-  createRule('place_order', /^(?:check ?out|pay|buy it)$/, /^(?:place|submit|complete|pay for|check ?out) (?:(?:my|the|this|an|our) )?(?:order|cart)$/),
+  createRule(
+    'thanks',
+    /^(?:(?:great|perfect|cool|thanks?|thank you|thx|cheers|bye)\b,? ?)+(?:a lot|(?:so|very) much)?$/,
+  ),
+  createRule(
+    'place_order',
+    /^(?:check ?out|pay|buy it)$/,
+    /^(?:place|submit|complete|pay for|check ?out) (?:(?:my|the|this|an|our) )?(?:order|cart)$/,
+  ),
   createRule('decide_approval', /^(?:approve|reject|deny|decline)\b/),
   {
     patterns: [/^cancel\b/],
     createIntent: (_, text) => ({ kind: 'cancel_order', orderNumber: findOrderNumber(text) }),
   },
-  createRule('remove_from_cart', /^(?:remove|delete|take|drop|empty|clear)\b.* (?:my|the|our|from) (?:cart|basket)$/, /^(?:remove|delete) /, /^(?:empty|clear) cart$/),
+  createRule(
+    'remove_from_cart',
+    /^(?:remove|delete|take|drop|empty|clear)\b.* (?:my|the|our|from) (?:cart|basket)$/,
+    /^(?:remove|delete) /,
+    /^(?:empty|clear) cart$/,
+  ),
   {
     patterns: [
       /^(?:why|how come) (?:can't|cannot|can|won't it let|am|are) (?:i|we|me) (?:not )?(?:(?:allowed|able) to )?(?:buy|order|add|get|purchase) ?(.*)$/,
       /^(?:(?:why|how come) )?(?:i|we) (?:can't|cannot) (?:buy|order|add|get|purchase) ?(.*)$/,
       /^(?:(?:am i|are we) allowed to|(?:can|may) (?:i|we)) (?:buy|order|purchase) (.+)$/,
       new RegExp(`^(?:what|which)\\b.* ${RESTRICTED}$|^what (?:can't|cannot) (?:i|we) (?:buy|order)$`),
-      new RegExp(`^(?!.*\\b(?:my order|tc-?\\d))(?:why|how come|is|are)(?: is| are| was| were)? ?(.*?)(?: is| are)? ${RESTRICTED}$`),
+      new RegExp(
+        `^(?!.*\\b(?:my order|tc-?\\d))(?:why|how come|is|are)(?: is| are| was| were)? ?(.*?)(?: is| are)? ${RESTRICTED}$`,
+      ),
     ],
     createIntent: subject => ({ kind: 'explain_block', query: toQuery(subject) }),
   },
@@ -60,7 +81,11 @@ export const INTENT_RULES: IntentRule[] = [
     /^(?!.*\b(?:my (?:last |latest )?order|tc-?\d)).*(?:\bapprovals?\b(?! stamp)|\bto (?:approve|review|sign off)\b|\bsign-? ?off$|\bneeds? approving$|\b(?:waits?|waiting) (?:for|on) me$)/,
     /^(?:what is|what|is anything|anything) (?:waits|waiting|pending)$/,
   ),
-  createRule('repeat_topic', /^(?:reorder|repeat) (?:it|that|this)(?: one| order)?$/, /^(?:order|buy|get) (?:it|that|this) again$/),
+  createRule(
+    'repeat_topic',
+    /^(?:reorder|repeat) (?:it|that|this)(?: one| order)?$/,
+    /^(?:order|buy|get) (?:it|that|this) again$/,
+  ),
   {
     patterns: [
       /^(?:reorder|repeat|redo)$/,
@@ -77,20 +102,27 @@ export const INTENT_RULES: IntentRule[] = [
   {
     patterns: [
       new RegExp(`^(?!add |put )(?:.* )?(?:my|our|the last|the latest|recent|open|any) (?:[a-z]+ )?${ORDER_NOUN}\\b`),
-      new RegExp(`^(?:where (?:is|are)|when (?:will|does|is)|track|status of|has|did) (?:the |an |that )?${ORDER_NOUN}\\b`),
+      new RegExp(
+        `^(?:where (?:is|are)|when (?:will|does|is)|track|status of|has|did) (?:the |an |that )?${ORDER_NOUN}\\b`,
+      ),
       /^(?:orders|track(?:ing)?(?: number| it)?|(?:order|delivery|shipping) (?:status|tracking|history))$/,
       /^(?:when|has|have|did|is|what|anything)\b.* (?:arrive|arrived|arriving|ship|shipped|delivered|get here|coming|on (?:the|its) way)\b/,
       /\btc[- ]?\d{1,9}\b|\border (?:number |no\.? )?#?\d{1,9}$|^(?:track|where is) #?\d{1,9}$|^where is it$/,
     ],
     createIntent: (_, text) => ({ kind: 'track_order', orderNumber: findOrderNumber(text) }),
   },
-  createRule('show_cart', /^(?:(?:what is|how much is|what do i have|show(?: me)?|open|view|see|go to)(?: in)? )?(?:my |the |our )?(?:cart|basket)(?: total)?$/),
+  createRule(
+    'show_cart',
+    /^(?:(?:what is|how much is|what do i have|show(?: me)?|open|view|see|go to)(?: in)? )?(?:my |the |our )?(?:cart|basket)(?: total)?$/,
+  ),
   {
     patterns: [/^(?:add|put|throw|buy|order|purchase|grab)\b(?: me| us| in(?= ))? ?(.*)$/, /^make (?:it|that) (.+)$/],
     createIntent: subject => createPurchaseIntent('add_to_cart', subject),
   },
   {
-    patterns: [/^(?:(?:i|we)(?:'d like|'ll take| would like| need| want| (?:get|have))|need|get|give|send|have)(?: me| us)? (.+)$/],
+    patterns: [
+      /^(?:(?:i|we)(?:'d like|'ll take| would like| need| want| (?:get|have))|need|get|give|send|have)(?: me| us)? (.+)$/,
+    ],
     createIntent: createWishIntent,
   },
   {
@@ -104,4 +136,3 @@ export const INTENT_RULES: IntentRule[] = [
     createIntent: subject => ({ kind: 'search', query: toQuery(subject) }),
   },
 ];
-

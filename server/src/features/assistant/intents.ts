@@ -1,6 +1,16 @@
 import { parseQuantity } from './parseQuantity.js';
 
-export type SimpleIntentKind = 'accept' | 'decline' | 'help' | 'thanks' | 'list_approvals' | 'show_cart' | 'repeat_topic' | 'place_order' | 'decide_approval' | 'remove_from_cart';
+export type SimpleIntentKind =
+  | 'accept'
+  | 'decline'
+  | 'help'
+  | 'thanks'
+  | 'list_approvals'
+  | 'show_cart'
+  | 'repeat_topic'
+  | 'place_order'
+  | 'decide_approval'
+  | 'remove_from_cart';
 
 /** `query` is empty when the message names no product, or refers to one that was shown before. */
 export type Intent =
@@ -11,7 +21,8 @@ export type Intent =
   | { kind: 'report_spend'; text: string };
 
 const CART_SUFFIX = / ?\b(?:to|in|into) (?:my |the |our )?(?:shopping )?(?:cart|basket|order)$/;
-const ORDER_NUMBER = /(?:\btc[- ]?|\border (?:number |no\.? )?#?|^#|(?<=\b(?:reorder|track|is|cancel) )#?(?=\d{4,9}$))(\d{1,9})\b/;
+const ORDER_NUMBER =
+  /(?:\btc[- ]?|\border (?:number |no\.? )?#?|^#|(?<=\b(?:reorder|track|is|cancel) )#?(?=\d{4,9}$))(\d{1,9})\b/;
 const PRONOUN = /^(?:(?:it|this|that|these|those|them)(?: (?:one|item|product)s?)?|one|something|anything|stuff)?$/;
 
 export function findOrderNumber(text: string): number | null {

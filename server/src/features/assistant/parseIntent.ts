@@ -29,4 +29,3 @@ export function parseIntent(message: string): Intent {
   }
   return parseOrdinal(text) === null ? createWishIntent(text) : { kind: 'add_to_cart', query: text, quantity: null };
 }
-

@@ -1,4 +1,14 @@
-import { addMonths, addDays, format, startOfMonth, startOfQuarter, startOfWeek, startOfYear, subDays, subMonths } from 'date-fns';
+import {
+  addMonths,
+  addDays,
+  format,
+  startOfMonth,
+  startOfQuarter,
+  startOfWeek,
+  startOfYear,
+  subDays,
+  subMonths,
+} from 'date-fns';
 import { formatDate, parseDate, type Period } from '../spend/period.js';
 import { parseQuantity } from './parseQuantity.js';
 
@@ -31,7 +41,12 @@ function getUnitStart(unit: string | undefined, date: Date): Date {
 }
 
 /** Without `year`, the range is the most recent one that has started. */
-function createMonthRange(today: Date, monthIndex: number, monthCount: number, year?: string): Omit<DateRange, 'label'> {
+function createMonthRange(
+  today: Date,
+  monthIndex: number,
+  monthCount: number,
+  year?: string,
+): Omit<DateRange, 'label'> {
   const startThisYear = addMonths(startOfYear(today), monthIndex);
   const yearOffset = year ? Number(year) - today.getFullYear() : -Number(startThisYear > today);
   const start = addMonths(startThisYear, 12 * yearOffset);

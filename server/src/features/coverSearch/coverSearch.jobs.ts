@@ -1,9 +1,7 @@
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/database.js';
 import { defineJob, enqueueJob, type Job } from '../../jobs/defineJob.js';
-import { covers, coverWords } from './coverSearch.tables.js';
-import { indexCoverBatch } from './indexCovers.js';
+import { indexCoverBatch, vacuumCoverIndex } from './indexCovers.js';
 
 /** Indexes one batch and enqueues the next, so that no job runs for long. */
 const indexCovers: Job<{ afterImageId: string }> = defineJob({
@@ -14,8 +12,7 @@ const indexCovers: Job<{ afterImageId: string }> = defineJob({
     if (lastImageId !== undefined) {
       await enqueueJob(database, indexCovers, { afterImageId: lastImageId });
     } else if (afterImageId !== '') {
-      // An index-only scan needs the visibility map, which only VACUUM writes.
-      await database.execute(sql`vacuum (analyze, skip_locked) ${covers}, ${coverWords}`);
+      await vacuumCoverIndex(database);
     }
   },
 });

@@ -3,7 +3,7 @@ import bwip from 'bwip-js';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { generateCover } from '../../../dev/generateCover.js';
+import { generateCover } from '../../../test/factories/generateCover.js';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createProduct } from '../../../test/factories/catalog.js';
 import { createCoverProduct, createPhoto } from '../../../test/factories/covers.js';
@@ -118,7 +118,10 @@ test.each([
   ['an empty file', async () => Buffer.alloc(0)],
   ['an SVG document', async () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
   ['a truncated JPEG', async () => (await generateCover('truncated')).subarray(0, 900)],
-  ['an image of more than 50 megapixels', () => createBlankImage(7100, 7100).jpeg({ optimizeCoding: false }).toBuffer()],
+  [
+    'an image of more than 50 megapixels',
+    () => createBlankImage(7100, 7100).jpeg({ optimizeCoding: false }).toBuffer(),
+  ],
 ])('%s is refused with 422', async (_description, createContent) => {
   expect((await searchByPhoto(await createContent())).status).toBe(422);
 });

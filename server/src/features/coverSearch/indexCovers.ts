@@ -3,7 +3,7 @@ import type { Database } from '../../database/database.js';
 import { images } from '../catalog/catalog.tables.js';
 import { covers, coverWords } from './coverSearch.tables.js';
 import { runVisionTask } from './runVisionTask.js';
-import type { CoverDescription } from './vision/visionTasks.js';
+import type { CoverDescription } from './vision/encodeCover.js';
 
 const BATCH_SIZE = 10;
 
@@ -15,7 +15,9 @@ export async function indexCoverBatch(database: Database, afterImageId: string):
   const pendingImages = await database
     .select({ id: images.id, content: images.detail })
     .from(images)
-    .where(and(gt(images.id, afterImageId), notExists(database.select().from(covers).where(eq(covers.imageId, images.id)))))
+    .where(
+      and(gt(images.id, afterImageId), notExists(database.select().from(covers).where(eq(covers.imageId, images.id)))),
+    )
     .orderBy(images.id)
     .limit(BATCH_SIZE);
   // One image at a time leaves the other threads to searches.
@@ -26,7 +28,7 @@ export async function indexCoverBatch(database: Database, afterImageId: string):
 }
 
 /** One statement, so a cover never exists without its words, and a concurrent job adds neither twice. */
-async function insertCover(database: Database, imageId: string, cover: CoverDescription): Promise<void> {
+export async function insertCover(database: Database, imageId: string, cover: CoverDescription): Promise<void> {
   await database.execute(sql`
     with cover as (
       insert into ${covers} (image_id, features) values (${imageId}, ${Buffer.from(cover.features)})
@@ -36,4 +38,9 @@ async function insertCover(database: Database, imageId: string, cover: CoverDesc
       ${sql.param(cover.words)}::integer[],
       ${sql.param(cover.signatures)}::bigint[],
       ${sql.param(cover.packedKeypoints)}::integer[]) as feature`);
+}
+
+/** An index-only scan needs the visibility map, which only VACUUM writes. */
+export async function vacuumCoverIndex(database: Database): Promise<void> {
+  await database.execute(sql`vacuum (analyze, skip_locked) ${covers}, ${coverWords}`);
 }

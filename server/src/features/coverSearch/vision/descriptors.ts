@@ -27,7 +27,7 @@ export function createDescriptors(histograms: Float32Array[]): Int32Array {
     COMPARISONS.forEach(({ bin, partnerBin }, bitIndex) => {
       const offset = featureIndex * DESCRIPTOR_LENGTH + (bitIndex >> 5);
       const bit = Number((histogram[bin] ?? 0) > (histogram[partnerBin] ?? 0));
-      descriptors[offset] = (descriptors[offset] ?? 0) | (bit << bitIndex % 32);
+      descriptors[offset] = (descriptors[offset] ?? 0) | (bit << (bitIndex % 32));
     });
   });
   return descriptors;

@@ -55,7 +55,14 @@ export function getDistortion(transform: Transform): number {
 export function createSeedTransform({ cover, photo }: Match): Transform {
   const xx = (Math.cos(photo.angle - cover.angle) * photo.scale) / cover.scale;
   const yx = (Math.sin(photo.angle - cover.angle) * photo.scale) / cover.scale;
-  return { xx, xy: -yx, dx: photo.x - xx * cover.x + yx * cover.y, yx, yy: xx, dy: photo.y - yx * cover.x - xx * cover.y };
+  return {
+    xx,
+    xy: -yx,
+    dx: photo.x - xx * cover.x + yx * cover.y,
+    yx,
+    yy: xx,
+    dy: photo.y - yx * cover.x - xx * cover.y,
+  };
 }
 
 /** Returns the matches that agree with `transform` in position, scale and angle, at most one per spot of the cover. */
@@ -86,8 +93,16 @@ export function fitTransform(matches: Match[]): Transform {
   const photoPoints = matches.flatMap(match => listFramePoints(match.photo));
   const x = coverPoints.map(point => point.x);
   const y = coverPoints.map(point => point.y);
-  const [xx, xy, dx] = regressLinearly(x, y, photoPoints.map(point => point.x));
-  const [yx, yy, dy] = regressLinearly(x, y, photoPoints.map(point => point.y));
+  const [xx, xy, dx] = regressLinearly(
+    x,
+    y,
+    photoPoints.map(point => point.x),
+  );
+  const [yx, yy, dy] = regressLinearly(
+    x,
+    y,
+    photoPoints.map(point => point.y),
+  );
   return { xx, xy, dx, yx, yy, dy };
 }
 

@@ -27,7 +27,10 @@ export async function isolateText(photo: RgbImage): Promise<Buffer> {
 
 /** A median over a window larger than a letter removes the text and keeps the edges of the package. */
 async function estimateBackground(luminance: Buffer, raw: CreateRaw): Promise<Buffer> {
-  const reduced = await sharp(luminance, { raw }).resize(BACKGROUND_PIXELS, BACKGROUND_PIXELS, { fit: 'fill' }).png().toBuffer();
+  const reduced = await sharp(luminance, { raw })
+    .resize(BACKGROUND_PIXELS, BACKGROUND_PIXELS, { fit: 'fill' })
+    .png()
+    .toBuffer();
   const filtered = await sharp(reduced).median(BACKGROUND_WINDOW_PIXELS).toBuffer();
   return sharp(filtered).resize(raw.width, raw.height, { fit: 'fill' }).grayscale().raw().toBuffer();
 }

@@ -24,8 +24,17 @@ const REFINEMENT_COUNT = 3;
 const MAX_DISTORTION = 1.6;
 
 const INLIER_WEIGHT_FLOOR = 0.3;
+// Lighting and misalignment rarely exceed this. Unrelated covers that share a typeface usually do.
+const MAX_SAME_COLOR_DISTANCE = 0.1;
 const SCORE_WEIGHTS = {
- inliers: 1.5, luminanceCorrelation: 1.5, chromaCorrelation: 2, chromaDistance: -5, offset: -3, size: -0.5 };
+  inliers: 1.5,
+  luminanceCorrelation: 1.5,
+  chromaCorrelation: 2,
+  chromaDistance: -5,
+  excessChromaDistance: -40,
+  offset: -3,
+  size: -0.5,
+};
 
 /** Scores how well the photo shows the cover, on a logarithmic scale. Returns -Infinity if nothing aligns. */
 export function scoreCover(cover: ImageFeatures, photo: ImageFeatures): number {
@@ -51,7 +60,8 @@ function scoreColors(colors: ColorComparison): number {
   return (
     SCORE_WEIGHTS.luminanceCorrelation * colors.luminanceCorrelation +
     SCORE_WEIGHTS.chromaCorrelation * colors.chromaCorrelation +
-    SCORE_WEIGHTS.chromaDistance * colors.chromaDistance
+    SCORE_WEIGHTS.chromaDistance * colors.chromaDistance +
+    SCORE_WEIGHTS.excessChromaDistance * Math.max(0, colors.chromaDistance - MAX_SAME_COLOR_DISTANCE)
   );
 }
 

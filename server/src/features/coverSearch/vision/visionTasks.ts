@@ -1,21 +1,14 @@
 // The entry point of the worker threads. Each exported function is a task with one structured-cloneable argument.
 import sharp from 'sharp';
 import { getSignature } from './descriptors.js';
+import { encodeCover, type CoverDescription } from './encodeCover.js';
 import { extractCoverFeatures, extractPhotoFeatures, readPixels, type ImageFeatures } from './extractFeatures.js';
-import { packKeypoint, type Keypoint } from './keypoints.js';
+import type { Keypoint } from './keypoints.js';
 import type { RgbImage } from './plane.js';
 import { scoreCover } from './scoreCover.js';
-import { deserializeFeatures, serializeFeatures } from './serializeFeatures.js';
+import { deserializeFeatures } from './serializeFeatures.js';
 import { shortlistCovers, type WordHit } from './shortlistCovers.js';
-import { computeWord, listProbes } from './visualWords.js';
-
-export interface CoverDescription {
-  features: Uint8Array;
-  /** These three have one element per feature. */
-  words: number[];
-  signatures: bigint[];
-  packedKeypoints: number[];
-}
+import { listProbes } from './visualWords.js';
 
 export interface PhotoDescription {
   features: ImageFeatures;
@@ -34,13 +27,7 @@ export function decodePhoto(content: Uint8Array): Promise<RgbImage | null> {
 }
 
 export async function describeCover(content: Uint8Array): Promise<CoverDescription> {
-  const { features, histograms } = await extractCoverFeatures(content);
-  return {
-    features: serializeFeatures(features),
-    words: histograms.map(computeWord),
-    signatures: histograms.map((_, featureIndex) => getSignature(features.descriptors, featureIndex)),
-    packedKeypoints: features.keypoints.map(packKeypoint),
-  };
+  return encodeCover(await extractCoverFeatures(content));
 }
 
 export async function describePhoto(input: { photo: RgbImage; prefixBitCount: number }): Promise<PhotoDescription> {

@@ -16,8 +16,7 @@ function createRandomSource(seed: string): (limit: number) => number {
 /** Draws a JPEG of an imaginary package with random shapes and lettering. The same `seed` gives the same package. */
 export function generateCover(seed: string): Promise<Buffer> {
   const drawInteger = createRandomSource(seed);
-  const drawColor = (): string =>
-    `hsl(${drawInteger(360)}, ${30 + drawInteger(70)}%, ${10 + drawInteger(85)}%)`;
+  const drawColor = (): string => `hsl(${drawInteger(360)}, ${30 + drawInteger(70)}%, ${10 + drawInteger(85)}%)`;
   const drawPlacement = (): string =>
     `fill="${drawColor()}" transform="translate(${drawInteger(WIDTH)} ${drawInteger(HEIGHT)}) rotate(${drawInteger(360)})"`;
   const drawShape = (): string =>
