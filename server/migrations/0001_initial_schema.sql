@@ -270,6 +270,26 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_number_unique" UNIQUE("number")
 );
 --> statement-breakpoint
+CREATE TABLE "item_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"business_id" uuid,
+	"owner_id" uuid,
+	"name" text NOT NULL,
+	"description" text,
+	"shared" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "item_lists_owner_check" CHECK (("item_lists"."business_id" is null) = ("item_lists"."owner_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "list_items" (
+	"list_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"quantity" integer NOT NULL,
+	"position" bigserial NOT NULL,
+	CONSTRAINT "list_items_list_id_product_id_pk" PRIMARY KEY("list_id","product_id")
+);
+--> statement-breakpoint
 CREATE TABLE "subscriptions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"business_id" uuid NOT NULL,
@@ -577,6 +597,9 @@ ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_order_line_id_
 ALTER TABLE "credit_note_lines" ADD CONSTRAINT "credit_note_lines_credit_note_id_fk" FOREIGN KEY ("business_id","credit_note_id") REFERENCES "public"."credit_notes"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_notes" ADD CONSTRAINT "credit_notes_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_lists" ADD CONSTRAINT "item_lists_owner_id_fk" FOREIGN KEY ("business_id","owner_id") REFERENCES "public"."members"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_items" ADD CONSTRAINT "list_items_list_id_item_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."item_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "list_items" ADD CONSTRAINT "list_items_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "offers" ADD CONSTRAINT "offers_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -640,6 +663,9 @@ CREATE UNIQUE INDEX "tax_exemptions_business_id_region_code_index" ON "tax_exemp
 CREATE INDEX "tax_exemptions_status_sequence_number_index" ON "tax_exemptions" USING btree ("status","sequence_number");--> statement-breakpoint
 CREATE INDEX "credit_note_lines_order_line_id_index" ON "credit_note_lines" USING btree ("order_line_id");--> statement-breakpoint
 CREATE INDEX "credit_notes_business_id_issued_at_index" ON "credit_notes" USING btree ("business_id","issued_at");--> statement-breakpoint
+CREATE INDEX "item_lists_business_id_created_at_id_index" ON "item_lists" USING btree ("business_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "item_lists_owner_id_index" ON "item_lists" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "list_items_list_id_position_index" ON "list_items" USING btree ("list_id","position");--> statement-breakpoint
 CREATE INDEX "subscriptions_business_id_index" ON "subscriptions" USING btree ("business_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_next_check_at_index" ON "subscriptions" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "offers_product_id_index" ON "offers" USING btree ("product_id");--> statement-breakpoint

@@ -7,6 +7,7 @@ import { SAMPLE_TAX_RATES } from './sampleTaxRates.js';
 import { seedAccounts } from './seedAccounts.js';
 import { seedCatalog } from './seedCatalog.js';
 import { seedDocuments } from './seedDocuments.js';
+import { seedLists } from './seedLists.js';
 import { seedOffers } from './seedOffers.js';
 import { seedOrders } from './seedOrders.js';
 import { seedPolicies } from './seedPolicies.js';
@@ -27,6 +28,7 @@ export async function seedDemoData(context: ServerContext): Promise<void> {
   await seedOrders(team);
   await seedDocuments(context, team);
   await seedOffers(context);
+  await seedLists(context, team);
   await seedReviews(context, team);
   await discardNotifications(context);
 }

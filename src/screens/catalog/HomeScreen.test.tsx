@@ -20,6 +20,7 @@ function buildHome(overrides: Partial<Home> = {}): Home {
     categories: [buildCategory({ name: 'Cleaning' })],
     addresses: [nearbyOffice],
     offers: { regionCode: 'US-CA', products: [discountedWater] },
+    curatedLists: [],
     buyAgainProducts: [],
     recentOrders: [],
     ...overrides,

@@ -2,6 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';
 import { deleteMemberDocuments } from '../credentials/deleteMemberDocuments.js';
+import { deletePersonalLists } from '../lists/manageLists.js';
 import { deleteMemberReviews } from '../reviews/deleteReviews.js';
 import { deactivateMember } from '../team/removeMember.js';
 import { members, users, type User } from './accounts.tables.js';
@@ -14,6 +15,7 @@ export async function eraseUser(transaction: Transaction, user: User): Promise<v
   for (const { id } of memberships) {
     await deleteMemberReviews(transaction, id);
     await deleteMemberDocuments(transaction, id);
+    await deletePersonalLists(transaction, id);
   }
   // Orders refer to the member's row, so it stays, anonymized. An open invite to the address still needs the address.
   await transaction

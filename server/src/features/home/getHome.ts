@@ -5,6 +5,7 @@ import { listAddresses } from '../addresses/addresses.js';
 import { addresses } from '../addresses/addresses.tables.js';
 import { countWaitingApprovals } from '../approvals/listApprovals.js';
 import { cartAddressId } from '../cart/cartAddress.js';
+import { listCuratedLists } from '../lists/readLists.js';
 import { listLocalOffers } from '../offers/offers.js';
 import { listOrders } from '../orders/listOrders.js';
 import { listArrivingOrders } from '../shipments/listArrivingOrders.js';
@@ -38,24 +39,34 @@ async function getCartRegionOffers(context: MemberContext): Promise<Home['offers
 export async function getHome(context: MemberContext): Promise<Home> {
   const { database, member } = context;
   const canApprove = member.roles.includes('approver') || member.roles.includes('admin');
-  const [pendingApprovalCount, arrivingOrders, categories, activeAddresses, offers, buyAgainProducts, orderPage] =
-    await Promise.all([
-      canApprove ? countWaitingApprovals(context) : 0,
-      member.roles.includes('buyer') || member.roles.includes('admin')
-        ? listArrivingOrders(database, context, ARRIVING_ORDER_COUNT)
-        : [],
-      listFeaturedCategories(context, CATEGORY_COUNT),
-      listAddresses(context),
-      getCartRegionOffers(context),
-      listBuyAgainProducts(context, RAIL_PRODUCT_COUNT),
-      listOrders(context, { limit: RECENT_ORDER_COUNT }),
-    ]);
+  const [
+    pendingApprovalCount,
+    arrivingOrders,
+    categories,
+    activeAddresses,
+    offers,
+    curatedLists,
+    buyAgainProducts,
+    orderPage,
+  ] = await Promise.all([
+    canApprove ? countWaitingApprovals(context) : 0,
+    member.roles.includes('buyer') || member.roles.includes('admin')
+      ? listArrivingOrders(database, context, ARRIVING_ORDER_COUNT)
+      : [],
+    listFeaturedCategories(context, CATEGORY_COUNT),
+    listAddresses(context),
+    getCartRegionOffers(context),
+    listCuratedLists(database),
+    listBuyAgainProducts(context, RAIL_PRODUCT_COUNT),
+    listOrders(context, { limit: RECENT_ORDER_COUNT }),
+  ]);
   return {
     pendingApprovalCount,
     arrivingOrders,
     categories,
     addresses: activeAddresses,
     offers,
+    curatedLists,
     buyAgainProducts,
     recentOrders: orderPage.items,
   };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { addressSchema } from '../addresses/addresses.schemas.js';
 import { categorySchema } from '../catalog/catalog.schemas.js';
 import { productSummarySchema } from '../catalog/productSummary.schemas.js';
+import { listSummarySchema } from '../lists/lists.schemas.js';
 import { orderSummarySchema } from '../orders/orders.schemas.js';
 import { arrivingOrderSchema } from '../shipments/listArrivingOrders.js';
 
@@ -15,6 +16,7 @@ export const homeSchema = z
       .object({ regionCode: z.string(), products: z.array(productSummarySchema) })
       .nullable()
       .describe("For the region of the cart's address, which is usually the nearest one"),
+    curatedLists: z.array(listSummarySchema),
     buyAgainProducts: z.array(productSummarySchema),
     recentOrders: z.array(orderSummarySchema),
   })

@@ -5,6 +5,7 @@ import { members, type Member } from '../accounts/accounts.tables.js';
 import { reroutePendingOrders } from '../approvals/reroutePendingOrders.js';
 import { revokeMemberSessions } from '../auth/sessions.js';
 import { carts } from '../cart/cart.tables.js';
+import { transferSharedLists } from '../lists/manageLists.js';
 import { cancelPendingOrdersOfBuyer } from '../orders/closePendingOrder.js';
 import { assertNotLastAdmin, lockBusinessAsAdmin } from './admins.js';
 import { invites } from './team.tables.js';
@@ -20,6 +21,7 @@ export async function deactivateMember(
   await transaction.update(members).set({ status: 'removed' }).where(eq(members.id, member.id));
   await transaction.delete(invites).where(eq(invites.memberId, member.id));
   await transaction.delete(carts).where(eq(carts.memberId, member.id));
+  await transferSharedLists(transaction, member.id, successor.id);
   await revokeMemberSessions(transaction, member.id);
   await cancelPendingOrdersOfBuyer(transaction, context, member.id);
   await reroutePendingOrders(transaction, context.business.id);
