@@ -3,13 +3,13 @@ import type { Role } from '../types/member';
 import { formatMoney } from './money';
 
 export const ROLE_DETAILS: Record<Role, { label: string; description: string; icon: IconName }> = {
-  buyer: { label: 'Buyer', description: 'Shops, places orders and receives deliveries', icon: 'cart-outline' },
+  buyer: { label: 'Buyer', description: 'Orders and receives deliveries', icon: 'cart-outline' },
   approver: {
     label: 'Approver',
     description: "Approves or rejects colleagues' orders",
     icon: 'clipboard-check-outline',
   },
-  admin: { label: 'Admin', description: 'Manages the team, policies and spending', icon: 'shield-account-outline' },
+  admin: { label: 'Admin', description: 'Manages team, policies and spend', icon: 'shield-account-outline' },
 };
 
 const ROLES_BY_RANK: Role[] = ['admin', 'approver', 'buyer'];

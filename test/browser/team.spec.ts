@@ -45,11 +45,11 @@ test('an invite accepted through its link signs in with its role and limit', asy
 test('a limit typed with a decimal comma shows in the list after saving', async ({ page, app, database }) => {
   await app.signIn((await createTeam(database)).admin, '/app/team');
 
-  await page.getByRole('button', { name: /Sam Ortiz/ }).click();
+  await page.getByRole('button', { name: /^Sam Ortiz/ }).click();
   await page.getByRole('textbox', { name: 'Limit per order' }).fill('500,50');
   await page.getByRole('button', { name: 'Save changes' }).click();
 
-  await expect(page.getByRole('button', { name: /Sam Ortiz/ })).toContainText('Up to $500.50 an order');
+  await expect(page.getByRole('button', { name: /^Sam Ortiz/ })).toContainText('Up to $500.50 an order');
 });
 
 test('removing a member shows the count of pending orders first', async ({ page, app, database }) => {
@@ -57,7 +57,7 @@ test('removing a member shows the count of pending orders first', async ({ page,
   await createOrder(database, buyer);
   await app.signIn(admin, '/app/team');
 
-  await page.getByRole('button', { name: /Sam Ortiz/ }).click();
+  await page.getByRole('button', { name: /^Sam Ortiz/ }).click();
   await page.getByRole('button', { name: 'Remove from team' }).click();
   await expect(page.getByText('1 order waiting for approval will be cancelled.')).toBeVisible();
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();

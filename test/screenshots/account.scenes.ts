@@ -36,7 +36,7 @@ scene('account', async ({ page, app, database, capture }) => {
   await page.getByText('1 member').waitFor();
   await capture('menu-long-names');
 
-  await openMenuRow(page, /Alexandria/);
+  await openMenuRow(page, /^Alexandria/);
   await page.getByText('Change password').waitFor();
   await capture('profile');
 

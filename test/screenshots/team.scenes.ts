@@ -61,7 +61,7 @@ scene('team changes', async ({ page, app, database, connectApi, capture }) => {
   await capture('revoke');
 
   await page.goto('/app/team');
-  await page.getByRole('button', { name: /Sam Ortiz/ }).click();
+  await page.getByRole('button', { name: /^Sam Ortiz/ }).click();
   await page.getByText('Limit per order').waitFor();
   await capture('member');
 
@@ -70,7 +70,7 @@ scene('team changes', async ({ page, app, database, connectApi, capture }) => {
   await capture('remove');
 
   await page.goto('/app/team');
-  await page.getByRole('button', { name: /Zoe Park/ }).click();
+  await page.getByRole('button', { name: /^Zoe Park/ }).click();
   await page.getByRole('checkbox', { name: /^Admin/ }).click();
   await page.getByRole('checkbox', { name: /^Approver/ }).click();
   await page.getByRole('button', { name: 'Save changes' }).click();

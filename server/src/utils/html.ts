@@ -12,6 +12,6 @@ function renderInterpolation(value: Interpolation): string {
 }
 
 /** A template tag that escapes every interpolated string, for element content and quoted attributes. */
-export function html(template: TemplateStringsArray, ...values: Interpolation[]): Html {
+export function renderHtml(template: TemplateStringsArray, ...values: Interpolation[]): Html {
   return new Html(String.raw({ raw: template }, ...values.map(renderInterpolation)));
 }

@@ -48,7 +48,7 @@ export function LinkPreviewView<Preview>({
       {isExpired ? (
         <ScrollContent>
           <EmptyState
-            illustration="locked"
+            illustration="expired"
             title="This link no longer works"
             message={expiredMessage}
             action={renewAction ?? leaveAction}

@@ -13,7 +13,7 @@ import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { businessProfileSchema, displayNameSchema, emailSchema } from '../../utils/accountSchemas';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 
-const TITLE = 'Create a business account';
+const TITLE = 'Create an account';
 const formSchema = businessProfileSchema.extend({ displayName: displayNameSchema, email: emailSchema });
 
 export function CreateAccountScreen(): ReactElement {

@@ -41,7 +41,7 @@ export function ForgotPasswordScreen(): ReactElement {
       footer={<SubmitButton control={form.control} label="Send reset link" onPress={submitForm} />}
     >
       <FormIntro
-        illustration="locked"
+        illustration="password"
         title="Forgot your password?"
         message="Enter the address you sign in with, and we'll send a link to choose a new one."
       />

@@ -32,7 +32,7 @@ export function ResetPasswordScreen({ navigation, route }: AppScreenProps<'Reset
           title={TITLE}
           intro={
             <FormIntro
-              illustration="locked"
+              illustration="password"
               title="Set a new password"
               message="Your other devices will be signed out."
             />

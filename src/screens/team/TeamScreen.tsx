@@ -98,5 +98,5 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

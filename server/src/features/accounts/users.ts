@@ -50,7 +50,7 @@ export async function prepareJoiningUser(transaction: Transaction, email: string
       409,
       'already_in_business',
       `You're already a member of ${membership.business.name}, and an account belongs to one business at a time. ` +
-        'Leave that business first, then use this link again.',
+        'Ask its admin to remove you, or close it if it is yours. Then use this link again.',
     );
   }
   return user;

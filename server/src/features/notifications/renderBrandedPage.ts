@@ -1,5 +1,5 @@
 import type { Config } from '../../config.js';
-import { html, type Html } from '../../utils/html.js';
+import { renderHtml, type Html } from '../../utils/html.js';
 
 export const PAGE_COLORS = {
   brand: '#D63C00',
@@ -33,8 +33,7 @@ export function renderBrandedPage(config: Config, { title, body, details, button
   const cardStyle = `padding:24px;border:1px solid ${divider};border-radius:16px;background:${surface}`;
   const tableStyle = `width:100%;max-width:520px;margin:0 auto;table-layout:fixed;font-family:${FONT_FAMILY};color:${text};overflow-wrap:break-word`;
 
-  // prettier-ignore
-  return html`<!doctype html>
+  return renderHtml`<!doctype html>
 <html lang="en">
   <head>
     <meta charset="utf-8">
@@ -53,7 +52,7 @@ export function renderBrandedPage(config: Config, { title, body, details, button
         <p style="margin:0 0 24px;font-size:16px;line-height:24px;white-space:pre-line">${body}</p>
         ${details}
         <a href="${button.url}" style="${buttonStyle}">${button.label}</a>
-        ${footnote && html`<p style="margin:16px 0 0;${smallText}">${footnote}</p>`}
+        ${footnote && renderHtml`<p style="margin:16px 0 0;${smallText}">${footnote}</p>`}
       </td></tr>
       <tr><td style="padding-top:20px;text-align:center;${smallText}">${formatFooter(config)}</td></tr>
     </table>

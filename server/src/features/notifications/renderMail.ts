@@ -1,6 +1,6 @@
 import type { MailMessage } from '../../adapters/mail/mailer.js';
 import type { Config } from '../../config.js';
-import { html, type Html } from '../../utils/html.js';
+import { renderHtml, type Html } from '../../utils/html.js';
 import type { Message } from './notifications.schemas.js';
 import { formatFooter, PAGE_COLORS, renderBrandedPage } from './renderBrandedPage.js';
 
@@ -9,12 +9,12 @@ function renderDetails(details: NonNullable<Message['details']>): Html | undefin
   const cellStyle = `padding:10px 0;border-top:1px solid ${PAGE_COLORS.divider};font-size:14px;vertical-align:top`;
   const rows = details.map(
     ({ label, value }) =>
-      html`<tr>
+      renderHtml`<tr>
         <td style="${cellStyle};width:40%;color:${PAGE_COLORS.textSecondary}">${label}</td>
         <td style="${cellStyle};text-align:right;font-weight:600">${value}</td>
       </tr>`,
   );
-  return html`<table cellpadding="0" cellspacing="0" style="width:100%;margin-bottom:16px;table-layout:fixed">
+  return renderHtml`<table cellpadding="0" cellspacing="0" style="width:100%;margin-bottom:16px;table-layout:fixed">
     ${rows}
   </table>`;
 }

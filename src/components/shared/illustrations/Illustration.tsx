@@ -11,7 +11,15 @@ import {
   TeamScene,
 } from './businessScenes';
 import { CartScene, ListsScene, OrdersScene, ReviewsScene, SearchScene } from './shoppingScenes';
-import { CameraScene, ErrorScene, MailScene, NotificationsScene, OfflineScene } from './systemScenes';
+import {
+  CameraScene,
+  ErrorScene,
+  ExpiredScene,
+  MailScene,
+  NotificationsScene,
+  OfflineScene,
+  PasswordScene,
+} from './systemScenes';
 
 const SCENES = {
   cart: CartScene,
@@ -29,6 +37,8 @@ const SCENES = {
   offline: OfflineScene,
   error: ErrorScene,
   mail: MailScene,
+  password: PasswordScene,
+  expired: ExpiredScene,
   notifications: NotificationsScene,
 };
 

@@ -74,3 +74,31 @@ export function NotificationsScene(): ReactElement {
     </>
   );
 }
+
+export function PasswordScene(): ReactElement {
+  return (
+    <>
+      <Path d="M74 64V48a26 26 0 0 1 52 0v16h-12V48a14 14 0 0 0-28 0v16Z" fill={colors.outlineLight} />
+      <Rect x={60} y={62} width={80} height={64} rx={12} fill={colors.brand} />
+      <Path d="M96 88a8 8 0 1 1 8 0v8h-8Z" fill={illustrationColors.gold} />
+      <Rect x={40} y={106} width={120} height={32} rx={12} fill={colors.surface} />
+      <Path d="M60 122h.1M76 122h.1M92 122h.1M108 122h.1M124 122h.1" strokeWidth={9} />
+      <Path d="M141 114v16" stroke={colors.brand} strokeWidth={3} />
+    </>
+  );
+}
+
+export function ExpiredScene(): ReactElement {
+  return (
+    <>
+      <Path
+        d="M70 32h60c0 28-12 38-24 47 12 9 24 19 24 47H70c0-28 12-38 24-47-12-9-24-19-24-47Z"
+        fill={colors.surface}
+      />
+      <Path d="M71 126c0-6 1-10 2-14l27-14 27 14c1 4 2 8 2 14Z" fill={illustrationColors.gold} />
+      <Path d="M79 42q1 10 6 17" stroke={colors.outlineLight} strokeWidth={4} />
+      <Rect x={60} y={20} width={80} height={12} rx={5} fill={colors.brand} />
+      <Rect x={60} y={126} width={80} height={12} rx={5} fill={colors.brand} />
+    </>
+  );
+}
