@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type Database, type Transaction } from '../../database/database.js';
 import { getRowOrNotFound } from '../../http/apiError.js';
-import { applyVocabularyChanges, indexProducts } from '../search/indexProducts.js';
+import { finishIndexing, indexProducts } from '../search/indexProducts.js';
 import type { Vocabulary } from '../search/vocabulary.js';
 import type { ProductChanges } from './catalog.schemas.js';
 import { categories, products, type Product } from './catalog.tables.js';
@@ -13,7 +13,7 @@ export async function publishProduct(transaction: Transaction, product: Product)
   const category = getOnlyRow(await transaction.select().from(categories).where(eq(categories.id, product.categoryId)));
   const vocabularyChanges: Vocabulary = new Map();
   await indexProducts(transaction, [{ ...product, categoryName: category.name }], vocabularyChanges);
-  await applyVocabularyChanges(transaction, vocabularyChanges);
+  await finishIndexing(transaction, vocabularyChanges);
   await refreshCategories(transaction, category.id);
 }
 

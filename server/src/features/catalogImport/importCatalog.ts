@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { runTransaction, type Database } from '../../database/database.js';
 import { refreshCategories } from '../catalog/categories.js';
 import { lockCatalog } from '../catalog/lockCatalog.js';
-import { applyVocabularyChanges, flushSearchIndex, indexProducts } from '../search/indexProducts.js';
+import { finishIndexing, indexProducts } from '../search/indexProducts.js';
 import type { Vocabulary } from '../search/vocabulary.js';
 import { applyStagedRows } from './applyStagedRows.js';
 import { CatalogFileError } from './importErrors.js';
@@ -68,13 +68,13 @@ export async function importCatalog(
     if (rowCount === 0) {
       throw new CatalogFileError('The file has a header but no products.');
     }
-    await applyVocabularyChanges(transaction, vocabularyChanges);
-    await flushSearchIndex(transaction);
+    await finishIndexing(transaction, vocabularyChanges);
     const counts = await applyStagedRows(transaction);
     await refreshCategories(transaction);
     // Autovacuum would take a minute to notice the new rows, and queries would be planned badly until then.
     await transaction.execute(sql`
-      analyze categories, products (id, sku, category_id, gtin, base_price_cents, rating_rank, is_active)`);
+      analyze search_documents, search_terms, categories,
+        products (id, sku, category_id, gtin, base_price_cents, rating_rank, is_active)`);
     return { rowCount, ...counts, ignoredColumns };
   });
 }

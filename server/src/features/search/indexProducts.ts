@@ -26,7 +26,7 @@ function countTerms(changes: Vocabulary, terms: DocumentTerm[], increment: 1 | -
 }
 
 /** Adds the counts of `changes` to the stored vocabulary, and empties `changes`. */
-export async function applyVocabularyChanges(transaction: Transaction, changes: Vocabulary): Promise<void> {
+async function applyVocabularyChanges(transaction: Transaction, changes: Vocabulary): Promise<void> {
   const entries = [...changes.values()].filter(entry => entry.productCount !== 0 || entry.categoryProductCount !== 0);
   changes.clear();
   await transaction.execute(sql`
@@ -44,7 +44,7 @@ export async function applyVocabularyChanges(transaction: Transaction, changes: 
 
 /**
  * Replaces the search documents of `products`; an inactive product leaves the index. Term counts accumulate in
- * `changes`, so that an import writes a common term once, and the caller ends with `applyVocabularyChanges`.
+ * `changes`, so that an import writes a common term once, and the caller ends with `finishIndexing`.
  * The caller holds `lockCatalog`, because concurrent vocabulary updates would deadlock.
  */
 export async function indexProducts(
@@ -75,9 +75,10 @@ export async function indexProducts(
   }
 }
 
-/** Call after a bulk change: every search reads a GIN index's list of pending entries in full. */
-export async function flushSearchIndex(transaction: Transaction): Promise<void> {
+/** Ends a series of `indexProducts` calls. */
+export async function finishIndexing(transaction: Transaction, changes: Vocabulary): Promise<void> {
+  await applyVocabularyChanges(transaction, changes);
+  // Every search reads a GIN index's list of pending entries in full.
   const indexNames = [...SEGMENTS.map(getSegmentIndexName), 'search_terms_term_index'];
   await transaction.execute(sql`select gin_clean_pending_list(unnest(${sql.param(indexNames)}::regclass[]))`);
-  await transaction.execute(sql`analyze ${searchDocuments}, ${searchTerms}`);
 }
