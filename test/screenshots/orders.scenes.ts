@@ -166,3 +166,11 @@ scene('received order and failures', async ({ app, capture, connectApi, database
   await expect(page.getByText("We couldn't find that order.")).toBeVisible();
   await capture('detail-not-found');
 });
+
+scene('orders behind a dashboard figure', async ({ app, capture, page }) => {
+  await app.signIn('admin@example.com', '/app/dashboard');
+  await page.getByRole('tab', { name: 'Member' }).click();
+  await page.getByRole('button', { name: /%/ }).first().click();
+  await expect(getOrderCard(page)).toBeVisible();
+  await capture('filtered');
+});

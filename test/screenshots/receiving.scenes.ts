@@ -21,6 +21,11 @@ scene('counting a package', async ({ app, capture, connectApi, database, page })
   await capture('discrepancies');
   await pressButton('Done');
 
+  await pressButton('Close scanner');
+  await expect(page.getByText('Discard changes?')).toBeVisible();
+  await capture('discard');
+  await pressButton('Keep editing');
+
   await app.failRequests('POST /receipts');
   await pressButton(/^Confirm \d/);
   await expect(page.getByRole('alert')).toBeVisible();

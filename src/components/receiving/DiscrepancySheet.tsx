@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { type ComponentProps, Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ReceiptDraft } from '../../hooks/receiving/useReceiptDraft';
 import { spacing } from '../../theme/spacing';
@@ -37,29 +37,19 @@ export function DiscrepancySheet({ draft, isOpen, onClose }: DiscrepancySheetPro
             </AppText>
           </View>
           <View style={styles.steppers}>
-            <View style={styles.stepper}>
-              <AppText variant="caption" color="textSecondary">
-                Damaged
-              </AppText>
-              <QuantityStepper
-                isLive
-                label={`damaged ${line.title}`}
-                value={damagedQty}
-                max={line.openQty}
-                onChange={value => draft.editCount(orderLineId, { damagedQty: value })}
-              />
-            </View>
-            <View style={styles.stepper}>
-              <AppText variant="caption" color="textSecondary">
-                Extra
-              </AppText>
-              <QuantityStepper
-                isLive
-                label={`extra ${line.title}`}
-                value={extraQty}
-                onChange={value => draft.editCount(orderLineId, { extraQty: value })}
-              />
-            </View>
+            <DiscrepancyStepper
+              caption="Damaged"
+              label={`damaged ${line.title}`}
+              value={damagedQty}
+              max={line.openQty}
+              onChange={value => draft.editCount(orderLineId, { damagedQty: value })}
+            />
+            <DiscrepancyStepper
+              caption="Extra"
+              label={`extra ${line.title}`}
+              value={extraQty}
+              onChange={value => draft.editCount(orderLineId, { extraQty: value })}
+            />
           </View>
           <Divider />
         </Fragment>
@@ -73,6 +63,20 @@ export function DiscrepancySheet({ draft, isOpen, onClose }: DiscrepancySheetPro
         onChangeText={draft.setNote}
       />
     </Sheet>
+  );
+}
+
+function DiscrepancyStepper({
+  caption,
+  ...stepperProps
+}: { caption: string } & ComponentProps<typeof QuantityStepper>): ReactElement {
+  return (
+    <View style={styles.stepper}>
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+      <QuantityStepper isLive {...stepperProps} />
+    </View>
   );
 }
 

@@ -6,10 +6,13 @@ import { useQueuedScans } from '../../hooks/receiving/useQueuedScans';
 import { enqueueScan, type QueuedScan, removeScans, type Scan } from '../../store/scanQueue.store';
 import { showToast } from '../../store/toast.store';
 import { spacing } from '../../theme/spacing';
-import { formatDateTime } from '../../utils/dates';
+import { formatTimeAgo } from '../../utils/dates';
 import { IconButton } from '../shared/IconButton';
 import { ListGroup } from '../shared/ListGroup';
 import { ListRow } from '../shared/ListRow';
+
+/** Fits one line, and holds a whole GTIN or the distinguishing end of a label. */
+const MAX_CODE_LENGTH = 14;
 
 const OUTCOME_STYLES = {
   unsent: { icon: 'cloud-upload-outline', iconTone: 'neutral', caption: 'Not sent yet' },
@@ -42,12 +45,16 @@ export function ScansToConfirm({ onSelect, includesUnsent = false, style }: Scan
   );
 }
 
+function formatCode(value: string): string {
+  return value.length > MAX_CODE_LENGTH ? `…${value.slice(-MAX_CODE_LENGTH)}` : value;
+}
+
 function ScanRow({ scan, onSelect }: { scan: QueuedScan; onSelect: (scan: Scan) => void }): ReactElement {
   const memberId = useMember().id;
   const isOffline = useIsOffline();
   const { outcome, ...plainScan } = scan;
   const { caption, ...iconProps } = OUTCOME_STYLES[outcome?.kind ?? 'unsent'];
-  const title = outcome && outcome.kind !== 'unmatched' ? outcome.title : scan.value;
+  const title = outcome && outcome.kind !== 'unmatched' ? outcome.title : formatCode(scan.value);
 
   function removeScan(): void {
     removeScans(memberId, queuedScan => queuedScan.value === scan.value);
@@ -60,7 +67,7 @@ function ScanRow({ scan, onSelect }: { scan: QueuedScan; onSelect: (scan: Scan) 
         <ListRow
           {...iconProps}
           title={title}
-          subtitle={`${isOffline && outcome?.kind === 'open' ? 'Reconnect to confirm' : caption} · ${formatDateTime(scan.scannedAt)}`}
+          subtitle={`${isOffline && outcome?.kind === 'open' ? 'Reconnect to confirm' : caption} · ${formatTimeAgo(scan.scannedAt)}`}
           hasChevron={false}
           onPress={isOffline ? undefined : () => onSelect(plainScan)}
         />
