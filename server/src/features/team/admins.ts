@@ -1,6 +1,6 @@
 import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
-import type { Transaction } from '../../database/database.js';
+import { getOnlyRow, type Transaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import { members, type Business, type Member } from '../accounts/accounts.tables.js';
 import { lockBusiness } from '../accounts/businesses.js';
@@ -17,6 +17,13 @@ export async function lockBusinessAsAdmin(transaction: Transaction, context: Mem
   );
   if (rowCount === 0) throw new ApiError(403, 'role_required', 'You need the admin role to do this.');
   return business;
+}
+
+/** An open business always has an active admin. The caller holds the business's lock. */
+export async function getLongestServingAdmin(transaction: Transaction, businessId: string): Promise<Member> {
+  return getOnlyRow(
+    await transaction.select().from(members).where(isActiveAdmin(businessId)).orderBy(members.createdAt).limit(1),
+  );
 }
 
 /** The caller holds the business's lock. Roles are read here, since `member` can predate the lock. */

@@ -7,11 +7,11 @@ import { revokeMemberSessions } from '../auth/sessions.js';
 import { carts } from '../cart/cart.tables.js';
 import { transferSharedLists } from '../lists/manageLists.js';
 import { cancelPendingOrdersOfBuyer } from '../orders/closePendingOrder.js';
-import { assertNotLastAdmin, lockBusinessAsAdmin } from './admins.js';
+import { assertNotLastAdmin, getLongestServingAdmin, lockBusinessAsAdmin } from './admins.js';
 import { invites } from './team.tables.js';
 import { getTeamRow } from './teamMembers.js';
 
-/** Ends a membership. The caller holds the business's lock. */
+/** Ends a membership, and passes its shared lists to an admin. The caller holds the business's lock. */
 export async function deactivateMember(
   transaction: Transaction,
   context: MemberContext,
@@ -21,6 +21,8 @@ export async function deactivateMember(
   await transaction.update(members).set({ status: 'removed' }).where(eq(members.id, member.id));
   await transaction.delete(invites).where(eq(invites.memberId, member.id));
   await transaction.delete(carts).where(eq(carts.memberId, member.id));
+  const successor =
+    member.id === context.member.id ? await getLongestServingAdmin(transaction, member.businessId) : context.member;
   await transferSharedLists(transaction, member.id, successor.id);
   await revokeMemberSessions(transaction, member.id);
   await cancelPendingOrdersOfBuyer(transaction, context, member.id);
