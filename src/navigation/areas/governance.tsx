@@ -1,11 +1,22 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ApprovalDetailScreen } from '../../screens/approvals/ApprovalDetailScreen';
+import { ApprovalsScreen } from '../../screens/approvals/ApprovalsScreen';
+import { ApprovalRuleFormScreen } from '../../screens/policies/ApprovalRuleFormScreen';
+import { CostCentreFormScreen } from '../../screens/policies/CostCentreFormScreen';
+import { PoliciesScreen } from '../../screens/policies/PoliciesScreen';
+import { PolicyFormScreen } from '../../screens/policies/PolicyFormScreen';
+import type { CostCentre } from '../../types/checkout';
+import type { ApprovalRule, Policy } from '../../types/governance';
 import { Stack } from '../navigators';
 
 export type GovernanceParamList = {
   Approvals: undefined;
   ApprovalDetail: { orderId: string };
   Policies: undefined;
+  PolicyForm: { policy: Policy } | undefined;
+  ApprovalRuleForm: { rule: ApprovalRule } | undefined;
+  CostCentreForm: { costCentre: CostCentre } | undefined;
 };
 
 export const GOVERNANCE_LINK_PATHS: PathConfigMap<GovernanceParamList> = {
@@ -15,5 +26,12 @@ export const GOVERNANCE_LINK_PATHS: PathConfigMap<GovernanceParamList> = {
 };
 
 export function renderGovernanceScreens(): ReactElement {
-  return <Stack.Group>{null}</Stack.Group>;
+  return <Stack.Group>
+<Stack.Screen name="Approvals" component={ApprovalsScreen} />
+<Stack.Screen name="ApprovalDetail" component={ApprovalDetailScreen} />
+<Stack.Screen name="Policies" component={PoliciesScreen} />
+<Stack.Screen name="PolicyForm" component={PolicyFormScreen} />
+<Stack.Screen name="ApprovalRuleForm" component={ApprovalRuleFormScreen} />
+<Stack.Screen name="CostCentreForm" component={CostCentreFormScreen} />
+</Stack.Group>;
 }
