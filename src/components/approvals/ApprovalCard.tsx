@@ -14,7 +14,9 @@ export function ApprovalCard({ approval }: { approval: Approval }): ReactElement
         <ApprovalSummary approval={approval} />
       </AppPressable>
       {/* The key keeps a recycled row from showing another order's progress or refusal. */}
-      {approval.status === 'pending_approval' && <DecisionButtons key={approval.id} approval={approval} size="medium" />}
+      {approval.status === 'pending_approval' && (
+        <DecisionButtons key={approval.id} approval={approval} size="medium" />
+      )}
     </Card>
   );
 }

@@ -40,13 +40,27 @@ export function ApprovalSummary({ approval }: { approval: Approval }): ReactElem
       </View>
       <View style={[styles.row, styles.products]}>
         <ThumbnailRow urls={approval.imageUrls} totalCount={approval.lineCount} maxCount={3} size={44} />
-        {isWaiting && expiresAt ? <TimeLeftBadge expiresAt={expiresAt} /> : <OrderStatusBadge status={approval.status} />}
+        {isWaiting && expiresAt ? (
+          <TimeLeftBadge expiresAt={expiresAt} />
+        ) : (
+          <OrderStatusBadge status={approval.status} />
+        )}
       </View>
       {isWaiting && (
-        <Notice tone="warning" icon="shield-alert-outline" message={approval.approvalReasons.map(reason => reason.message).join('\n')} />
+        <Notice
+          tone="warning"
+          icon="shield-alert-outline"
+          message={approval.approvalReasons.map(reason => reason.message).join('\n')}
+        />
       )}
       {!isWaiting && <Outcome approval={approval} />}
-      {budget && <BudgetMeter label={`${approval.costCentre} budget, ${budget.month}`} budget={budget} orderCents={approval.totalCents} />}
+      {budget && (
+        <BudgetMeter
+          label={`${approval.costCentre} budget, ${budget.month}`}
+          budget={budget}
+          orderCents={approval.totalCents}
+        />
+      )}
     </View>
   );
 }

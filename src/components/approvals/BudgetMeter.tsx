@@ -24,7 +24,7 @@ export function BudgetMeter({ label, budget, orderCents }: BudgetMeterProps): Re
         <AppText variant="caption" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="caption" weight="semibold" color={isOverBudget ? 'error' : 'textSecondary'} isTabular>
+        <AppText variant="caption" weight="semiBold" color={isOverBudget ? 'error' : 'textSecondary'} isTabular>
           {orderCents === undefined ? remainder : `${remainder} after this`}
         </AppText>
       </View>

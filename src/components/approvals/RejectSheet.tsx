@@ -30,7 +30,14 @@ export function RejectSheet({ approval, ...visibility }: SheetVisibility & { app
       submitLabel="Reject order"
       onSubmit={submitForm}
     >
-      <FormTextField control={form.control} name="note" label="Note" placeholder="What should change?" multiline maxLength={MAX_NOTE_LENGTH} />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label="Note"
+        placeholder="What should change?"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+      />
     </FormSheet>
   );
 }

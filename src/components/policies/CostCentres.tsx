@@ -25,7 +25,9 @@ export function CostCentres(): ReactElement {
           subtitle={costCentre.budget ? `${formatMoney(costCentre.budget.budgetCents)} a month` : 'No budget'}
           onPress={() => navigation.navigate('CostCentreForm', { costCentre })}
         >
-          {costCentre.budget && <BudgetMeter label={`${costCentre.budget.month}, with pending`} budget={costCentre.budget} />}
+          {costCentre.budget && (
+            <BudgetMeter label={`${costCentre.budget.month}, with pending`} budget={costCentre.budget} />
+          )}
         </PolicyCard>
       )}
     />

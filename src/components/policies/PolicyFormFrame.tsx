@@ -22,7 +22,9 @@ interface PolicyFormFrameProps<Values extends FieldValues, Output> {
 }
 
 /** The screen around the fields of a policy, an approval rule or a cost centre: it saves, deletes and goes back. */
-export function PolicyFormFrame<Values extends FieldValues, Output>(props: PolicyFormFrameProps<Values, Output>): ReactElement {
+export function PolicyFormFrame<Values extends FieldValues, Output>(
+  props: PolicyFormFrameProps<Values, Output>,
+): ReactElement {
   const { noun, id, form } = props;
   const isOffline = useIsOffline();
   const [isDeleteOpen, setIsDeleteOpen] = useState(false);
@@ -36,7 +38,9 @@ export function PolicyFormFrame<Values extends FieldValues, Output>(props: Polic
     <FormScreen
       title={`${id ? 'Edit' : 'New'} ${noun}`}
       hasUnsavedChanges={form.formState.isDirty && !isFinished}
-      actions={id && <IconButton icon="trash-can-outline" label={`Delete ${noun}`} onPress={() => setIsDeleteOpen(true)} />}
+      actions={
+        id && <IconButton icon="trash-can-outline" label={`Delete ${noun}`} onPress={() => setIsDeleteOpen(true)} />
+      }
       footer={<SubmitButton control={form.control} label={`Save ${noun}`} onPress={submitForm} />}
     >
       {props.children}

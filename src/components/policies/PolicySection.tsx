@@ -29,7 +29,12 @@ export function PolicySection<Item>(props: PolicySectionProps<Item>): ReactEleme
     <QueryView query={query} skeleton={<ListSkeleton rowCount={4} rowHeight={96} />}>
       {items =>
         items.length === 0 ? (
-          <EmptyState illustration={props.illustration} title={props.emptyTitle} message={description} action={addAction} />
+          <EmptyState
+            illustration={props.illustration}
+            title={props.emptyTitle}
+            message={description}
+            action={addAction}
+          />
         ) : (
           <>
             <ScrollContent onRefresh={query.refetch}>

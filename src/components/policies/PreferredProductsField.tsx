@@ -13,7 +13,12 @@ interface PreferredProductsFieldProps {
   onChange: (products: PickedProduct[]) => void;
 }
 
-export function PreferredProductsField({ categoryId, value, error, onChange }: PreferredProductsFieldProps): ReactElement {
+export function PreferredProductsField({
+  categoryId,
+  value,
+  error,
+  onChange,
+}: PreferredProductsFieldProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function toggleProduct(product: PickedProduct): void {
@@ -37,7 +42,14 @@ export function PreferredProductsField({ categoryId, value, error, onChange }: P
             key={product.id}
             leading={<ProductImage url={product.imageUrl} size={44} />}
             title={product.title}
-            trailing={<IconButton variant="plain" icon="close" label={`Remove ${product.title}`} onPress={() => toggleProduct(product)} />}
+            trailing={
+              <IconButton
+                variant="plain"
+                icon="close"
+                label={`Remove ${product.title}`}
+                onPress={() => toggleProduct(product)}
+              />
+            }
           />
         ))}
       </ListGroup>

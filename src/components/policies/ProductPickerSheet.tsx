@@ -22,7 +22,11 @@ interface ProductChoicesProps {
   onToggle: (product: PickedProduct) => void;
 }
 
-export function ProductPickerSheet({ isOpen, onClose, ...choices }: SheetVisibility & ProductChoicesProps): ReactElement {
+export function ProductPickerSheet({
+  isOpen,
+  onClose,
+  ...choices
+}: SheetVisibility & ProductChoicesProps): ReactElement {
   return (
     <Sheet
       isOpen={isOpen}
@@ -68,7 +72,12 @@ function ProductChoices({ categoryId, selection, onToggle }: ProductChoicesProps
             ))}
             {products.length === 0 && <AppText color="textSecondary">Nothing in this category matches.</AppText>}
             {query.hasNextPage && (
-              <Button label="Show more" variant="text" isLoading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+              <Button
+                label="Show more"
+                variant="text"
+                isLoading={query.isFetchingNextPage}
+                onPress={() => query.fetchNextPage()}
+              />
             )}
           </View>
         )}

@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { listApprovalRules, listApprovers } from '../../services/api/approvalRule.service';
 import { listPolicies } from '../../services/api/policy.service';
 import type { ApprovalRule, Approver, Policy } from '../../types/governance';
@@ -18,7 +24,9 @@ export function useApproversQuery(): UseQueryResult<Approver[]> {
 }
 
 /** A policy, rule or cost centre shows in products, the cart, checkout, approvals and the dashboard. */
-export function usePolicyMutation<Input>(mutationFn: (input: Input) => Promise<void>): UseMutationResult<void, Error, Input> {
+export function usePolicyMutation<Input>(
+  mutationFn: (input: Input) => Promise<void>,
+): UseMutationResult<void, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
 }

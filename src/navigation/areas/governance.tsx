@@ -26,12 +26,14 @@ export const GOVERNANCE_LINK_PATHS: PathConfigMap<GovernanceParamList> = {
 };
 
 export function renderGovernanceScreens(): ReactElement {
-  return <Stack.Group>
-<Stack.Screen name="Approvals" component={ApprovalsScreen} />
-<Stack.Screen name="ApprovalDetail" component={ApprovalDetailScreen} />
-<Stack.Screen name="Policies" component={PoliciesScreen} />
-<Stack.Screen name="PolicyForm" component={PolicyFormScreen} />
-<Stack.Screen name="ApprovalRuleForm" component={ApprovalRuleFormScreen} />
-<Stack.Screen name="CostCentreForm" component={CostCentreFormScreen} />
-</Stack.Group>;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+      <Stack.Screen name="ApprovalDetail" component={ApprovalDetailScreen} />
+      <Stack.Screen name="Policies" component={PoliciesScreen} />
+      <Stack.Screen name="PolicyForm" component={PolicyFormScreen} />
+      <Stack.Screen name="ApprovalRuleForm" component={ApprovalRuleFormScreen} />
+      <Stack.Screen name="CostCentreForm" component={CostCentreFormScreen} />
+    </Stack.Group>
+  );
 }

@@ -34,7 +34,13 @@ export function ApprovalDetailScreen({ navigation, route }: AppScreenProps<'Appr
               <OrderLinesCard order={approval} />
               <OrderFacts order={approval} />
               {approval.canDecide && (
-                <TextField label="Note with your approval (optional)" multiline maxLength={1000} value={note} onChangeText={setNote} />
+                <TextField
+                  label="Note with your approval (optional)"
+                  multiline
+                  maxLength={1000}
+                  value={note}
+                  onChangeText={setNote}
+                />
               )}
             </ScrollContent>
             <StickyFooter>

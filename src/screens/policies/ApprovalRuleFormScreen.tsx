@@ -30,7 +30,9 @@ export function ApprovalRuleFormScreen({ route }: AppScreenProps<'ApprovalRuleFo
   const { field, fieldState } = useController({ control: form.control, name: 'approverIds' });
 
   function toggleApprover(approverId: string): void {
-    field.onChange(field.value.includes(approverId) ? field.value.filter(id => id !== approverId) : [...field.value, approverId]);
+    field.onChange(
+      field.value.includes(approverId) ? field.value.filter(id => id !== approverId) : [...field.value, approverId],
+    );
   }
 
   return (
@@ -50,7 +52,10 @@ export function ApprovalRuleFormScreen({ route }: AppScreenProps<'ApprovalRuleFo
       />
       <QueryView query={approversQuery} isCompact skeleton={<ListSkeleton rowCount={3} rowHeight={56} />}>
         {approvers => (
-          <ListGroup title="Who approves" footnote="One decision is enough, and nobody approves their own order. Add approvers under Team.">
+          <ListGroup
+            title="Who approves"
+            footnote="One decision is enough, and nobody approves their own order. Add approvers under Team."
+          >
             <ChoiceRow
               role="checkbox"
               icon="account-multiple-outline"

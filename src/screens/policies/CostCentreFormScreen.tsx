@@ -11,7 +11,10 @@ import type { AppScreenProps } from '../../navigation/routes';
 import { archiveCostCentre, saveCostCentre } from '../../services/api/costCentre.service';
 import { formatAmountInput, optionalAmountSchema } from '../../utils/amountInput';
 
-const formSchema = z.object({ name: z.string().trim().min(1, 'Enter a name.'), monthlyBudgetCents: optionalAmountSchema });
+const formSchema = z.object({
+  name: z.string().trim().min(1, 'Enter a name.'),
+  monthlyBudgetCents: optionalAmountSchema,
+});
 
 export function CostCentreFormScreen({ navigation, route }: AppScreenProps<'CostCentreForm'>): ReactElement {
   const costCentre = route.params?.costCentre;
@@ -19,7 +22,10 @@ export function CostCentreFormScreen({ navigation, route }: AppScreenProps<'Cost
   const hasBudget = Boolean(costCentre?.budget);
   const form = useForm<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
-    defaultValues: { name: costCentre?.name ?? '', monthlyBudgetCents: formatAmountInput(costCentre?.monthlyBudgetCents) },
+    defaultValues: {
+      name: costCentre?.name ?? '',
+      monthlyBudgetCents: formatAmountInput(costCentre?.monthlyBudgetCents),
+    },
   });
 
   return (
@@ -31,7 +37,14 @@ export function CostCentreFormScreen({ navigation, route }: AppScreenProps<'Cost
       deleteItem={archiveCostCentre}
       deletionConsequence="Buyers can no longer choose it. Past orders and reports keep it."
     >
-      <FormTextField control={form.control} name="name" label="Name" placeholder="Operations" maxLength={60} enterKeyHint="done" />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Operations"
+        maxLength={60}
+        enterKeyHint="done"
+      />
       {(isPremium || hasBudget) && (
         <FormAmountField
           control={form.control}

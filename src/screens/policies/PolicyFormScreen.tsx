@@ -15,7 +15,13 @@ import type { AppScreenProps } from '../../navigation/routes';
 import { deletePolicy, savePolicy } from '../../services/api/policy.service';
 
 const KIND_OPTIONS = [
-  { kind: 'prefer', title: 'Prefer', subtitle: 'Badge products and rank them first', icon: 'check-decagram', iconTone: 'success' },
+  {
+    kind: 'prefer',
+    title: 'Prefer',
+    subtitle: 'Badge products and rank them first',
+    icon: 'check-decagram',
+    iconTone: 'success',
+  },
   { kind: 'block', title: 'Block', subtitle: 'Nobody can buy from this category', icon: 'cancel', iconTone: 'error' },
 ] as const;
 
@@ -28,7 +34,10 @@ const formSchema = z
       .array(z.object({ id: z.string(), title: z.string(), imageUrl: z.string().nullable() }))
       .max(100, 'Choose at most 100 products.'),
   })
-  .transform(({ preferredProducts, ...policy }) => ({ ...policy, preferredProductIds: preferredProducts.map(product => product.id) }));
+  .transform(({ preferredProducts, ...policy }) => ({
+    ...policy,
+    preferredProductIds: preferredProducts.map(product => product.id),
+  }));
 
 export function PolicyFormScreen({ route }: AppScreenProps<'PolicyForm'>): ReactElement {
   const policy = route.params?.policy;
@@ -78,7 +87,13 @@ export function PolicyFormScreen({ route }: AppScreenProps<'PolicyForm'>): React
       </QueryView>
       <ListGroup>
         {KIND_OPTIONS.map(({ kind, ...row }) => (
-          <ChoiceRow key={kind} {...row} role="radio" isChecked={kind === kindField.value} onPress={() => kindField.onChange(kind)} />
+          <ChoiceRow
+            key={kind}
+            {...row}
+            role="radio"
+            isChecked={kind === kindField.value}
+            onPress={() => kindField.onChange(kind)}
+          />
         ))}
       </ListGroup>
       <FormTextField
