@@ -46,7 +46,7 @@ scene('camera unavailable', async ({ page, app, capture }) => {
 scene('cover', async ({ page, app, capture, connectApi }) => {
   const photo = await createPhoto(await readFile(COVER_PATH));
   const api = await connectApi('buyer@example.com');
-  const { items } = await (await api.get('/products?query=paper&limit=3')).json();
+  const { items } = await (await api.get('/products?query=copy+paper&limit=3')).json();
   const supplyReply = (json: object) =>
     app.interceptRequests('POST /products/cover-search', route => route.fulfill({ json }));
   await app.signIn('buyer@example.com', '/app/scan');

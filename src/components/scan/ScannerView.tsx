@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCameraAccess } from '../../hooks/scan/useCameraAccess';
@@ -17,7 +17,7 @@ import { TopBar } from '../shared/TopBar';
 import { CameraAccessState } from './CameraAccessState';
 import { ManualCodeSheet } from './ManualCodeSheet';
 import { ScannerPanel } from './ScannerPanel';
-import { Viewfinder, type ViewfinderProps } from './Viewfinder';
+import { Viewfinder, type ScannerStatus } from './Viewfinder';
 
 /** A typed code has no symbology. */
 export interface EnteredCode {
@@ -33,7 +33,7 @@ interface ScannerViewProps {
   manualEntryHint: string;
   onCode: (code: EnteredCode) => void;
   /** Only `scanning` reads codes. Returning to it, or to this screen, accepts an earlier code again. */
-  status: 'scanning' | 'busy' | 'matched' | 'stopped';
+  status: ScannerStatus;
   /** The content of the bottom panel. */
   children?: ReactNode;
   /** Pinned below `children`. While scanning, it follows the manual entry button. */
@@ -41,13 +41,6 @@ interface ScannerViewProps {
   /** Frames a cover instead of a barcode. No codes are read, and `manualAction` replaces manual entry. */
   photoMode?: { cameraRef: Ref<CameraHandle>; shutter: ReactNode; manualAction: StateAction; photoUri?: string };
 }
-
-const VIEWFINDER_STATUSES = {
-  scanning: 'aiming',
-  busy: 'busy',
-  matched: 'matched',
-  stopped: 'aiming',
-} as const satisfies Record<ScannerViewProps['status'], ViewfinderProps['status']>;
 
 /** A whole screen: the camera with its permission states, torch and manual entry, above a panel for the result. */
 export function ScannerView(props: ScannerViewProps): ReactElement {
@@ -88,9 +81,6 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {hasCamera && !!photoMode?.photoUri && (
-        <Image aria-hidden source={{ uri: photoMode.photoUri }} style={StyleSheet.absoluteFill} />
-      )}
       <View style={[{ paddingTop: insets.top }, isDark && styles.topScrim]}>
         <TopBar
           title={title}
@@ -101,7 +91,12 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
       </View>
       <KeyboardAvoidingView behavior="padding" enabled={!isTyping} style={styles.body}>
         {isDark && (
-          <Viewfinder shape={photoMode ? 'cover' : 'barcode'} status={VIEWFINDER_STATUSES[status]} hint={hint} />
+          <Viewfinder
+            shape={photoMode ? 'cover' : 'barcode'}
+            status={status}
+            photoUri={photoMode?.photoUri}
+            hint={hint}
+          />
         )}
         {!isDark && isScanning && (
           <ScrollContent>

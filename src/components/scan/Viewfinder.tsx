@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/spacing';
 import { AppText } from '../shared/AppText';
@@ -7,22 +7,30 @@ import { AppText } from '../shared/AppText';
 const CORNER_SIZE = 44;
 const STROKE_WIDTH = 3;
 
-export interface ViewfinderProps {
+export type ScannerStatus = 'scanning' | 'busy' | 'matched' | 'stopped';
+
+interface ViewfinderProps {
   shape: 'barcode' | 'cover';
-  status: 'aiming' | 'busy' | 'matched';
+  status: ScannerStatus;
+  /** A photo that was taken or chosen. It fills the frame. */
+  photoUri?: string;
   hint?: string;
 }
 
-export function Viewfinder({ shape, status, hint }: ViewfinderProps): ReactElement {
+export function Viewfinder({ shape, status, photoUri, hint }: ViewfinderProps): ReactElement {
   return (
     <View style={styles.viewfinder}>
       <View style={[styles.frame, styles[shape], status === 'matched' && styles.matched]}>
+        {!!photoUri && <Image aria-hidden source={{ uri: photoUri }} style={styles.photo} />}
         {status !== 'matched' &&
+          !photoUri &&
           [styles.topLeft, styles.topRight, styles.bottomRight, styles.bottomLeft].map((position, index) => (
             <View key={index} style={[styles.corner, position]} />
           ))}
-        {status === 'busy' && <ActivityIndicator aria-label="Searching" size="large" color={colors.textInverse} />}
-        {status === 'aiming' && shape === 'barcode' && <View style={styles.aimingLine} />}
+        {status === 'busy' && !photoUri && (
+          <ActivityIndicator aria-label="Searching" size="large" color={colors.textInverse} />
+        )}
+        {status === 'scanning' && shape === 'barcode' && <View style={styles.aimingLine} />}
       </View>
       {!!hint && (
         <View aria-live="polite" style={styles.hint}>
@@ -49,6 +57,7 @@ const styles = StyleSheet.create({
   barcode: { width: 266, height: 168 },
   cover: { width: 266, height: 350 },
   matched: { borderWidth: STROKE_WIDTH, borderColor: colors.successBright },
+  photo: { ...StyleSheet.absoluteFill, borderRadius: radii.sheet - STROKE_WIDTH },
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,

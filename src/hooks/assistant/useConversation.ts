@@ -45,10 +45,15 @@ export function useConversation(): Conversation {
     );
   }
 
+  // A proposal's suggestions are the request's further items, so they outlast the answer to it.
+  async function fetchOutcome(proposal: AssistantProposal): Promise<AssistantReply> {
+    return { ...(await applyProposal(proposal)), suggestions: lastReply?.suggestions };
+  }
+
   async function fetchReply(text: string): Promise<AssistantReply> {
     const proposal = lastReply?.proposal;
     const reply = await askAssistant({ text, topic: lastReply?.topic, hasOpenProposal: proposal !== undefined });
-    return proposal && reply.decision === 'accept' ? applyProposal(proposal) : reply;
+    return proposal && reply.decision === 'accept' ? fetchOutcome(proposal) : reply;
   }
 
   return {
@@ -60,7 +65,11 @@ export function useConversation(): Conversation {
         updateTurn(lastTurn.id, { reply: { ...lastTurn.reply, proposal } });
       }
     },
-    acceptProposal: proposal => startTurn('Yes, add to cart', applyProposal(proposal)),
-    declineProposal: () => startTurn('No, thanks', Promise.resolve({ text: "Okay, I've left your cart as it is." })),
+    acceptProposal: proposal => startTurn('Yes, add to cart', fetchOutcome(proposal)),
+    declineProposal: () =>
+      startTurn(
+        'No, thanks',
+        Promise.resolve({ text: "Okay, I've left your cart as it is.", suggestions: lastReply?.suggestions }),
+      ),
   };
 }

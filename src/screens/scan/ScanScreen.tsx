@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { PhotoControls } from '../../components/scan/PhotoControls';
 import { ScannerView } from '../../components/scan/ScannerView';
 import { ScanOutcome } from '../../components/scan/ScanOutcome';
+import type { ScannerStatus } from '../../components/scan/Viewfinder';
 import { Button } from '../../components/shared/Button';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
@@ -70,7 +71,7 @@ export function ScanScreen(): ReactElement {
   );
 }
 
-function getScannerStatus({ input, candidates, error }: ProductScan): 'scanning' | 'busy' | 'matched' | 'stopped' {
+function getScannerStatus({ input, candidates, error }: ProductScan): ScannerStatus {
   if (!input) {
     return 'scanning';
   }

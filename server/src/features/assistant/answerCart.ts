@@ -4,6 +4,7 @@ import { formatMoney } from '../../utils/money.js';
 import { MAX_QUANTITY, quantitySchema } from '../cart/cart.schemas.js';
 import { findPurchaseProblem } from '../cart/purchaseProblems.js';
 import { priceCart } from '../cart/priceCart.js';
+import type { ProductSummary } from '../catalog/productSummary.schemas.js';
 import { listOrders } from '../orders/listOrders.js';
 import { ORDER_STATUSES, orderLines, orders } from '../orders/orders.tables.js';
 import { createNoOrderReply, findOrderByNumber } from './answerOrders.js';
@@ -76,11 +77,16 @@ function createProposalReply(found: FoundProducts, query: string, quantity: numb
   const question = found.isExact ? 'Which one should I add?' : `I found no exact match for “${query}”. Will this do?`;
   return {
     text: isCertain
-      ? `Add ${quantity.toLocaleString('en-US')} × ${bestProduct.title} to your cart?`
-      : `${problemReply?.text ?? ''} ${question}`.trim(),
+      ? `Add ${quantity.toLocaleString('en-US')} × ${bestProduct.title} to your cart?${describePackSize(bestProduct, quantity)}`
+      : `${problemReply?.text ?? ''}\n${question}`.trim(),
     proposal: { kind: 'add_to_cart', products, selectedProductId: isCertain ? bestProduct.id : null, quantity },
     topic: { ...createProductTopic(products), quantity },
   };
+}
+
+/** "Two dozen pads" could mean 24 packs or 2, so the question names the pack size. */
+function describePackSize({ unitLabel }: ProductSummary, quantity: number): string {
+  return quantity > 1 && unitLabel && /\d/.test(unitLabel) ? ` Each one is a ${unitLabel.toLowerCase()}.` : '';
 }
 
 /** Without `orderNumber`, proposes the member's own latest order. */

@@ -1,6 +1,6 @@
 import type { MemberContext } from '../../context.js';
 import { describeCart, proposeAddition, proposeRebuy, proposeReorder } from './answerCart.js';
-import { listWaitingApprovals, trackOrder } from './answerOrders.js';
+import { describeApprovalLimit, listWaitingApprovals, trackOrder } from './answerOrders.js';
 import { explainBlock, searchCatalog } from './answerProducts.js';
 import { reportSpend } from './answerSpend.js';
 import type { AssistantMessage, AssistantReply } from './assistant.schemas.js';
@@ -29,9 +29,9 @@ export async function answerMessage(context: MemberContext, message: AssistantMe
     case 'explain_block':
       return explainBlock(context, intent.query, message.topic);
     case 'add_to_cart':
-      return proposeAddition(context, intent, message.topic);
+      return suggestNextItems(await proposeAddition(context, intent, message.topic), intent.nextItems);
     case 'rebuy':
-      return proposeRebuy(context, intent, message.topic);
+      return suggestNextItems(await proposeRebuy(context, intent, message.topic), intent.nextItems);
     case 'reorder':
       return proposeReorder(context, intent.orderNumber ?? undefined);
     case 'repeat_topic':
@@ -40,6 +40,8 @@ export async function answerMessage(context: MemberContext, message: AssistantMe
         : proposeReorder(context, message.topic.orderNumber);
     case 'show_cart':
       return describeCart(context);
+    case 'show_limit':
+      return describeApprovalLimit(context);
     case 'track_order':
       return trackOrder(context, intent.orderNumber);
     case 'list_approvals':
@@ -70,6 +72,13 @@ export async function answerMessage(context: MemberContext, message: AssistantMe
         text: 'I can find products, add them to your cart, track and repeat orders, show what waits for your approval, explain a block and total your spend.',
       };
   }
+}
+
+/** A proposal holds one product, so the rest of "5 staplers and 3 pens" becomes the next suggestion. */
+function suggestNextItems(reply: AssistantReply, nextItems: string | undefined): AssistantReply {
+  return nextItems === undefined
+    ? reply
+    : { ...reply, text: `${reply.text}\nWe'll do “${nextItems}” next.`, suggestions: [`Add ${nextItems}`] };
 }
 
 function prefixReply(sentence: string, reply: AssistantReply): AssistantReply {

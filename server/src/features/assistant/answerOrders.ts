@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { and, eq, ne } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
+import { formatMoney } from '../../utils/money.js';
 import { countWaitingApprovals, listApprovals } from '../approvals/listApprovals.js';
 import { formatOrderNumber } from '../orders/formatOrderNumber.js';
 import { getOrder, toOrderDetail } from '../orders/getOrder.js';
@@ -110,4 +111,12 @@ export async function listWaitingApprovals(context: MemberContext): Promise<Assi
     orders: (await listApprovals(context, { state: 'waiting', limit: MAX_ORDER_COUNT })).items,
     link: { screen: 'approvals', label: 'Review approvals' },
   };
+}
+
+export function describeApprovalLimit({ member, config }: MemberContext): AssistantReply {
+  const limit =
+    member.approvalLimitCents === null
+      ? 'You have no limit of your own.'
+      : `Your orders over ${formatMoney(member.approvalLimitCents, config.CURRENCY)}, including tax, go to an approver.`;
+  return { text: `${limit} Your cart shows any other rule that an order would need approval for.` };
 }

@@ -6,6 +6,7 @@ import type { ProductSummary } from '../catalog/productSummary.schemas.js';
 import { policies } from '../policies/policies.tables.js';
 import type { AssistantReply, Topic } from './assistant.schemas.js';
 import { createProductTopic, findProducts } from './findProducts.js';
+import { parseSearchTerms } from './parseSearchTerms.js';
 
 const MAX_LISTED_POLICY_COUNT = 10;
 
@@ -21,7 +22,7 @@ export function createProblemReply(product: ProductSummary, quantity: number): A
   const problem = findPurchaseProblem(product, quantity);
   return (
     problem && {
-      text: `I can't add ${product.title}. ${problem.message}`,
+      text: `“${product.title}” can't go in your cart.\n${problem.message}`,
       products: [product],
       link: problem.code === 'credential_required' ? { screen: 'credentials', label: 'Add a credential' } : undefined,
       topic: createProductTopic([product]),
@@ -40,7 +41,7 @@ export async function searchCatalog(context: MemberContext, query: string, topic
   return {
     text: isExact ? `Here's what I found for “${shownQuery}”.` : `These come closest to “${shownQuery}”.`,
     products,
-    link: { screen: 'search', label: 'See all results', query: shownQuery },
+    link: { screen: 'search', label: 'See all results', query: parseSearchTerms(shownQuery).query },
     suggestions: products.some(findRestriction) ? ['Why is this blocked?'] : undefined,
     topic: createProductTopic(products),
   };

@@ -12,9 +12,10 @@ const DASHBOARD_LINK = { screen: 'dashboard', label: 'Open dashboard' } as const
 const PERIOD_SUGGESTIONS = ['this month', 'last month', 'this year'];
 const FILLER_WORDS = /\b(?:in|during|over|for|the|so far|total|overall|supplies|products|items|stuff|everything)\b/g;
 
-/** Returns the words after "on" or "for", as in "spend on office supplies". */
+/** Returns the category in text such as "spend on office supplies" or "what did paper cost us". */
 function findCategoryName(text: string): string {
-  const subject = /\b(?:on|for) (.*)$/.exec(text)?.[1] ?? '';
+  const [, afterPreposition, beforeCost] = /\b(?:on|for) (.*)$|\b(?:did|has|have) (.+) cost us\b/.exec(text) ?? [];
+  const subject = afterPreposition ?? beforeCost ?? '';
   return subject
     .replace(FILLER_WORDS, ' ')
     .replace(/[\s,]+/g, ' ')

@@ -50,12 +50,29 @@ test('a search returns product cards', async () => {
   expect(reply.products).toMatchObject([{ id: product.id }]);
 });
 
+test('a price in the message filters the search', async () => {
+  await createProduct(database, { title: 'Steel Ruler', basePriceCents: 1200 });
+  const cheapProduct = await createProduct(database, { title: 'Plastic Ruler', basePriceCents: 300 });
+
+  const reply = await askAssistant(await createBuyer(), 'show me rulers under $10');
+
+  expect(reply.products).toMatchObject([{ id: cheapProduct.id }]);
+});
+
 test('an addition is proposed with its product and quantity', async () => {
   const product = await createProduct(database, { title: 'Legal Pads' });
 
   const reply = await askAssistant(await createBuyer(), 'add two dozen legal pads');
 
   expect(reply.proposal).toMatchObject({ kind: 'add_to_cart', selectedProductId: product.id, quantity: 24 });
+});
+
+test('a proposal of several packs names the pack size', async () => {
+  await createProduct(database, { title: 'Gel Pens', unitLabel: 'Box of 12' });
+
+  const reply = await askAssistant(await createBuyer(), 'add 24 gel pens');
+
+  expect(reply.text).toContain('Each one is a box of 12.');
 });
 
 test('a proposal leaves the cart unchanged', async () => {

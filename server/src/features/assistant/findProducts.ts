@@ -5,6 +5,7 @@ import { searchProducts } from '../search/searchProducts.js';
 import { tokenizeText } from '../search/tokenize.js';
 import { MAX_PRODUCT_COUNT, type Topic } from './assistant.schemas.js';
 import { parseOrdinal } from './intents.js';
+import { parseSearchTerms } from './parseSearchTerms.js';
 
 export interface FoundProducts {
   products: ProductSummary[];
@@ -28,8 +29,9 @@ export async function findProducts(context: MemberContext, query: string, topic:
     const products = await listProductSummaries(context.database, context, productIds);
     return { products, isExact: true, isFromTopic: true, correctedQuery: null };
   }
-  const { items, matchType, correctedQuery } = await searchProducts(context, { query, limit: MAX_PRODUCT_COUNT });
-  const exactMatches = items.filter(item => matchType === 'code' || hasEveryTerm(item, correctedQuery ?? query));
+  const terms = parseSearchTerms(query);
+  const { items, matchType, correctedQuery } = await searchProducts(context, { ...terms, limit: MAX_PRODUCT_COUNT });
+  const exactMatches = items.filter(item => matchType === 'code' || hasEveryTerm(item, correctedQuery ?? terms.query));
   const isExact = exactMatches.length > 0;
   return { products: isExact ? exactMatches : items, isExact, isFromTopic: false, correctedQuery };
 }

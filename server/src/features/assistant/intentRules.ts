@@ -24,7 +24,7 @@ function createRule(kind: SimpleIntentKind, ...patterns: RegExp[]): IntentRule {
 export const INTENT_RULES: IntentRule[] = [
   createRule(
     'accept',
-    /^(?:(?:yes|yeah|yep|yup|y|sure|ok|okay|confirm|correct|do it|go ahead|sounds good|that's right|please do)\b,? ?)+(?:add (?:it|them))?$/,
+    /^(?:(?:yes|yeah|yep|yup|y|sure thing|sure|ok|okay|confirm|correct|do it|go ahead|sounds good|that's right|please do)\b,? ?)+(?:add (?:it|them))?$/,
   ),
   createRule(
     'decline',
@@ -58,8 +58,9 @@ export const INTENT_RULES: IntentRule[] = [
   ),
   {
     patterns: [
-      /^(?:why|how come) (?:can't|cannot|can|won't it let|am|are) (?:i|we|me) (?:not )?(?:(?:allowed|able) to )?(?:buy|order|add|get|purchase) ?(.*)$/,
+      /^(?:why|how come) (?:can't|cannot|can|won't it let|is it not letting|am|are) (?:i|we|me) (?:not )?(?:(?:allowed|able) to )?(?:buy|order|add|get|purchase) ?(.*)$/,
       /^(?:(?:why|how come) )?(?:i|we) (?:can't|cannot) (?:buy|order|add|get|purchase) ?(.*)$/,
+      /^(?:who|why did (?:you|we|they)) block(?:ed)? (.+)$/,
       /^(?:(?:am i|are we) allowed to|(?:can|may) (?:i|we)) (?:buy|order|purchase) (.+)$/,
       new RegExp(`^(?:what|which)\\b.* ${RESTRICTED}$|^what (?:can't|cannot) (?:i|we) (?:buy|order)$`),
       new RegExp(
@@ -68,17 +69,18 @@ export const INTENT_RULES: IntentRule[] = [
     ],
     createIntent: subject => ({ kind: 'explain_block', query: toQuery(subject) }),
   },
+  createRule('show_limit', /\bmy (?:\w+ )?limit\b|^how much (?:can|may) i spend/),
   {
     patterns: [
-      /\b(?:spend|spent|spending)\b/,
-      /\b(?:our|my|total) (?:expenses|expenditures?|costs)\b/,
+      /\b(?:spend|spent|spending)\b|^how much money\b|\bcost us\b/,
+      /\b(?:our|my|total) (?:expenses|expenditures?|costs)\b|\bour total\b/,
       /^how much (?:did|have) (?:i|we) (?:pay|paid|buy|bought|order|ordered)\b/,
     ],
     createIntent: (_, text) => ({ kind: 'report_spend', text }),
   },
   createRule(
     'list_approvals',
-    /^(?!.*\b(?:my (?:last |latest )?order|tc-?\d)).*(?:\bapprovals?\b(?! stamp)|\bto (?:approve|review|sign off)\b|\bsign-? ?off$|\bneeds? approving$|\b(?:waits?|waiting) (?:for|on) me$)/,
+    /^(?!.*\b(?:my (?:last |latest )?order|tc-?\d)).*(?:\bapprovals?\b(?! stamp)|\bto (?:approve|review|sign off)\b|\bsign-? ?off$|\bneeds? (?:approving|my (?:ok|okay|review|decision))$|\b(?:waits?|waiting) (?:for|on) me$)/,
     /^(?:what is|what|is anything|anything) (?:waits|waiting|pending)$/,
   ),
   createRule(
@@ -90,7 +92,7 @@ export const INTENT_RULES: IntentRule[] = [
     patterns: [
       /^(?:reorder|repeat|redo)$/,
       /^(?:reorder|repeat|redo|duplicate|copy)\b.*(?:\border\b|\btc[- ]?\d|\d{4}$|\blast time$|\beverything$)/,
-      /\bsame (?:\w+ ){0,2}(?:again|as (?:last time|before|usual))$|\b(?:my|the|our) usual(?: order)?$/,
+      /\bsame (?:\w+ ){0,2}(?:again|as (?:last \w+|before|usual))$|\border again$|^(?:order|buy|get) what (?:i|we) (?:ordered|bought|got)\b|\b(?:my|the|our) usual(?: order)?$/,
       /^(?:order|buy|get|place) (?:(?:everything|tc[- ]?\d+|.*\border(?: \S+)?) )?again$/,
     ],
     createIntent: (_, text) => ({ kind: 'reorder', orderNumber: findOrderNumber(text) }),
@@ -101,13 +103,16 @@ export const INTENT_RULES: IntentRule[] = [
   },
   {
     patterns: [
-      new RegExp(`^(?!add |put )(?:.* )?(?:my|our|the last|the latest|recent|open|any) (?:[a-z]+ )?${ORDER_NOUN}\\b`),
+      new RegExp(
+        `^(?!add |put |order |buy |(?:i|we) need (?!my ))(?:.* )?(?:my|our|the last|the latest|recent|open|pending|any) (?:[a-z]+ )?${ORDER_NOUN}\\b`,
+      ),
       new RegExp(
         `^(?:where (?:is|are)|when (?:will|does|is)|track|status of|has|did) (?:the |an |that )?${ORDER_NOUN}\\b`,
       ),
+      /^what (?:did|have) (?:i|we) (?:order|buy|bought)|^where (?:is|are) .* (?:i|we) (?:ordered|bought)\b/,
       /^(?:orders|track(?:ing)?(?: number| it)?|(?:order|delivery|shipping) (?:status|tracking|history))$/,
       /^(?:when|has|have|did|is|what|anything)\b.* (?:arrive|arrived|arriving|ship|shipped|delivered|get here|coming|on (?:the|its) way)\b/,
-      /\btc[- ]?\d{1,9}\b|\border (?:number |no\.? )?#?\d{1,9}$|^(?:track|where is) #?\d{1,9}$|^where is it$/,
+      /\btc[- ]?\d{1,9}\b|\border (?:number |no\.? )?#?\d{4,9}$|^(?:track|where is) #?\d{1,9}$|^where is it$/,
     ],
     createIntent: (_, text) => ({ kind: 'track_order', orderNumber: findOrderNumber(text) }),
   },
@@ -127,9 +132,9 @@ export const INTENT_RULES: IntentRule[] = [
   },
   {
     patterns: [
-      /^(?:find|search|show|look|browse|see)(?: me)?(?: for| up)?(?: (.*))?$/,
+      /^(?:find|search|show|look|browse|see|recommend|suggest|check out)(?: me)?(?: for| up)?(?: (.*))?$/,
       /^(?:(?:i'm|i am|we're|we are) )?(?:looking for|searching for|(?:almost |running )?(?:out of|low on)) (.+)$/,
-      /^(?:do you (?:have|sell|carry|stock)|(?:have you )?got|(?:is|are) there|where (?:can|do) i (?:find|buy|get)|(?:what|how) about|we ran out of) (.+?)(?: in stock)?$/,
+      /^(?:do you (?:have|sell|carry|stock)|(?:have you )?got|(?:is|are) there|where (?:is|are|(?:can|do) i (?:find|buy|get))|(?:what|how) about|we ran out of) (.+?)(?: in stock)?$/,
       /^(?:how much (?:is|are|for|do|does)|(?:what is the )?(?:price|cost) (?:of|for)) (.+?)(?: cost)?$/,
       /^(?:what|which) (.+) do you (?:have|sell|carry)$|^(?:is|are) (.+) in stock$/,
     ],

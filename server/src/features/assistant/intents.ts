@@ -8,6 +8,7 @@ export type SimpleIntentKind =
   | 'list_approvals'
   | 'show_cart'
   | 'repeat_topic'
+  | 'show_limit'
   | 'place_order'
   | 'decide_approval'
   | 'remove_from_cart';
@@ -17,7 +18,7 @@ export type Intent =
   | { kind: SimpleIntentKind }
   | { kind: 'track_order' | 'cancel_order' | 'reorder'; orderNumber: number | null }
   | { kind: 'search' | 'explain_block'; query: string }
-  | { kind: 'add_to_cart' | 'rebuy'; query: string; quantity: number | null }
+  | { kind: 'add_to_cart' | 'rebuy'; query: string; quantity: number | null; nextItems?: string }
   | { kind: 'report_spend'; text: string };
 
 const CART_SUFFIX = / ?\b(?:to|in|into) (?:my |the |our )?(?:shopping )?(?:cart|basket|order)$/;
@@ -37,7 +38,11 @@ export function toQuery(subject: string): string {
 
 export function createPurchaseIntent(kind: 'add_to_cart' | 'rebuy', subject: string): Intent {
   const { quantity, remainder } = parseQuantity(subject.replace(CART_SUFFIX, ''));
-  return { kind, quantity, query: toQuery(remainder) };
+  // Only a count starts another item, so that "salt and pepper" stays one product.
+  const [, firstItem = remainder, nextItems] = /^(.+?)(?:,? and|,| plus) (.+)$/.exec(remainder) ?? [];
+  return nextItems !== undefined && parseQuantity(nextItems).quantity !== null
+    ? { kind, quantity, query: toQuery(firstItem), nextItems }
+    : { kind, quantity, query: toQuery(remainder) };
 }
 
 /** A wish is a purchase only with a count: "I need 5 staplers" proposes one, and "I need a stapler" searches. */

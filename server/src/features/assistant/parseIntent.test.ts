@@ -14,6 +14,7 @@ test.each([
   ['What laptops do you sell?', 'laptops'],
   ['are scissors in stock', 'scissors'],
   ['where can I find tape', 'tape'],
+  ['recommend a laptop', 'laptop'],
   ['PAP-105', 'pap-105'],
   ['036000291452', '036000291452'],
 ])('reads "%s" as a search', (message, query) => {
@@ -65,6 +66,12 @@ test.each([
   ['add 8.5 x 11 paper', null, '8.5 x 11 paper'],
   ['add 3-ring binders', null, '3-ring binders'],
   ['add some tennis balls', null, 'tennis balls'],
+  ['24 legal pads please', 24, 'legal pads'],
+  ['pls put 3 reams copy paper in my cart', 3, 'copy paper'],
+  ['order paper for our delivery team', null, 'paper for our delivery team'],
+  ['add salt and pepper', null, 'salt and pepper'],
+  ['yes add 5', 5, ''],
+  ['no, the second one', null, 'the second one'],
   ['add 5 of those', 5, ''],
   ['add 2 more', 2, ''],
   ['add it to my cart', null, ''],
@@ -81,6 +88,9 @@ test.each([
   ['track my last order', null],
   ['When will my delivery arrive?', null],
   ['has it shipped yet', null],
+  ["where's the toner I ordered", null],
+  ['what did I order last week', null],
+  ['show me pending orders', null],
   ['order status', null],
   ['show my orders', null],
   ['is anything arriving today', null],
@@ -100,6 +110,8 @@ test.each([
   ['repeat the previous order', null],
   ['order the same as last time', null],
   ['the usual, please', null],
+  ['order what I ordered last time', null],
+  ['I want my last order again', null],
   ['re-order TC-1042', 1042],
   ['order TC-1042 again', 1042],
 ])('reads "%s" as a reorder', (message, orderNumber) => {
@@ -120,6 +132,8 @@ test.each([
   ['why cant i add this to my cart', ''],
   ['how come furniture is restricted', 'furniture'],
   ['am I allowed to buy a laptop', 'laptop'],
+  ['why is it not letting me order the chair', 'chair'],
+  ['who blocked furniture', 'furniture'],
   ['which categories are blocked', ''],
 ])('reads "%s" as a question about a block', (message, query) => {
   expect(parseIntent(message)).toEqual({ kind: 'explain_block', query });
@@ -135,6 +149,9 @@ test.each([
   ['What did we spend?', 'report_spend'],
   ['how much have we spent on paper this year', 'report_spend'],
   ['show our expenses for March', 'report_spend'],
+  ["what's our total for december", 'report_spend'],
+  ['how much did paper cost us this year', 'report_spend'],
+  ['what is my spending limit', 'show_limit'],
   ["what's in my cart", 'show_cart'],
   ['buy it again', 'repeat_topic'],
   ['reorder that one', 'repeat_topic'],
@@ -154,4 +171,12 @@ test.each([
   ['thank you', 'thanks'],
 ])('reads "%s" as %s', (message, kind) => {
   expect(parseIntent(message).kind).toBe(kind);
+});
+
+test('keeps the further items of a request for later', () => {
+  expect(parseIntent('add five staplers and 3 pens')).toMatchObject({
+    quantity: 5,
+    query: 'staplers',
+    nextItems: '3 pens',
+  });
 });

@@ -2,7 +2,7 @@ import { INTENT_RULES } from './intentRules.js';
 import { createWishIntent, parseOrdinal, type Intent } from './intents.js';
 
 const LEADING_COURTESY =
-  /^(?:(?:hi|hey|hello|ok|okay|so|um|uh|well|and|also|now|just|actually|please|pls|kindly|tallycrate|go ahead and|let's|(?:can|could|would|will) (?:you|u)|(?:can|could|may) (?:i|we)(?= get| have| add| order| see)|help me|tell me|let me know|do you know|(?:i|we)(?:'d| would) like to|(?:i|we) (?:want|need|have) to|i wanna),? )+/;
+  /^(?:(?:(?:yes|no,)(?=,? (?:add|make|the) )|hi|hey|hello|ok|okay|so|um|uh|well|and|also|now|just|actually|please|pls|kindly|tallycrate|go ahead and|let's|(?:can|could|would|will) (?:you|u)|(?:can|could|may) (?:i|we)(?= get| have| add| order| see)|help me|tell me|let me know|do you know|(?:i|we)(?:'d| would) like to|(?:i|we) (?:want|need|have) to|i wanna),? )+/;
 const TRAILING_COURTESY = /(?:,? (?:please|pls|thanks|thank you|for me|for us|asap|right now|now))+$/;
 
 function normalizeMessage(message: string): string {

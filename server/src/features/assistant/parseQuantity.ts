@@ -26,7 +26,7 @@ const NUMBER = `(?:-?\\d[\\d,]*(?:\\.\\d+)?|(?:an? )?${NUMBER_WORD})(?:(?: and)?
 const MEASURE =
   /^(?:x ?\d|by \d|\d+\/\d|(?:in(?! my| the)|inch(?:es)?|ft|foot|feet|mm|cm|oz|fl|ounces?|lbs?|pounds?|gal|gallons?|ml|liters?|litres?|gb|tb|v|volts?|watts?|ply|ring|hole|tier|drawer|port|outlet)\b)/;
 const CONTAINER =
-  /^(?:more\b ?)?(?:(?:box|pack|package|case|ream|roll|carton|bottle|bag|set|pair|unit|piece|can|tub|bundle)(?:e?s)? )?(?:of )(?:the )?|^more\b ?/;
+  /^(?:more\b ?)?(?:(?:box|pack|package|case|ream|roll|carton|bottle|bag|set|pair|unit|piece|can|tub|bundle)(?:e?s)? )?(?:of )(?:the )?|^(?:boxes|packs|cases|reams|rolls|cartons) (?=\w)|^more\b ?/;
 
 const LEADING_QUANTITY = new RegExp(`^(${NUMBER})(?: ?x(?= \\D))?(?: (.*))?$`);
 const TRAILING_QUANTITY = new RegExp(`^(.*\\D),? (?:x ?|times |qty:? |quantity:? (?:of )?)(${NUMBER})$`);
