@@ -6,6 +6,7 @@ import { createProduct } from '../../server/test/factories/catalog.js';
 import { createExemption } from '../../server/test/factories/documents.js';
 import { addToCart, openCheckout } from './support/cartSteps.js';
 import { expect, test } from './support/fixtures.js';
+import { searchFor } from './support/searchSteps.js';
 import { submitCredentials } from './support/signInSteps.js';
 
 /** A buyer in Florida, where tax is 6%, whose cart holds 10 units of paper at 10.00, or 8.00 from 50 units. */
@@ -83,9 +84,7 @@ test('a buyer signs in, finds a product and places an order', async ({ page, dat
   await page.goto('/');
   await submitCredentials(page, buyer.email);
 
-  await page.getByRole('button', { name: /^Search products/ }).click();
-  await page.getByRole('searchbox').fill('brass letter opener');
-  await page.getByRole('searchbox').press('Enter');
+  await searchFor(page, 'brass letter opener');
   await page.getByRole('button', { name: 'Add Brass Letter Opener' }).click();
   await page.getByRole('button', { name: /^Cart, 1 product/ }).click();
   await openCheckout(page);

@@ -4,6 +4,7 @@ import { setRuntime } from '../../src/services/core/runtime';
 import { saveSession } from '../../src/services/core/session';
 import { usePreferencesStore } from '../../src/store/preferences.store';
 import { useSessionStore } from '../../src/store/session.store';
+import { dismissToast } from '../../src/store/toast.store';
 import type { Member } from '../../src/types/member';
 import { buildMember, buildSession } from '../factories/member';
 import { startLoopbackApi, type ApiRoutes, type LoopbackApi } from './loopbackApi';
@@ -29,6 +30,7 @@ export async function startServices(options: ServiceOptions = {}): Promise<{ api
   stopConnectivityMonitor = startConnectivityMonitor();
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   useSessionStore.setState(useSessionStore.getInitialState());
+  dismissToast();
   if (member) {
     await saveSession(buildSession({ member }));
   }

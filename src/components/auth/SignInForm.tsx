@@ -9,15 +9,13 @@ import { getErrorMessage } from '../../services/core/apiError';
 import { applyFieldErrors } from '../../services/core/fieldErrors';
 import { useSessionStore } from '../../store/session.store';
 import { spacing } from '../../theme/spacing';
+import { currentPasswordSchema, emailSchema } from '../../utils/accountSchemas';
+import { CurrentPasswordField, EmailField } from '../accounts/accountFields';
 import { Button } from '../shared/Button';
-import { FormTextField } from '../shared/FormTextField';
 import { Notice } from '../shared/Notice';
 import { TextLink } from '../shared/TextLink';
 
-const credentialsSchema = z.object({
-  email: z.string().trim().min(1, 'Enter your work e-mail.').pipe(z.email('Enter an e-mail like you@company.com.')),
-  password: z.string().min(1, 'Enter your password.'),
-});
+const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
 export function SignInForm(): ReactElement {
   const navigation = useAppNavigation();
@@ -32,29 +30,20 @@ export function SignInForm(): ReactElement {
   return (
     <View style={styles.form}>
       {hasSessionExpired && signIn.isIdle && <Notice message="You were signed out. Sign in again to carry on." />}
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label="Work e-mail"
-        icon="email-outline"
-        placeholder="you@company.com"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoComplete="username"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <CurrentPasswordField
         control={form.control}
         name="password"
         label="Password"
         labelAccessory={<TextLink label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />}
-        icon="lock-outline"
         placeholder="Your password"
-        isPassword
-        autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={() => submitCredentials()}
       />

@@ -14,6 +14,7 @@ import { Card } from '../shared/Card';
 import { IconButton } from '../shared/IconButton';
 import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
+import { useIsNarrowScreen } from '../shared/useIsNarrowScreen';
 import { CartLinePrice } from './CartLinePrice';
 import { CartLineProblem } from './CartLineProblem';
 import { SwapSuggestion } from './SwapSuggestion';
@@ -23,6 +24,7 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
   const { setQuantity } = useCartQuantity(product);
   const openProduct = useOpenProduct();
   const isOffline = useIsOffline();
+  const imageSize = useIsNarrowScreen() ? 48 : 68;
 
   function changeQuantity(nextQuantity: number): void {
     setQuantity(nextQuantity);
@@ -50,7 +52,7 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <ProductImage url={product.imageUrl} size={68} />
+        <ProductImage url={product.imageUrl} size={imageSize} />
         <View style={styles.details}>
           <View style={styles.titleRow}>
             <AppPressable feedback="dim" role="link" onPress={() => openProduct(product)} style={styles.title}>

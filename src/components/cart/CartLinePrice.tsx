@@ -3,6 +3,9 @@ import type { CartLine } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { AppText } from '../shared/AppText';
 
+// Keeps a remark on one line when the row wraps.
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The most important thing to know about the line's price, if there is any. */
 function getRemark(line: CartLine): { text: string; color: 'warning' | 'success' } | null {
   if (line.previousUnitPriceCents !== null) {
@@ -21,7 +24,7 @@ export function CartLinePrice({ line }: { line: CartLine }): ReactElement {
       {formatMoney(line.unitPriceCents)} each{remark && ' · '}
       {remark && (
         <AppText variant="footnote" weight="semiBold" color={remark.color}>
-          {remark.text}
+          {remark.text.replace(/ /g, NO_BREAK_SPACE)}
         </AppText>
       )}
     </AppText>

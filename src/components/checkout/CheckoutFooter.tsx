@@ -14,6 +14,7 @@ import { FieldError } from '../shared/FieldError';
 import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { StickyFooter } from '../shared/StickyFooter';
+import { useIsNarrowScreen } from '../shared/useIsNarrowScreen';
 
 interface CheckoutFooterProps {
   quoteQuery: UseQueryResult<Quote>;
@@ -32,6 +33,7 @@ export function CheckoutFooter({
 }: CheckoutFooterProps): ReactElement {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowScreen();
   const isCartSaving = useIsCartSaving();
   const [isReviewingPrices, setIsReviewingPrices] = useState(false);
   const quote = quoteQuery.data;
@@ -57,7 +59,7 @@ export function CheckoutFooter({
     return {
       label: quote.approvalReasons.length > 0 ? 'Submit for approval' : 'Place order',
       amountCents,
-      trailingIcon: 'arrow-right',
+      trailingIcon: isNarrow ? undefined : 'arrow-right',
       isDisabled: quote.paymentDeclineReason !== null,
       onPress: () => onSubmit(quote),
     };

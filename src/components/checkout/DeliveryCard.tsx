@@ -63,7 +63,7 @@ export function DeliveryCard({
               {DELIVERY_PREF_LABELS[pref]}
             </AppText>
             {estimatedDates ? (
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" align="center">
                 {formatWeekdayDate(estimatedDates[pref])}
               </AppText>
             ) : (
@@ -93,6 +93,6 @@ function NearestAddressSuggestion({ address }: { address: Address }): ReactEleme
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
-  choices: { flexDirection: 'row', gap: spacing.sm },
-  choice: { paddingRight: spacing.xs },
+  choices: { flexDirection: 'row', gap: 6 },
+  choice: { alignItems: 'center', paddingHorizontal: 2 },
 });

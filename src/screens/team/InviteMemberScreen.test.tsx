@@ -3,12 +3,9 @@ import { buildInvitedMember } from '../../../test/factories/team';
 import { buildErrorReply } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { fillField, pressButton } from '../../../test/support/userActions';
-import { dismissToast } from '../../store/toast.store';
 import { InviteMemberScreen } from './InviteMemberScreen';
 
 const invitedMember = buildInvitedMember();
-
-afterEach(dismissToast);
 
 test.each([
   ['', null],
