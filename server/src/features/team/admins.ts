@@ -1,6 +1,6 @@
 import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
-import { getOnlyRow, type Transaction } from '../../database/database.js';
+import type { Transaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import { members, type Business, type Member } from '../accounts/accounts.tables.js';
 import { lockBusiness } from '../accounts/businesses.js';
@@ -19,11 +19,17 @@ export async function lockBusinessAsAdmin(transaction: Transaction, context: Mem
   return business;
 }
 
-/** An open business always has an active admin. The caller holds the business's lock. */
-export async function getLongestServingAdmin(transaction: Transaction, businessId: string): Promise<Member> {
-  return getOnlyRow(
-    await transaction.select().from(members).where(isActiveAdmin(businessId)).orderBy(members.createdAt).limit(1),
-  );
+export async function findLongestServingAdmin(
+  transaction: Transaction,
+  businessId: string,
+): Promise<Member | undefined> {
+  const [admin] = await transaction
+    .select()
+    .from(members)
+    .where(isActiveAdmin(businessId))
+    .orderBy(members.createdAt)
+    .limit(1);
+  return admin;
 }
 
 /** The caller holds the business's lock. Roles are read here, since `member` can predate the lock. */

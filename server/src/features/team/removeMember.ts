@@ -7,7 +7,7 @@ import { revokeMemberSessions } from '../auth/sessions.js';
 import { carts } from '../cart/cart.tables.js';
 import { transferSharedLists } from '../lists/manageLists.js';
 import { cancelPendingOrdersOfBuyer } from '../orders/closePendingOrder.js';
-import { assertNotLastAdmin, getLongestServingAdmin, lockBusinessAsAdmin } from './admins.js';
+import { assertNotLastAdmin, findLongestServingAdmin, lockBusinessAsAdmin } from './admins.js';
 import { invites } from './team.tables.js';
 import { getTeamRow } from './teamMembers.js';
 
@@ -22,8 +22,8 @@ export async function deactivateMember(
   await transaction.delete(invites).where(eq(invites.memberId, member.id));
   await transaction.delete(carts).where(eq(carts.memberId, member.id));
   const successor =
-    member.id === context.member.id ? await getLongestServingAdmin(transaction, member.businessId) : context.member;
-  await transferSharedLists(transaction, member.id, successor.id);
+    member.id === context.member.id ? await findLongestServingAdmin(transaction, member.businessId) : context.member;
+  if (successor) await transferSharedLists(transaction, member.id, successor.id);
   await revokeMemberSessions(transaction, member.id);
   await cancelPendingOrdersOfBuyer(transaction, context, member.id);
   await reroutePendingOrders(transaction, context.business.id);
