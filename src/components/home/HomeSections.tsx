@@ -3,6 +3,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Home } from '../../types/home';
 import { CategoryTiles } from '../catalog/CategoryTiles';
 import { ProductRail } from '../catalog/ProductRail';
+import { CuratedListRail } from '../lists/CuratedListRail';
 import { OrderCard } from '../orders/OrderCard';
 import { Card } from '../shared/Card';
 import { EmptyState } from '../shared/EmptyState';
@@ -25,6 +26,11 @@ export const HomeSections = memo(function HomeSections({ home }: { home: Home })
         </HomeSection>
       )}
       <NearbyOffers home={home} />
+      {home.curatedLists.length > 0 && (
+        <HomeSection title="Curated lists" onSeeAll={() => navigation.navigate('Lists')}>
+          <CuratedListRail lists={home.curatedLists} />
+        </HomeSection>
+      )}
       {home.buyAgainProducts.length > 0 && (
         <HomeSection title="Buy again">
           <ProductRail products={home.buyAgainProducts} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useDevice } from '../../services/device/DeviceProvider';
 import { showToast } from '../../store/toast.store';
 import type { Product } from '../../types/catalog';
+import { AddToListButton } from '../lists/AddToListButton';
 import { IconButton } from '../shared/IconButton';
 
 export function ProductActions({ product }: { product: Product }): ReactElement {
@@ -14,5 +15,10 @@ export function ProductActions({ product }: { product: Product }): ReactElement 
       .catch(() => showToast("The share sheet didn't open. Please try again.", { tone: 'error' }));
   }
 
-  return <IconButton icon="export-variant" label="Share" onPress={shareProduct} />;
+  return (
+    <>
+      <AddToListButton product={product} />
+      <IconButton icon="export-variant" label="Share" onPress={shareProduct} />
+    </>
+  );
 }

@@ -8,6 +8,7 @@ import { spacing } from '../../theme/spacing';
 import type { Product, ProductSummary } from '../../types/catalog';
 import { getAvailability } from '../../utils/availability';
 import { NextTierHint } from '../catalog/NextTierHint';
+import { ProductReviews } from '../reviews/ProductReviews';
 import { Divider } from '../shared/Divider';
 import { QueryView } from '../shared/QueryView';
 import { ScrollContent } from '../shared/ScrollContent';
@@ -53,6 +54,7 @@ export function ProductContent({ product, detailQuery, onScroll }: ProductConten
         <QueryView query={detailQuery} isCompact skeleton={<ProductDescriptionSkeleton />}>
           {detail => <ProductDescription product={detail} />}
         </QueryView>
+        <ProductReviews productId={product.id} />
         <RelatedProducts productId={product.id} />
       </ScrollContent>
       {canBuy && <PurchaseBar product={product} purchase={purchase} />}

@@ -23,6 +23,8 @@ interface PagedListProps<Item> extends Pick<
   skeleton?: ReactNode;
   /** Scrolls with the items. */
   header?: ReactElement | null;
+  /** Follows the last page, or the empty state. */
+  footer?: ReactElement;
   /** Less than the page gutter for a grid whose cells have their own padding. */
   horizontalPadding?: number;
   hasCartShortcut?: boolean;
@@ -34,6 +36,7 @@ export function PagedList<Item>({
   empty,
   skeleton,
   header,
+  footer,
   horizontalPadding = spacing.gutter,
   hasCartShortcut,
   ...listProps
@@ -56,6 +59,7 @@ export function PagedList<Item>({
           <ScrollContent onRefresh={query.refetch}>
             {header}
             {empty}
+            {footer}
           </ScrollContent>
         ) : (
           <FlashList
@@ -64,11 +68,15 @@ export function PagedList<Item>({
             ListHeaderComponent={header}
             ItemSeparatorComponent={ItemSeparator}
             ListFooterComponent={
-              <NextPageStatus
-                isLoading={query.isFetchingNextPage}
-                hasFailed={query.isFetchNextPageError}
-                onRetry={() => void query.fetchNextPage()}
-              />
+              query.hasNextPage ? (
+                <NextPageStatus
+                  isLoading={query.isFetchingNextPage}
+                  hasFailed={query.isFetchNextPageError}
+                  onRetry={() => void query.fetchNextPage()}
+                />
+              ) : (
+                footer
+              )
             }
             onEndReached={loadNextPage}
             onEndReachedThreshold={1.5}

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { CartFooter } from '../../components/cart/CartFooter';
 import { CartLineList } from '../../components/cart/CartLineList';
 import { EmptyCart } from '../../components/cart/EmptyCart';
+import { SaveCartButton } from '../../components/lists/SaveCartButton';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { ListSkeleton } from '../../components/shared/ListSkeleton';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
@@ -15,7 +16,7 @@ import { useCartQuery } from '../../hooks/cart/useCartQuery';
 export function CartScreen(): ReactElement {
   return (
     <Screen>
-      <TopBar title="Cart" />
+      <TopBar title="Cart" actions={<SaveCartButton />} />
       <OfflineBanner message="Checkout is available again when you reconnect." />
       {useCanBuy() ? (
         <CartContent />

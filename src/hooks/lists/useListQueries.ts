@@ -1,0 +1,76 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getList, listCuratedLists, listMemberLists } from '../../services/api/list.service';
+import { KEYSET_PAGING } from '../../services/core/paging';
+import type { Page } from '../../types/api';
+import type { ItemList, ItemListSummary, MemberItemList } from '../../types/lists';
+import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
+import { useIsOffline } from '../core/useIsOffline';
+
+export const MEMBER_LISTS_QUERY_KEY = ['memberLists'] as const;
+
+export const getListKey = (listId: string): string[] => [...CATALOG_QUERY_KEY, 'list', listId];
+
+function getListOptions(listId: string): UseQueryOptions<ItemList> {
+  return {
+    queryKey: getListKey(listId),
+    queryFn: ({ signal }) => getList(listId, signal),
+    // Colleagues edit shared lists, and prices change.
+    staleTime: 0,
+    meta: { isPersisted: true },
+  };
+}
+
+/** With `productId`, each list also reports its quantity of that product. */
+export function useMemberListsQuery(productId?: string): UseInfiniteQueryResult<InfiniteData<Page<MemberItemList>>> {
+  return useInfiniteQuery({
+    ...KEYSET_PAGING,
+    queryKey: [...MEMBER_LISTS_QUERY_KEY, { productId }],
+    queryFn: ({ pageParam, signal }) => listMemberLists({ productId, cursor: pageParam }, signal),
+    staleTime: 0,
+    meta: { isPersisted: productId === undefined },
+  });
+}
+
+export function useCuratedListsQuery(): UseQueryResult<ItemListSummary[]> {
+  return useQuery({
+    queryKey: ['curatedLists'],
+    queryFn: ({ signal }) => listCuratedLists(signal),
+    meta: { isPersisted: true },
+  });
+}
+
+export function useListQuery(listId: string): UseQueryResult<ItemList> {
+  return useQuery(getListOptions(listId));
+}
+
+/** Caches, one at a time, each of `lists` that is new or changed, so that it also opens offline. */
+export function usePrefetchLists(lists: ItemListSummary[] | undefined): void {
+  const queryClient = useQueryClient();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    const controller = new AbortController();
+    if (lists && !isOffline) {
+      void prefetchLists(queryClient, lists, controller.signal);
+    }
+    return () => controller.abort();
+  }, [lists, isOffline, queryClient]);
+}
+
+async function prefetchLists(queryClient: QueryClient, lists: ItemListSummary[], signal: AbortSignal): Promise<void> {
+  for (const { id, updatedAt } of lists) {
+    if (!signal.aborted && queryClient.getQueryData<ItemList>(getListKey(id))?.updatedAt !== updatedAt) {
+      await queryClient.prefetchQuery(getListOptions(id));
+    }
+  }
+}
