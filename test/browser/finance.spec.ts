@@ -1,4 +1,5 @@
 import type { Database } from '../../server/src/database/database.js';
+import { formatOrderNumber } from '../../server/src/features/orders/formatOrderNumber.js';
 import { createBusiness, createMember, FAR_FUTURE } from '../../server/test/factories/accounts.js';
 import { createAddress } from '../../server/test/factories/addresses.js';
 import { createCategory, createProduct } from '../../server/test/factories/catalog.js';
@@ -43,8 +44,7 @@ test("a category's row opens only the orders behind it", async ({ page, app, dat
 
   await page.getByRole('button', { name: category.name }).click();
 
-  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toContainText([order.number]);
-  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toHaveCount(1);
+  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toHaveText([formatOrderNumber(order.sequenceNumber)]);
 });
 
 test('an admin on the standard plan shares the export', async ({ page, app, database }) => {
@@ -60,7 +60,7 @@ test('an admin on the standard plan shares the export', async ({ page, app, data
     page.evaluate(() =>
       Promise.all(window.fakeDevice.shareSheet.sharedFiles.map(async file => (await fetch(file.uri)).text())),
     );
-  await expect.poll(readSharedFiles).toEqual([expect.stringContaining(`,${order.number},placed,`)]);
+  await expect.poll(readSharedFiles).toEqual([expect.stringContaining(`,${formatOrderNumber(order.sequenceNumber)},placed,`)]);
 });
 
 test('an uploaded exemption shows as approved after the operator approves it', async ({

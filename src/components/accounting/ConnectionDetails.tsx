@@ -21,7 +21,7 @@ export function ConnectionDetails({ connection }: { connection: AccountingConnec
         title="Connection"
         footnote="Give the secret to your partner only. It proves that a message comes from us."
       >
-        <ListRow caption="Webhook address" title={connection.url} onPress={editConnection} />
+        <ListRow caption="Webhook address" title={connection.url.replace('https://', '')} onPress={editConnection} />
         <ListRow caption="Start date" title={formatFullDate(connection.startDate)} onPress={editConnection} />
         <SigningSecretRow secret={connection.signingSecret} />
       </ListGroup>

@@ -12,7 +12,7 @@ export function SigningSecretRow({ secret }: { secret: string }): ReactElement {
     <View>
       <ListRow
         caption="Signing secret"
-        title={isShown ? 'Press and hold to copy' : '••••••••••••••••'}
+        title={isShown ? 'Hold the text below to copy it' : '••••••••••••••••'}
         accessibilityLabel={isShown ? 'Hide the signing secret' : 'Show the signing secret'}
         trailing={<Icon name={isShown ? 'eye-off-outline' : 'eye-outline'} color="textSecondary" />}
         hasChevron={false}

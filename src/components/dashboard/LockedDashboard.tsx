@@ -17,7 +17,7 @@ export function LockedDashboard(): ReactElement {
           isCompact
           illustration="locked"
           title="See where the money goes"
-          message="The spend dashboard comes with Premium. It includes the orders that you have already placed."
+          message="The dashboard comes with Premium, and covers your past orders too."
         />
         <PremiumBenefits />
         <ListGroup title="On every plan">

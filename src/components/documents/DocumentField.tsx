@@ -29,7 +29,7 @@ function formatFileSize(sizeBytes: number): string {
 export function DocumentField({ value, onChange, error }: DocumentFieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <AppText variant="footnote" weight="semiBold">
+      <AppText variant="footnote" weight="semiBold" color="textSecondary">
         Document
       </AppText>
       {value ? (

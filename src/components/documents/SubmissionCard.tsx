@@ -81,7 +81,8 @@ export function SubmissionCard({ resource, submission, title, ownerName, removal
             onPress={() => sharing.mutate(submission)}
           />
         </View>
-        {removal && <RemovalButton {...removal} title={title} />}
+        {/* The list recycles cards. The key keeps an open confirmation from moving to another document. */}
+        {removal && <RemovalButton key={submission.id} {...removal} title={title} />}
       </View>
     </Card>
   );

@@ -8,6 +8,7 @@ import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
 import { useSubmissionUpload } from '../../hooks/finance/useSubmissions';
 import type { SubmissionResource } from '../../services/api/submission.service';
 import type { LocalFile } from '../../services/device/fileStore';
+import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { DateField } from '../shared/DateField';
 import { FormScreen } from '../shared/FormScreen';
@@ -78,7 +79,7 @@ export function SubmissionForm<Subject>({
 
   const footer = (
     <>
-      {progress !== null && <ProgressBar fraction={progress} label="Upload progress" />}
+      {progress !== null && (<><AppText variant="footnote" color="textSecondary" isTabular>Uploading… {Math.round(progress * 100)}%</AppText><ProgressBar fraction={progress} label="Upload progress" /></>)}
       <SubmitButton control={form.control} label="Send for review" onPress={submitForm} />
     </>
   );

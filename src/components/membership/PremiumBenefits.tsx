@@ -8,7 +8,7 @@ const BENEFITS = [
   {
     icon: 'piggy-bank-outline',
     title: 'Savings and trends',
-    subtitle: 'What volume prices save, and how spend changes',
+    subtitle: 'Volume savings and change over time',
   },
 ] as const;
 

@@ -51,7 +51,7 @@ export function AccountingScreen({ navigation }: AppScreenProps<'Accounting'>): 
                     onPress: () => navigation.navigate('AccountingForm'),
                   }}
                 />
-                <ListGroup title="Or do it by hand">
+                <ListGroup title="Or send a file">
                   <ExportRow />
                 </ListGroup>
               </>
