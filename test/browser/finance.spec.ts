@@ -44,7 +44,9 @@ test("a category's row opens only the orders behind it", async ({ page, app, dat
 
   await page.getByRole('button', { name: category.name }).click();
 
-  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toHaveText([formatOrderNumber(order.sequenceNumber)]);
+  await expect(page.getByText(/TC-\d+/).filter({ visible: true })).toHaveText([
+    formatOrderNumber(order.sequenceNumber),
+  ]);
 });
 
 test('an admin on the standard plan shares the export', async ({ page, app, database }) => {
@@ -60,7 +62,9 @@ test('an admin on the standard plan shares the export', async ({ page, app, data
     page.evaluate(() =>
       Promise.all(window.fakeDevice.shareSheet.sharedFiles.map(async file => (await fetch(file.uri)).text())),
     );
-  await expect.poll(readSharedFiles).toEqual([expect.stringContaining(`,${formatOrderNumber(order.sequenceNumber)},placed,`)]);
+  await expect
+    .poll(readSharedFiles)
+    .toEqual([expect.stringContaining(`,${formatOrderNumber(order.sequenceNumber)},placed,`)]);
 });
 
 test('an uploaded exemption shows as approved after the operator approves it', async ({

@@ -24,6 +24,12 @@ interface MonthlyChartProps {
 export function MonthlyChart({ months, onSelectMonth }: MonthlyChartProps): ReactElement {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const peakCents = Math.max(1, ...months.map(month => month.totalCents));
+
+  function showLatestMonths(): void {
+    scrollRef.current?.scrollToEnd({ animated: false });
+    scrollRef.current?.flashScrollIndicators();
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
@@ -31,7 +37,8 @@ export function MonthlyChart({ months, onSelectMonth }: MonthlyChartProps): Reac
       role="group"
       aria-label="Spend by month"
       alwaysBounceHorizontal={false}
-      onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+      onContentSizeChange={showLatestMonths}
+      persistentScrollbar
       style={styles.chart}
       contentContainerStyle={styles.bars}
     >
@@ -93,7 +100,7 @@ function MonthBar({ month, totalCents, peakCents, hasYear, onSelectMonth }: Mont
 
 const styles = StyleSheet.create({
   chart: { marginHorizontal: -spacing.sm },
-  bars: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  bars: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, paddingTop: 0 },
   column: {
     flexGrow: 1,
     width: sizes.touchTarget,

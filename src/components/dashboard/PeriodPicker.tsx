@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
 import type { Period } from '../../types/finance';
 import { formatPeriod, listPresetPeriods, type NamedPeriod } from '../../utils/periods';
@@ -10,8 +9,6 @@ import { Sheet } from '../shared/Sheet';
 import { PeriodFields } from './PeriodFields';
 
 const CUSTOM_LABEL = 'Custom range';
-// On a narrower screen the icon would truncate the title beside the chip.
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface PeriodPickerProps {
   period: NamedPeriod;
@@ -20,7 +17,6 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElement {
   const presets = listPresetPeriods(useBusinessToday());
-  const { width, fontScale } = useWindowDimensions();
   const [isPresetsOpen, setIsPresetsOpen] = useState(false);
   const [isRangeOpen, setIsRangeOpen] = useState(false);
   const [range, setRange] = useState<Period>(period);
@@ -45,7 +41,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
       <Chip
         label={period.label}
         accessibilityLabel={`Period: ${period.label}`}
-        icon={width / fontScale >= MIN_WIDTH_FOR_ICON ? 'calendar-outline' : undefined}
+        icon="calendar-outline"
         trailingIcon="chevron-down"
         onPress={() => setIsPresetsOpen(true)}
       />

@@ -9,7 +9,8 @@ import { Card } from '../shared/Card';
 
 export function SpendHighlights({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const navigation = useAppNavigation();
-  const openPendingOrders = (): void => navigation.navigate('Approvals');
+  const openPendingOrders = (): void =>
+    navigation.navigate('FilteredOrders', { title: 'Waiting for approval', status: 'pending_approval' });
   return (
     <View style={styles.row}>
       <Card style={styles.card}>

@@ -79,7 +79,14 @@ export function SubmissionForm<Subject>({
 
   const footer = (
     <>
-      {progress !== null && (<><AppText variant="footnote" color="textSecondary" isTabular>Uploading… {Math.round(progress * 100)}%</AppText><ProgressBar fraction={progress} label="Upload progress" /></>)}
+      {progress !== null && (
+        <>
+          <AppText variant="footnote" color="textSecondary" isTabular>
+            Uploading… {Math.round(progress * 100)}%
+          </AppText>
+          <ProgressBar fraction={progress} label="Upload progress" />
+        </>
+      )}
       <SubmitButton control={form.control} label="Send for review" onPress={submitForm} />
     </>
   );

@@ -4,6 +4,7 @@ import { spacing } from '../../theme/spacing';
 import type { PaymentMethod } from '../../types/checkout';
 import { PAYMENT_KIND_LABELS } from '../../utils/checkoutLabels';
 import { formatMoney } from '../../utils/money';
+import { AmountRow } from '../shared/AmountRow';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
@@ -58,29 +59,15 @@ function MethodCard({ method }: { method: PaymentMethod }): ReactElement {
         />
       )}
       {hasCredit && <ProgressBar baseFraction={owedCents / creditLimitCents} fraction={heldCents / creditLimitCents} />}
-      {(hasCredit || owedCents > 0) && <AmountLine label="You owe" cents={owedCents} />}
-      {heldCents > 0 && <AmountLine label="Held for approvals" cents={heldCents} />}
-      {hasCredit && <AmountLine label="Credit limit" cents={creditLimitCents} />}
+      {(hasCredit || owedCents > 0) && <AmountRow label="You owe" amount={formatMoney(owedCents)} />}
+      {heldCents > 0 && <AmountRow label="Held for approvals" amount={formatMoney(heldCents)} />}
+      {hasCredit && <AmountRow label="Credit limit" amount={formatMoney(creditLimitCents)} />}
     </Card>
-  );
-}
-
-function AmountLine({ label, cents }: { label: string; cents: number }): ReactElement {
-  return (
-    <View accessible style={styles.amountLine}>
-      <AppText color="textSecondary" style={styles.fill}>
-        {label}
-      </AppText>
-      <AppText variant="label" isTabular>
-        {formatMoney(cents)}
-      </AppText>
-    </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  amountLine: { flexDirection: 'row', gap: spacing.sm, marginVertical: -2 },
   instructions: { gap: spacing.xs },
 });

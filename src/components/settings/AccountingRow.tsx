@@ -21,8 +21,8 @@ export function AccountingRow(): ReactElement {
       icon="book-sync-outline"
       iconTone="neutral"
       title="Accounting"
-      subtitle={describeConnection(status)}
-      trailing={hasSyncFailed && <Badge label="Sync failed" tone="error" icon="sync-alert" />}
+      subtitle={hasSyncFailed ? undefined : describeConnection(status)}
+      badge={hasSyncFailed && <Badge label="Sync failed" tone="error" icon="sync-alert" />}
       onPress={() => navigation.navigate('Accounting')}
     />
   );

@@ -12,6 +12,8 @@ export interface ListRowProps extends Pick<AppPressableProps, 'role' | 'aria-che
   /** Small text above the title. */
   caption?: string;
   subtitle?: string;
+  /** Shown under the texts, where a wide badge cannot squeeze the title. */
+  badge?: ReactNode;
   icon?: IconName;
   /** Draws the icon on a tinted tile. */
   iconTone?: Tone;
@@ -28,6 +30,7 @@ export function ListRow({
   title,
   caption,
   subtitle,
+  badge,
   icon,
   iconTone,
   leading,
@@ -52,7 +55,7 @@ export function ListRow({
             {caption}
           </AppText>
         )}
-        <AppText variant={caption || subtitle ? 'label' : 'bodyLarge'} color={color}>
+        <AppText variant={caption || subtitle || badge ? 'label' : 'bodyLarge'} color={color}>
           {title}
         </AppText>
         {!!subtitle && (
@@ -60,6 +63,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         )}
+        {!!badge && <View style={styles.badge}>{badge}</View>}
       </View>
       {!!value && (
         <AppText color="textSecondary" align="right" style={styles.value}>
@@ -89,5 +93,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 50, paddingVertical: 10 },
   texts: { flex: 1, gap: 1 },
+  badge: { flexDirection: 'row', marginTop: 2 },
   value: { maxWidth: '45%' },
 });

@@ -63,6 +63,7 @@ export function PagedList<Item>({
           </ScrollContent>
         ) : (
           <FlashList
+            tabIndex={0}
             {...listProps}
             data={items}
             ListHeaderComponent={header}

@@ -28,6 +28,7 @@ export function ScrollContent({
   const updateTabBar = useTabBarScrollHandler();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={keyboardOffset}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}

@@ -30,7 +30,13 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <AppText variant="label" color={isSelected ? 'text' : 'textSecondary'} align="center">
+              <AppText
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {option.label}
               </AppText>
             </View>
@@ -44,6 +50,6 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.divider },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, borderRadius: radii.control },
+  segment: { flexGrow: 1, justifyContent: 'center', borderRadius: radii.control },
   selected: { backgroundColor: colors.surface, ...shadows.control },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AdminOnlyView } from '../../components/accounts/AdminOnlyView';
 import { BudgetsCard } from '../../components/dashboard/BudgetsCard';
 import { DashboardSkeleton } from '../../components/dashboard/DashboardSkeleton';
@@ -22,11 +23,14 @@ import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
 import { useDashboardQuery } from '../../hooks/finance/useSpend';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { hasErrorCode } from '../../services/core/apiError';
+import { spacing } from '../../theme/spacing';
 import type { Dashboard } from '../../types/finance';
 import { formatPeriod, getRecentMonths, type NamedPeriod } from '../../utils/periods';
 import { hasRole } from '../../utils/roles';
 
 const DEFAULT_MONTH_COUNT = 6;
+// On a narrower screen the period picker would truncate the title, so it gets its own row.
+const MIN_INLINE_PICKER_WIDTH = 385;
 
 export function DashboardScreen(): ReactElement {
   return hasRole(useMember(), 'admin') ? (
@@ -43,9 +47,13 @@ function AdminDashboard(): ReactElement {
   const query = useDashboardQuery({ from: period.from, to: period.to });
   // The server's refusal covers a plan that lapsed since the member was last read.
   const isLocked = plan !== 'premium' || hasErrorCode(query.error, 'premium_required');
+  const { width, fontScale } = useWindowDimensions();
+  const isPickerInline = width / fontScale >= MIN_INLINE_PICKER_WIDTH;
+  const picker = !isLocked && <PeriodPicker period={period} onChange={setPeriod} />;
   return (
     <Screen>
-      <TopBar title="Dashboard" actions={!isLocked && <PeriodPicker period={period} onChange={setPeriod} />} />
+      <TopBar title="Dashboard" actions={isPickerInline && picker} />
+      {!isPickerInline && <View style={styles.pickerRow}>{picker}</View>}
       <OfflineBanner />
       {isLocked ? (
         <LockedDashboard />
@@ -94,3 +102,7 @@ function NoSpendCard({ period }: { period: NamedPeriod }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pickerRow: { flexDirection: 'row', paddingHorizontal: spacing.gutter },
+});

@@ -4,7 +4,6 @@ import { DeliveryPrefRow } from '../../components/settings/DeliveryPrefRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
 import { ExportRow } from '../../components/dashboard/ExportRow';
 import { Avatar } from '../../components/shared/Avatar';
-import { Badge } from '../../components/shared/Badge';
 import { ListGroup } from '../../components/shared/ListGroup';
 import { ListRow } from '../../components/shared/ListRow';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
@@ -79,7 +78,6 @@ function PersonalSettings(): ReactElement {
 function BusinessSettings({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { business } = useMember();
-  const isPremium = business.plan === 'premium';
   return (
     <ListGroup title="Business">
       {isAdmin && (
@@ -103,8 +101,7 @@ function BusinessSettings({ isAdmin }: { isAdmin: boolean }): ReactElement {
           icon="crown-outline"
           iconTone="neutral"
           title="Membership"
-          subtitle={isPremium ? 'Dashboard and budgets' : 'Standard plan'}
-          trailing={<Badge label={isPremium ? 'Premium' : 'Upgrade'} tone="brand" icon="crown" />}
+          subtitle={business.plan === 'premium' ? 'Premium' : 'Standard · see what Premium adds'}
           onPress={() => navigation.navigate('Membership')}
         />
       )}
