@@ -18,7 +18,7 @@ const URGENT_HOURS = 36;
 
 /** Who asks for how much and why, or else how the request ended. */
 export function ApprovalSummary({ approval }: { approval: Approval }): ReactElement {
-  const { budget, expiresAt } = approval;
+  const { budget, expiresAt, approvalReasons: reasons } = approval;
   const isWaiting = approval.status === 'pending_approval';
   return (
     <View style={styles.summary}>
@@ -50,7 +50,7 @@ export function ApprovalSummary({ approval }: { approval: Approval }): ReactElem
         <Notice
           tone="warning"
           icon="shield-alert-outline"
-          message={approval.approvalReasons.map(reason => reason.message).join('\n')}
+          message={reasons.map(({ message }) => (reasons.length > 1 ? `• ${message}` : message)).join('\n')}
         />
       )}
       {!isWaiting && <Outcome approval={approval} />}

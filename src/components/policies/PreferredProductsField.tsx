@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { formatMoney } from '../../utils/money';
 import { FieldError } from '../shared/FieldError';
 import { IconButton } from '../shared/IconButton';
 import { ListGroup } from '../shared/ListGroup';
@@ -42,6 +43,7 @@ export function PreferredProductsField({
             key={product.id}
             leading={<ProductImage url={product.imageUrl} size={44} />}
             title={product.title}
+            subtitle={formatMoney(product.basePriceCents)}
             trailing={
               <IconButton
                 variant="plain"

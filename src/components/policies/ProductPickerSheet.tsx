@@ -14,7 +14,7 @@ import { QueryView } from '../shared/QueryView';
 import { Sheet } from '../shared/Sheet';
 import { TextField } from '../shared/TextField';
 
-export type PickedProduct = Pick<ProductSummary, 'id' | 'title' | 'imageUrl'>;
+export type PickedProduct = Pick<ProductSummary, 'id' | 'title' | 'imageUrl' | 'basePriceCents'>;
 
 interface ProductChoicesProps {
   categoryId: string;

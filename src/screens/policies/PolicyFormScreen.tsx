@@ -31,7 +31,7 @@ const formSchema = z
     kind: z.enum(['prefer', 'block']),
     reason: z.string().trim(),
     preferredProducts: z
-      .array(z.object({ id: z.string(), title: z.string(), imageUrl: z.string().nullable() }))
+      .array(z.object({ id: z.string(), title: z.string(), imageUrl: z.string().nullable(), basePriceCents: z.int() }))
       .max(100, 'Choose at most 100 products.'),
   })
   .transform(({ preferredProducts, ...policy }) => ({
