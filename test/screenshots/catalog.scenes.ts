@@ -145,13 +145,15 @@ scene('product', async ({ page, app, capture }) => {
   await page.getByRole('heading', { name: 'Related products' }).evaluate(heading => heading.scrollIntoView());
   await capture('product-related');
 
+  await page.getByRole('button', { name: 'Enlarge picture 1' }).scrollIntoViewIfNeeded();
+  await app.setOffline(true);
+  await capture('product-offline');
+
+  await app.setOffline(false);
   await app.failRequests('PUT /cart/lines/*', { status: 409, code: 'insufficient_stock', message: 'Only 12 are left.' });
   await page.getByRole('button', { name: 'Add to cart' }).click();
   await page.getByText('Only 12 are left.').waitFor();
   await capture('product-refused');
-
-  await app.setOffline(true);
-  await capture('product-offline');
 });
 
 for (const [name, query] of [['blocked', 'office chair'], ['credential', 'MED-105']]) {

@@ -6,18 +6,16 @@ import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radii, spacing } from '../../theme/spacing';
 import type { ProductSummary } from '../../types/catalog';
-import { getAvailability, LOW_STOCK_THRESHOLD } from '../../utils/availability';
+import { getAvailability } from '../../utils/availability';
 import { formatMoney } from '../../utils/money';
 import { getUnitPriceCents } from '../../utils/pricing';
 import { formatNumber } from '../../utils/text';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
-import { Badge } from '../shared/Badge';
 import { Icon } from '../shared/Icon';
 import { ProductImage } from '../shared/ProductImage';
 import { getTileHint } from './getTileHint';
-import { OfferBadge } from './OfferBadge';
-import { PolicyBadge } from './PolicyBadge';
+import { TileBadges } from './TileBadges';
 import { TileCartControl } from './TileCartControl';
 
 export const TILE_IMAGE_ASPECT_RATIO = 1.15;
@@ -32,7 +30,10 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
   return (
     <View style={styles.tile}>
       <AppPressable onPress={() => openProduct(product)} style={styles.summary}>
-        <ProductImage url={product.imageUrl} style={[styles.image, !isAvailable && styles.unavailableImage]} />
+        <View>
+<ProductImage url={product.imageUrl} style={[styles.image, !isAvailable && styles.unavailableImage]} />
+<TileBadges product={product} />
+</View>
         <View style={styles.metaRow}>
           <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.brand}>
             {product.brand ?? product.category}
@@ -62,13 +63,6 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
         <AppText variant="caption" weight="semiBold" color={hint.color} numberOfLines={2} style={styles.hint}>
           {hint.text}
         </AppText>
-        <View style={styles.badges}>
-          {product.discountPct !== null && isAvailable && <OfferBadge discountPct={product.discountPct} />}
-          <PolicyBadge status={product.policyStatus} />
-          {isAvailable && product.stock <= LOW_STOCK_THRESHOLD && (
-            <Badge label={`Only ${product.stock} left`} tone="warning" icon="timer-sand" />
-          )}
-        </View>
       </AppPressable>
       <TileCartControl key={product.id} product={product} quantity={quantity} onChangeQuantity={setQuantity} />
     </View>
@@ -87,7 +81,6 @@ const styles = StyleSheet.create({
   summary: { flexGrow: 1, gap: 2 },
   image: { aspectRatio: TILE_IMAGE_ASPECT_RATIO, marginTop: spacing.xs, marginBottom: 2 },
   unavailableImage: { opacity: 0.5 },
-  badges: { position: 'absolute', top: 0, left: 0, right: 0, gap: spacing.xs },
   metaRow: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   brand: { flex: 1 },
   title: { minHeight: 36 },

@@ -8,7 +8,8 @@ import { hasRole } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
 import { Button } from '../shared/Button';
 import { ListGroup } from '../shared/ListGroup';
-import { ListRow } from '../shared/ListRow';
+import { ListRow, type ListRowProps } from '../shared/ListRow';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 
 function describeArrival({ shipmentStatus, estimatedDeliveryDate }: Home['arrivingOrders'][number]): string {
   const date = parseISO(estimatedDeliveryDate);
@@ -33,7 +34,7 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
   return (
     <ListGroup>
       {needsAddress && (
-        <ListRow
+        <AttentionRow
           icon="map-marker-plus-outline"
           iconTone="brand"
           title="Where should we deliver?"
@@ -50,7 +51,7 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
         />
       )}
       {home.pendingApprovalCount > 0 && (
-        <ListRow
+        <AttentionRow
           icon="clipboard-check-outline"
           iconTone="warning"
           title={`${formatCount(home.pendingApprovalCount, 'order')} to approve`}
@@ -67,7 +68,7 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
         />
       )}
       {home.arrivingOrders.map(order => (
-        <ListRow
+        <AttentionRow
           key={order.orderId}
           icon="truck-fast-outline"
           iconTone="info"
@@ -87,4 +88,9 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
       ))}
     </ListGroup>
   );
+}
+
+/** The icon gives way to the text when the row is narrow. */
+function AttentionRow({ icon, ...rowProps }: ListRowProps): ReactElement {
+  return <ListRow {...rowProps} icon={useIsNarrowLayout() ? undefined : icon} />;
 }

@@ -14,6 +14,7 @@ import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { IconButton } from '../shared/IconButton';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 import { DeliverToButton } from './DeliverToButton';
 
 export const HEADER_COLLAPSE_DISTANCE = 100;
@@ -36,6 +37,7 @@ export function StorefrontHeader({
   const navigation = useAppNavigation();
   const member = useMember();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   const canDictate = useCanDictate();
 
   const headerStyle = useAnimatedStyle(() => {
@@ -69,7 +71,7 @@ export function StorefrontHeader({
         )}
       </Animated.View>
       <SearchPill onPressMic={canDictate ? () => navigation.navigate('Search', { startVoice: true }) : undefined}>
-        <AppPressable feedback="dim" onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
+        <AppPressable feedback="dim" aria-label={SEARCH_PLACEHOLDER} onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
           <Icon name="magnify" color="textSecondary" />
           <AppText
             variant="bodyLarge"
@@ -78,7 +80,7 @@ export function StorefrontHeader({
             maxFontSizeMultiplier={1.3}
             style={styles.titles}
           >
-            {SEARCH_PLACEHOLDER}
+            {isNarrow ? 'Search products' : SEARCH_PLACEHOLDER}
           </AppText>
         </AppPressable>
       </SearchPill>

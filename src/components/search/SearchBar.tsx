@@ -5,6 +5,7 @@ import { AppTextInput } from '../shared/AppTextInput';
 import { BackButton } from '../shared/BackButton';
 import { Icon } from '../shared/Icon';
 import { IconButton } from '../shared/IconButton';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 import { SEARCH_PLACEHOLDER, SearchPill } from './SearchPill';
 
 const MAX_QUERY_LENGTH = 200;
@@ -27,6 +28,7 @@ export function SearchBar({
   onPressMic,
 }: SearchBarProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
+  const isNarrow = useIsNarrowLayout();
 
   function clearText(): void {
     onChangeText('');
@@ -42,7 +44,7 @@ export function SearchBar({
           ref={inputRef}
           role="searchbox"
           aria-label={SEARCH_PLACEHOLDER}
-          placeholder={categoryName ? `Search ${categoryName}` : 'Search products'}
+          placeholder={isNarrow ? 'Search' : `Search ${categoryName ?? 'products'}`}
           value={text}
           onChangeText={onChangeText}
           onSubmitEditing={() => onSubmit(text)}

@@ -1,7 +1,8 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import { useTabBarScrollHandler } from '../navigation/tabBarVisibility';
@@ -86,13 +87,18 @@ export function PagedList<Item>({
             maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            automaticallyAdjustKeyboardInsets
+            renderScrollComponent={ListScrollView}
             contentContainerStyle={{ paddingHorizontal: horizontalPadding, paddingTop: spacing.xs, paddingBottom }}
           />
         )
       }
     </QueryView>
   );
+}
+
+/** Keeps a focused input in a row, such as a stepper's, above the keyboard. */
+function ListScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xxxl} />;
 }
 
 function ItemSeparator(): ReactElement {

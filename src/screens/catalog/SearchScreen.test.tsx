@@ -122,6 +122,23 @@ test('a failed search offers Retry and does not look empty', async () => {
   expect(await screen.findByText('Copy Paper')).toBeOnTheScreen();
 });
 
+test('the end of the list loads the next page', async () => {
+  const nextPage = buildProductPage([buildProductSummary({ title: 'Legal Pads' })]);
+
+  await renderSearch({ query: 'paper' }, { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? nextPage : { ...paperPage, nextCursor: 'page2' }) });
+
+  expect(await screen.findByText('Legal Pads')).toBeOnTheScreen();
+});
+
+test('a failed next page keeps the loaded results and offers Retry', async () => {
+  const failure = buildErrorReply(500, 'internal_error', 'Something went wrong.');
+
+  await renderSearch({ query: 'paper' }, { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? failure : { ...paperPage, nextCursor: 'page2' }) });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(screen.getByText('Copy Paper')).toBeOnTheScreen();
+});
+
 test('dictation shows partial text while listening', async () => {
   const { device } = await renderSearch({ startVoice: true });
   await screen.findByText('Listening…');
