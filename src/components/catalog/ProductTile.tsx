@@ -31,9 +31,9 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
     <View style={styles.tile}>
       <AppPressable onPress={() => openProduct(product)} style={styles.summary}>
         <View>
-<ProductImage url={product.imageUrl} style={[styles.image, !isAvailable && styles.unavailableImage]} />
-<TileBadges product={product} />
-</View>
+          <ProductImage url={product.imageUrl} style={[styles.image, !isAvailable && styles.unavailableImage]} />
+          <TileBadges product={product} />
+        </View>
         <View style={styles.metaRow}>
           <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.brand}>
             {product.brand ?? product.category}

@@ -13,7 +13,9 @@ export function TileBadges({ product }: { product: ProductSummary }): ReactEleme
   const badges = [
     isAvailable && discountPct !== null && <OfferBadge key="offer" discountPct={discountPct} />,
     policyStatus !== 'none' && <PolicyBadge key="policy" status={policyStatus} />,
-    isAvailable && stock <= LOW_STOCK_THRESHOLD && <Badge key="stock" label={`Only ${stock} left`} tone="warning" icon="timer-sand" />,
+    isAvailable && stock <= LOW_STOCK_THRESHOLD && (
+      <Badge key="stock" label={`Only ${stock} left`} tone="warning" icon="timer-sand" />
+    ),
   ];
   return <View style={styles.badges}>{badges.filter(Boolean).slice(0, 2)}</View>;
 }

@@ -71,7 +71,12 @@ export function StorefrontHeader({
         )}
       </Animated.View>
       <SearchPill onPressMic={canDictate ? () => navigation.navigate('Search', { startVoice: true }) : undefined}>
-        <AppPressable feedback="dim" aria-label={SEARCH_PLACEHOLDER} onPress={() => navigation.navigate('Search')} style={styles.searchButton}>
+        <AppPressable
+          feedback="dim"
+          aria-label={SEARCH_PLACEHOLDER}
+          onPress={() => navigation.navigate('Search')}
+          style={styles.searchButton}
+        >
           <Icon name="magnify" color="textSecondary" />
           <AppText
             variant="bodyLarge"

@@ -31,8 +31,6 @@ export function SearchResults({ query, filters, sort, onClearFilters }: SearchRe
   const firstPage = searchQuery.data?.pages[0];
   return (
     <ProductGrid
-      // A new search starts at the top, even when its results are already cached.
-      key={JSON.stringify(params)}
       query={searchQuery}
       header={firstPage && firstPage.items.length > 0 && <ResultSummary query={query} page={firstPage} />}
       empty={

@@ -4,14 +4,13 @@ import type { ApiResponse } from '../../types/api';
 import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
 import { useDebouncedValue } from './useDebouncedValue';
 
-const GARBAGE_COLLECTION_TIME_MS = 60_000;
-
 export function useSuggestionsQuery(text: string): UseQueryResult<ApiResponse<'getSearchSuggestions'>> {
   const debouncedText = useDebouncedValue(text);
   return useQuery({
     queryKey: [...CATALOG_QUERY_KEY, 'suggestions', debouncedText],
     queryFn: ({ signal }) => getSearchSuggestions(debouncedText, signal),
     placeholderData: keepPreviousData,
-    gcTime: GARBAGE_COLLECTION_TIME_MS,
+    // Every typed prefix is its own cache entry.
+    gcTime: 0,
   });
 }

@@ -125,7 +125,10 @@ test('a failed search offers Retry and does not look empty', async () => {
 test('the end of the list loads the next page', async () => {
   const nextPage = buildProductPage([buildProductSummary({ title: 'Legal Pads' })]);
 
-  await renderSearch({ query: 'paper' }, { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? nextPage : { ...paperPage, nextCursor: 'page2' }) });
+  await renderSearch(
+    { query: 'paper' },
+    { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? nextPage : { ...paperPage, nextCursor: 'page2' }) },
+  );
 
   expect(await screen.findByText('Legal Pads')).toBeOnTheScreen();
 });
@@ -133,7 +136,10 @@ test('the end of the list loads the next page', async () => {
 test('a failed next page keeps the loaded results and offers Retry', async () => {
   const failure = buildErrorReply(500, 'internal_error', 'Something went wrong.');
 
-  await renderSearch({ query: 'paper' }, { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? failure : { ...paperPage, nextCursor: 'page2' }) });
+  await renderSearch(
+    { query: 'paper' },
+    { 'GET /products': ({ query }: ApiRequest) => (query.cursor ? failure : { ...paperPage, nextCursor: 'page2' }) },
+  );
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(screen.getByText('Copy Paper')).toBeOnTheScreen();
