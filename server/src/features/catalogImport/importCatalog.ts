@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import { runTransaction, type Database } from '../../database/database.js';
 import { refreshCategories } from '../catalog/categories.js';
 import { lockCatalog } from '../catalog/lockCatalog.js';
+import { enqueueCoverIndexing } from '../coverSearch/coverSearch.jobs.js';
 import { finishIndexing, indexProducts } from '../search/indexProducts.js';
 import type { Vocabulary } from '../search/vocabulary.js';
 import { applyStagedRows } from './applyStagedRows.js';
@@ -71,6 +72,7 @@ export async function importCatalog(
     await finishIndexing(transaction, vocabularyChanges);
     const counts = await applyStagedRows(transaction);
     await refreshCategories(transaction);
+    await enqueueCoverIndexing(transaction);
     // Autovacuum would take a minute to notice the new rows, and queries would be planned badly until then.
     await transaction.execute(sql`
       analyze search_documents, search_terms, categories,
