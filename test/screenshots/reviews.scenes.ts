@@ -78,4 +78,28 @@ scene('review editor', async ({ page, app, database, capture }) => {
   await page.getByRole('button', { name: 'Post review' }).click();
   await page.getByRole('progressbar', { name: 'Uploading photos' }).waitFor();
   await capture('editor-uploading');
+  // Teardown would release the held request, which would add a review to the shared database.
+  await page.goto('about:blank');
+});
+
+scene('reviews with long text', async ({ page, app, database, capture }) => {
+  await app.editReplies<ReviewPage>('GET /products/*/reviews', reply => ({
+    ...reply,
+    ratingCount: reply.ratingCount * 1000,
+    distribution: reply.distribution.map(row => ({ ...row, count: row.count * 1000 })),
+    items: reply.items.map(review => ({
+      ...review,
+      authorName: 'Maximiliana Featherstonehaugh-Okonkwo',
+      text: `${review.text} `.repeat(6),
+      isVerifiedPurchase: true,
+      isReported: true,
+    })),
+  }));
+  await app.signIn(await createStudio(database), await getPaperPath(database));
+  await page.getByLabel('See all reviews').click();
+  await page.getByRole('checkbox', { name: 'With photos' }).waitFor();
+  await capture('long');
+
+  await app.setOffline(true);
+  await capture('offline');
 });

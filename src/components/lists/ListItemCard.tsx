@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.xs,
+    gap: spacing.xs,
   },
   controls: { marginLeft: 60 + spacing.md },
 });

@@ -33,9 +33,7 @@ export function ProductReviews({ productId }: { productId: string }): ReactEleme
       {page ? (
         <>
           <RatingSummary page={page} />
-          {page.items.length === 0 && (
-            <AppText color="textSecondary">No reviews yet. Be the first to tell other businesses how it did.</AppText>
-          )}
+          {page.items.length === 0 && <AppText color="textSecondary">No reviews yet. Yours can be the first.</AppText>}
           {page.items.slice(0, LATEST_REVIEW_COUNT).map(review => (
             <Fragment key={review.id}>
               <Divider />

@@ -82,7 +82,7 @@ export function ReviewForm({ productId, product, initialReview, recoveredDraft }
         label="Your review (optional)"
         labelAccessory={<LengthCounter length={countReviewLength(text)} />}
         placeholder="What did you use it for, and how did it hold up?"
-        hint={`Other businesses will see it as from ${displayName}.`}
+        hint={`Shown to other businesses under your name, ${displayName}.`}
         editable={!saving.isPending}
         multiline
       />

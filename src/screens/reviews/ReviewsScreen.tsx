@@ -62,21 +62,13 @@ export function ReviewsScreen({ route }: AppScreenProps<'Reviews'>): ReactElemen
               action={{ label: 'Clear filters', onPress: () => setFilters({}) }}
             />
           ) : (
-            <EmptyState
-              illustration="reviews"
-              title="No reviews yet"
-              message="Be the first to tell other businesses how it did."
-            />
+            <EmptyState illustration="reviews" title="No reviews yet" message="Be the first to review this product." />
           )
         }
       />
       {firstPage && (
         <StickyFooter>
-          <WriteReviewButton
-            productId={productId}
-            ownReview={firstPage.ownReview}
-            variant={isFiltered ? 'secondary' : 'primary'}
-          />
+          <WriteReviewButton productId={productId} ownReview={firstPage.ownReview} />
         </StickyFooter>
       )}
       <ReportReviewSheet review={reportedReview} onClose={() => setReportedReview(null)} />
