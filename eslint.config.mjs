@@ -18,6 +18,10 @@ const ADAPTER_IMPORTS = {
   regex: '^(\\.\\.?/)+(src/)?adapters/',
   message: 'Only an entry point imports adapters; call useDevice() instead.',
 };
+const DATE_FNS_BARREL_IMPORTS = {
+  regex: '^date-fns$',
+  message: "Import each function from its subpath, such as 'date-fns/format'. Metro bundles the whole barrel.",
+};
 
 export default defineConfig(
   globalIgnores([
@@ -64,7 +68,9 @@ export default defineConfig(
   {
     files: APP_SOURCE_FILES,
     ignores: [...TEST_FILES, 'index.js', 'src/adapters/**'],
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ADAPTER_IMPORTS] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, ADAPTER_IMPORTS, DATE_FNS_BARREL_IMPORTS] }],
+    },
   },
   {
     // Node and Chromium implement these APIs, so no test detects their absence on a phone.

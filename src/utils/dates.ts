@@ -1,13 +1,11 @@
-import {
-  differenceInHours,
-  differenceInMinutes,
-  format,
-  isThisYear,
-  isToday,
-  isTomorrow,
-  isYesterday,
-  parseISO,
-} from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { isYesterday } from 'date-fns/isYesterday';
+import { parseISO } from 'date-fns/parseISO';
 import { formatCount } from './text';
 
 /** A Date, an ISO timestamp, or a calendar date ("2027-01-14"), which is read in the device's time zone. */

@@ -1,4 +1,10 @@
-import { endOfMonth, endOfYear, parseISO, startOfMonth, startOfYear, subMonths, subYears } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { endOfYear } from 'date-fns/endOfYear';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfYear } from 'date-fns/startOfYear';
+import { subMonths } from 'date-fns/subMonths';
+import { subYears } from 'date-fns/subYears';
 import type { Period } from '../types/finance';
 import { formatFullDate, formatIsoDate } from './dates';
 

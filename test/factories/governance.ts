@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import type { ApprovalDetail, Policy } from '../../src/types/governance';
 import { buildOrder } from './order';
 

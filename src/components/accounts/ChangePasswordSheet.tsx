@@ -6,8 +6,8 @@ import { useChangePasswordMutation } from '../../hooks/accounts/useAccountMutati
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { showToast } from '../../store/toast.store';
 import { currentPasswordSchema, newPasswordSchema } from '../../utils/accountSchemas';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { CurrentPasswordField, NewPasswordField } from './accountFields';
-import { FormSheet, type SheetVisibility } from './FormSheet';
 
 const formSchema = z.object({ currentPassword: currentPasswordSchema, password: newPasswordSchema });
 

@@ -6,11 +6,11 @@ import { useCloseBusinessMutation } from '../../hooks/accounts/useAccountMutatio
 import { useMember } from '../../hooks/core/useMember';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { currentPasswordSchema } from '../../utils/accountSchemas';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { Notice } from '../shared/Notice';
 import { SwitchRow } from '../shared/SwitchRow';
 import { CurrentPasswordField } from './accountFields';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
-import { FormSheet, type SheetVisibility } from './FormSheet';
 
 const formSchema = z.object({ currentPassword: currentPasswordSchema, shouldDeleteAccount: z.boolean() });
 

@@ -7,11 +7,11 @@ import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { hasErrorCode } from '../../services/core/apiError';
 import { currentPasswordSchema } from '../../utils/accountSchemas';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { ListRow } from '../shared/ListRow';
 import { Sheet } from '../shared/Sheet';
 import { CurrentPasswordField } from './accountFields';
 import { ConsequenceList, type Consequence } from './ConsequenceList';
-import { FormSheet, type SheetVisibility } from './FormSheet';
 
 const formSchema = z.object({ currentPassword: currentPasswordSchema });
 

@@ -7,8 +7,8 @@ import { useMember } from '../../hooks/core/useMember';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { showToast } from '../../store/toast.store';
 import { displayNameSchema } from '../../utils/accountSchemas';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { NameField } from './accountFields';
-import { FormSheet, type SheetVisibility } from './FormSheet';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { useOrderDecision } from '../../hooks/approvals/useApprovals';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import type { Approval } from '../../types/governance';
-import { FormSheet, type SheetVisibility } from '../accounts/FormSheet';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { FormTextField } from '../shared/FormTextField';
 
 const MAX_NOTE_LENGTH = 1000;

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useCanDictate, useDictation } from '../../hooks/search/useDictation';
+import { useCanDictate, useDictation } from '../../hooks/device/useDictation';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/spacing';
 import { AppText } from '../shared/AppText';

@@ -14,7 +14,7 @@ import { Card } from '../shared/Card';
 import { IconButton } from '../shared/IconButton';
 import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
-import { useIsNarrowScreen } from '../shared/useIsNarrowScreen';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 import { CartLinePrice } from './CartLinePrice';
 import { CartLineProblem } from './CartLineProblem';
 import { SwapSuggestion } from './SwapSuggestion';
@@ -24,7 +24,7 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
   const { setQuantity } = useCartQuantity(product);
   const openProduct = useOpenProduct();
   const isOffline = useIsOffline();
-  const imageSize = useIsNarrowScreen() ? 48 : 68;
+  const imageSize = useIsNarrowLayout() ? 48 : 68;
 
   function changeQuantity(nextQuantity: number): void {
     setQuantity(nextQuantity);

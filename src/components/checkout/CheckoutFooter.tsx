@@ -14,7 +14,7 @@ import { FieldError } from '../shared/FieldError';
 import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { StickyFooter } from '../shared/StickyFooter';
-import { useIsNarrowScreen } from '../shared/useIsNarrowScreen';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 
 interface CheckoutFooterProps {
   quoteQuery: UseQueryResult<Quote>;
@@ -33,7 +33,7 @@ export function CheckoutFooter({
 }: CheckoutFooterProps): ReactElement {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  const isNarrow = useIsNarrowScreen();
+  const isNarrow = useIsNarrowLayout();
   const isCartSaving = useIsCartSaving();
   const [isReviewingPrices, setIsReviewingPrices] = useState(false);
   const quote = quoteQuery.data;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCostCentresQuery } from '../../hooks/checkout/useCostCentresQuery';
-import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
+import { useBusinessToday } from '../../hooks/core/useBusinessToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { CostCentre } from '../../types/checkout';
 import { formatMoney, formatWholeMoney } from '../../utils/money';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { useBusinessToday } from '../../hooks/core/useBusinessToday';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
-import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
 import { useShareOrderLines } from '../../hooks/finance/useSpend';
 import { getErrorMessage } from '../../services/core/apiError';
 import type { Period } from '../../types/finance';

@@ -1,6 +1,7 @@
-import { parseISO, subYears } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import type { ReactElement } from 'react';
-import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
+import { useBusinessToday } from '../../hooks/core/useBusinessToday';
 import type { Period } from '../../types/finance';
 import { formatIsoDate } from '../../utils/dates';
 import { DateField } from '../shared/DateField';

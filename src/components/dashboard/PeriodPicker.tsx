@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
+import { useBusinessToday } from '../../hooks/core/useBusinessToday';
 import type { Period } from '../../types/finance';
 import { formatPeriod, listPresetPeriods, type NamedPeriod } from '../../utils/periods';
 import { Button } from '../shared/Button';

@@ -1,4 +1,7 @@
-import { isPast, isToday, isTomorrow, parseISO } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/core/useMember';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

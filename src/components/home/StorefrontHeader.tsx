@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, interpolateColor, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMember } from '../../hooks/core/useMember';
-import { useCanDictate } from '../../hooks/search/useDictation';
+import { useCanDictate } from '../../hooks/device/useDictation';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';

@@ -5,7 +5,7 @@ import { addListToCart } from '../../services/api/list.service';
 import type { ItemList } from '../../types/lists';
 import { findItemProblem, getItemTotalCents } from '../../utils/listItems';
 import { formatCount } from '../../utils/text';
-import { SkippedItemsSheet } from '../orders/SkippedItemsSheet';
+import { SkippedItemsSheet } from '../cart/SkippedItemsSheet';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { StickyFooter } from '../shared/StickyFooter';

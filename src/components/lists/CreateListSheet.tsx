@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { showToast } from '../../store/toast.store';
 import type { ListItem } from '../../types/lists';
 import { formatCount } from '../../utils/text';
-import type { SheetVisibility } from '../accounts/FormSheet';
+import type { SheetVisibility } from '../shared/FormSheet';
 import { ListFormSheet, type ListFormValues } from './ListFormSheet';
 
 interface CreateListSheetProps extends SheetVisibility {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
-import { FormSheet, type SheetVisibility } from '../accounts/FormSheet';
+import { FormSheet, type SheetVisibility } from '../shared/FormSheet';
 import { FormTextField } from '../shared/FormTextField';
 import { SwitchRow } from '../shared/SwitchRow';
 

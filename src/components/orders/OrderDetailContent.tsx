@@ -10,6 +10,7 @@ import { addOrderToCart } from '../../services/api/order.service';
 import { spacing } from '../../theme/spacing';
 import type { OrderDetail } from '../../types/orders';
 import { countOpenUnits } from '../../utils/shipments';
+import { SkippedItemsSheet } from '../cart/SkippedItemsSheet';
 import { Button, type ButtonProps } from '../shared/Button';
 import { ScrollContent } from '../shared/ScrollContent';
 import { StickyFooter } from '../shared/StickyFooter';
@@ -19,7 +20,6 @@ import { OrderFacts } from './OrderFacts';
 import { OrderLinesCard } from './OrderLinesCard';
 import { OrderProgressCard } from './OrderProgressCard';
 import { ShipmentCard } from './ShipmentCard';
-import { SkippedItemsSheet } from './SkippedItemsSheet';
 import { ThreeWayMatchCard } from './ThreeWayMatchCard';
 
 interface OrderDetailContentProps {

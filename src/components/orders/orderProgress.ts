@@ -1,4 +1,8 @@
-import { differenceInHours, isPast, isToday, isTomorrow, parseISO } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { isPast } from 'date-fns/isPast';
+import { isToday } from 'date-fns/isToday';
+import { isTomorrow } from 'date-fns/isTomorrow';
+import { parseISO } from 'date-fns/parseISO';
 import type { OrderDetail, Shipment } from '../../types/orders';
 import { formatDate, formatWeekdayDate } from '../../utils/dates';
 import { countOpenUnits, sumBy } from '../../utils/shipments';

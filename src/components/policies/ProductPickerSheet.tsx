@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { useDebouncedValue } from '../../hooks/search/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
 import { useProductSearchQuery } from '../../hooks/search/useProductSearchQuery';
 import type { ProductSummary } from '../../types/catalog';
 import { formatMoney } from '../../utils/money';
-import type { SheetVisibility } from '../accounts/FormSheet';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { ChoiceRow } from '../shared/ChoiceRow';
+import type { SheetVisibility } from '../shared/FormSheet';
 import { ListSkeleton } from '../shared/ListSkeleton';
 import { ProductImage } from '../shared/ProductImage';
 import { QueryView } from '../shared/QueryView';

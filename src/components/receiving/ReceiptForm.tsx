@@ -5,6 +5,7 @@ import { spacing } from '../../theme/spacing';
 import type { Shipment } from '../../types/orders';
 import { formatPackageName, formatQuantities, sumBy } from '../../utils/shipments';
 import { formatNumber } from '../../utils/text';
+import { PanelHeading } from '../scan/PanelHeading';
 import { AppText } from '../shared/AppText';
 import { Divider } from '../shared/Divider';
 import { IconButton } from '../shared/IconButton';
@@ -15,7 +16,6 @@ import { TextLink } from '../shared/TextLink';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
 import { DiscrepancySheet } from './DiscrepancySheet';
 import { EarlierReceipts } from './EarlierReceipts';
-import { PanelHeading } from './PanelHeading';
 
 const MATCH_HEADING = { icon: 'check-bold', tone: 'success', title: 'Package matched' } as const;
 const REPEAT_HEADING = { icon: 'alert-outline', tone: 'warning', title: 'Already partly received' } as const;

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import type { RecordedReceipt } from '../../types/orders';
 import { formatPackageName, formatReceiptLines, sumBy } from '../../utils/shipments';
 import { formatCount } from '../../utils/text';
+import { PanelHeading } from '../scan/PanelHeading';
 import { Icon } from '../shared/Icon';
 import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { ProductImage } from '../shared/ProductImage';
-import { PanelHeading } from './PanelHeading';
 
 export function ReceiptSummary({ receipt }: { receipt: RecordedReceipt }): ReactElement {
   const { shipment, orderStatus, lines } = receipt;

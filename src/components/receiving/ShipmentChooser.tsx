@@ -4,10 +4,10 @@ import type { ScanMatch, Shipment } from '../../types/orders';
 import { formatDate } from '../../utils/dates';
 import { formatPackageName, sumBy } from '../../utils/shipments';
 import { formatCount } from '../../utils/text';
+import { PanelHeading } from '../scan/PanelHeading';
 import { Divider } from '../shared/Divider';
 import { ListRow } from '../shared/ListRow';
 import { ProductImage } from '../shared/ProductImage';
-import { PanelHeading } from './PanelHeading';
 
 interface ShipmentChooserProps {
   match: ScanMatch;

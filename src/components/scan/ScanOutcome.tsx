@@ -8,7 +8,7 @@ import { Divider } from '../shared/Divider';
 import { Icon } from '../shared/Icon';
 import { Notice } from '../shared/Notice';
 import { Skeleton, SkeletonGroup } from '../shared/Skeleton';
-import { PanelHeading } from '../receiving/PanelHeading';
+import { PanelHeading } from './PanelHeading';
 
 export function ScanOutcome({ scan: { input, candidates, error } }: { scan: ProductScan }): ReactElement {
   const openProduct = useOpenProduct();

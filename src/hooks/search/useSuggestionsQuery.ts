@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { getSearchSuggestions } from '../../services/api/catalog.service';
 import type { ApiResponse } from '../../types/api';
 import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../core/useDebouncedValue';
 
 export function useSuggestionsQuery(text: string): UseQueryResult<ApiResponse<'getSearchSuggestions'>> {
   const debouncedText = useDebouncedValue(text);

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { AdminOnlyView } from '../../components/accounts/AdminOnlyView';
 import { BusinessFields } from '../../components/accounts/BusinessFields';
 import { CloseBusinessSheet } from '../../components/accounts/CloseBusinessSheet';
+import { AdminOnlyView } from '../../components/shared/AdminOnlyView';
 import { FormScreen } from '../../components/shared/FormScreen';
 import { ListGroup } from '../../components/shared/ListGroup';
 import { ListRow } from '../../components/shared/ListRow';

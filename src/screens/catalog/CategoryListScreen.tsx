@@ -8,7 +8,7 @@ import { Screen } from '../../components/shared/Screen';
 import { TextField } from '../../components/shared/TextField';
 import { TopBar } from '../../components/shared/TopBar';
 import { useCategoryPagesQuery } from '../../hooks/catalog/useCategoriesQuery';
-import { useDebouncedValue } from '../../hooks/search/useDebouncedValue';
+import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
 import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/spacing';
 

@@ -9,7 +9,7 @@ import { SearchSuggestions } from '../../components/search/SearchSuggestions';
 import { VoiceSearchPanel } from '../../components/search/VoiceSearchPanel';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
-import { useCanDictate, useDictation } from '../../hooks/search/useDictation';
+import { useCanDictate, useDictation } from '../../hooks/device/useDictation';
 import type { AppScreenProps } from '../../navigation/routes';
 import { usePreferencesStore } from '../../store/preferences.store';
 import type { Category, ProductSort } from '../../types/catalog';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdminOnlyView } from '../../components/accounts/AdminOnlyView';
 import { ApprovalRules } from '../../components/policies/ApprovalRules';
 import { BuyingPolicies } from '../../components/policies/BuyingPolicies';
 import { CostCentres } from '../../components/policies/CostCentres';
+import { AdminOnlyView } from '../../components/shared/AdminOnlyView';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';

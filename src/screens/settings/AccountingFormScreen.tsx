@@ -7,10 +7,10 @@ import { FormScreen } from '../../components/shared/FormScreen';
 import { FormTextField } from '../../components/shared/FormTextField';
 import { Notice } from '../../components/shared/Notice';
 import { SubmitButton } from '../../components/shared/SubmitButton';
+import { useBusinessToday } from '../../hooks/core/useBusinessToday';
 import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useAccountingQuery, useConnectAccounting } from '../../hooks/finance/useAccounting';
-import { useBusinessToday } from '../../hooks/finance/useBusinessToday';
 
 const formSchema = z.object({
   url: z

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AdminOnlyView } from '../../components/accounts/AdminOnlyView';
+import { AdminOnlyView } from '../../components/shared/AdminOnlyView';
 import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { ListSkeleton } from '../../components/shared/ListSkeleton';
@@ -11,9 +11,9 @@ import { ScrollContent } from '../../components/shared/ScrollContent';
 import { TextField } from '../../components/shared/TextField';
 import { TopBar } from '../../components/shared/TopBar';
 import { TeamMemberCard } from '../../components/team/TeamMemberCard';
+import { useDebouncedValue } from '../../hooks/core/useDebouncedValue';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useMember } from '../../hooks/core/useMember';
-import { useDebouncedValue } from '../../hooks/search/useDebouncedValue';
 import { useTeamQuery } from '../../hooks/team/useTeam';
 import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/spacing';

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Sheet } from '../shared/Sheet';
-import type { SheetProps } from '../shared/SheetPanel';
-import { SubmitButton } from '../shared/SubmitButton';
+import { Sheet } from './Sheet';
+import type { SheetProps } from './SheetPanel';
+import { SubmitButton } from './SubmitButton';
 
 export type SheetVisibility = Pick<SheetProps, 'isOpen' | 'onClose'>;
 

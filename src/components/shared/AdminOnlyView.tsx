@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../shared/EmptyState';
-import { Screen } from '../shared/Screen';
-import { TopBar } from '../shared/TopBar';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { TopBar } from './TopBar';
 
 /** The whole screen for a member who followed a link to it, or lost the admin role while on it. */
 export function AdminOnlyView({ title, message }: { title: string; message: string }): ReactElement {

@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useDevice } from '../../services/device/DeviceProvider';
 import type { DictationSession } from '../../services/device/dictation';
 import { showToast } from '../../store/toast.store';
-import { usePermission } from '../device/usePermission';
+import { usePermission } from './usePermission';
 
 export interface DictationControls {
   isListening: boolean;
