@@ -135,10 +135,6 @@ scene('product', async ({ page, app, capture }) => {
   await page.getByRole('heading', { name: 'Volume prices' }).click();
   await capture('product');
 
-  await page.getByRole('button', { name: 'Enlarge picture 1' }).click();
-  await capture('product-viewer');
-
-  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('heading', { name: 'About this product' }).evaluate(heading => heading.scrollIntoView());
   await capture('product-description');
 
@@ -165,6 +161,21 @@ for (const [name, query] of [['blocked', 'office chair'], ['credential', 'MED-10
     await capture(`product-${name}`);
   });
 }
+
+scene('picture viewer', async ({ page, app, capture }) => {
+  await app.signIn('buyer@example.com');
+  await searchFor(page, 'PAP-101');
+  await getTile(page, 'Copy Paper').click();
+  await page.getByRole('heading', { name: 'About this product' }).waitFor();
+  await page.getByRole('button', { name: 'Enlarge picture 1' }).click();
+  await capture('product-viewer');
+
+  await page.getByRole('button', { name: 'Next picture' }).click();
+  await capture('product-viewer-next');
+
+  await page.mouse.dblclick(160, 300, { delay: 50 });
+  await capture('product-viewer-zoomed');
+});
 
 scene('product states', async ({ page, app, capture }) => {
   const linkPath = '/app/products/00000000-0000-4000-8000-000000000000';

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { Carousel, type CarouselPanGesture, Pagination } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselPanGesture, type CarouselRef, Pagination } from 'react-native-reanimated-carousel';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
+import { IconButton } from './IconButton';
 
 const SWIPE_ACTIVATION_DISTANCE = 10;
 
@@ -12,6 +13,8 @@ interface PictureCarouselProps {
   height: number;
   initialIndex?: number;
   isScrollEnabled?: boolean;
+  /** Adds buttons for those who cannot swipe, such as screen reader users. */
+  hasArrows?: boolean;
   renderPicture: (url: string, index: number) => ReactElement;
 }
 
@@ -26,30 +29,52 @@ export function PictureCarousel({
   height,
   initialIndex = 0,
   isScrollEnabled = true,
+  hasArrows = false,
   renderPicture,
 }: PictureCarouselProps): ReactElement {
   const { width } = useWindowDimensions();
   const progress = useSharedValue(initialIndex);
+  const carouselRef = useRef<CarouselRef>(null);
+  const hasPages = urls.length > 1;
   return (
     <View>
       <Carousel
+        ref={carouselRef}
         data={urls}
         defaultIndex={initialIndex}
         loop={false}
-        scrollEnabled={isScrollEnabled && urls.length > 1}
+        scrollEnabled={isScrollEnabled && hasPages}
         progress={progress}
         onConfigurePanGesture={configurePanGesture}
         renderItem={({ item, index }) => renderPicture(item, index)}
         style={{ width, height }}
       />
-      <View aria-hidden style={styles.pagination}>
-        {urls.length > 1 && (
-          <Pagination
-            count={urls.length}
-            progress={progress}
-            containerStyle={styles.dots}
-            dotStyle={styles.dot}
-            activeDotStyle={styles.activeDot}
+      <View style={styles.pagination}>
+        {hasPages && hasArrows && (
+          <IconButton
+            icon="chevron-left"
+            label="Previous picture"
+            isDisabled={!isScrollEnabled}
+            onPress={() => carouselRef.current?.prev()}
+          />
+        )}
+        <View aria-hidden>
+          {hasPages && (
+            <Pagination
+              count={urls.length}
+              progress={progress}
+              containerStyle={styles.dots}
+              dotStyle={styles.dot}
+              activeDotStyle={styles.activeDot}
+            />
+          )}
+        </View>
+        {hasPages && hasArrows && (
+          <IconButton
+            icon="chevron-right"
+            label="Next picture"
+            isDisabled={!isScrollEnabled}
+            onPress={() => carouselRef.current?.next()}
           />
         )}
       </View>
@@ -58,7 +83,13 @@ export function PictureCarousel({
 }
 
 const styles = StyleSheet.create({
-  pagination: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
+  pagination: {
+    flexDirection: 'row',
+    gap: spacing.xl,
+    minHeight: spacing.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   dots: { gap: 5 },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: colors.outlineLight },
   activeDot: { width: 18, height: 6, borderRadius: 3, backgroundColor: colors.brand },

@@ -40,6 +40,7 @@ export function PictureViewer({ title, urls, initialIndex, onClose }: PictureVie
             height={height}
             initialIndex={initialIndex}
             isScrollEnabled={!isZoomed}
+            hasArrows
             renderPicture={(url, index) => (
               <ZoomablePicture
                 url={url}
