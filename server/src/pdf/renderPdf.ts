@@ -1,6 +1,5 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
-import PDFDocument from 'pdfkit';
 
 export type Pdf = PDFKit.PDFDocument;
 
@@ -28,7 +27,9 @@ const REGULAR_FONT_PATH = getFontPath('NotoSans-Regular');
 const BOLD_FONT_PATH = getFontPath('NotoSans-Bold');
 
 /** Runs `draw` on a new document. The margin is 0, so pages break only where `draw` adds one. */
-export function renderPdf(options: PDFKit.PDFDocumentOptions, draw: (pdf: Pdf) => void): Promise<Buffer> {
+export async function renderPdf(options: PDFKit.PDFDocumentOptions, draw: (pdf: Pdf) => void): Promise<Buffer> {
+  // Loaded on first use, which keeps it out of the memory of a process that never needs it.
+  const { default: PDFDocument } = await import('pdfkit');
   const pdf = new PDFDocument({ ...options, font: REGULAR_FONT_PATH, margin: 0, bufferPages: true, lang: 'en' });
   draw(pdf);
   pdf.end();

@@ -10,7 +10,6 @@ import {
   type StoreSubscription,
   type SubscriptionReference,
 } from './purchaseVerifier.js';
-import { verifyAppleJws } from './verifyAppleJws.js';
 
 export interface AppStoreSettings {
   issuerId: string;
@@ -79,8 +78,11 @@ async function fetchLastTransaction(
 }
 
 export function createAppStoreVerifier(settings: AppStoreSettings): PurchaseVerifier {
-  const readSignedData = async <Payload>(jws: string, schema: z.ZodType<Payload>): Promise<Payload> =>
-    schema.parse(await verifyAppleJws(jws, settings.rootCertificate));
+  async function readSignedData<Payload>(jws: string, schema: z.ZodType<Payload>): Promise<Payload> {
+    // Loaded on first use, because its X.509 library is large.
+    const { verifyAppleJws } = await import('./verifyAppleJws.js');
+    return schema.parse(await verifyAppleJws(jws, settings.rootCertificate));
+  }
 
   async function fetchSubscription(reference: SubscriptionReference): Promise<StoreSubscription> {
     const { status, signedTransactionInfo, signedRenewalInfo } = await fetchLastTransaction(settings, reference);

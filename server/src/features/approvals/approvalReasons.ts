@@ -9,18 +9,18 @@ export const approvalReasonSchema = z
   .object({ code: z.enum(APPROVAL_REASON_CODES), message: z.string() })
   .meta({ id: 'ApprovalReason' });
 
-type Rule = Pick<ApprovalRule, 'thresholdAmountCents' | 'approverIds'>;
+export type RuleTerms = Pick<ApprovalRule, 'thresholdAmountCents' | 'approverIds'>;
 
 interface ApprovalFacts {
   totalCents: number;
   currency: string;
   approvalLimitCents: number | null;
-  rules: Rule[];
+  rules: RuleTerms[];
   products: Pick<ProductSummary, 'title' | 'policyStatus'>[];
   costCentre?: Pick<CostCentreView, 'name' | 'budget'>;
 }
 
-export function findHighestMatchingRule(rules: Rule[], totalCents: number): Rule | undefined {
+export function findHighestMatchingRule(rules: RuleTerms[], totalCents: number): RuleTerms | undefined {
   return rules
     .toSorted((left, right) => right.thresholdAmountCents - left.thresholdAmountCents)
     .find(rule => totalCents >= rule.thresholdAmountCents);

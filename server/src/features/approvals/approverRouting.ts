@@ -2,7 +2,7 @@ import { and, arrayOverlaps, eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, type Executor } from '../../database/database.js';
 import { members, type Member } from '../accounts/accounts.tables.js';
 import { approvalRules, type ApprovalRule } from '../policies/policies.tables.js';
-import { findHighestMatchingRule } from './approvalReasons.js';
+import { findHighestMatchingRule, type RuleTerms } from './approvalReasons.js';
 
 export type ApproverCandidate = Pick<Member, 'id' | 'displayName' | 'roles'>;
 
@@ -37,7 +37,7 @@ export function listApproverCandidates(executor: Executor, businessId: string): 
 /** Returns the members who may decide: the highest matching rule's, else the other approvers, else the other admins. */
 export function selectApprovers(
   candidates: ApproverCandidate[],
-  rules: ApprovalRule[],
+  rules: RuleTerms[],
   order: { buyerId: string; totalCents: number },
 ): ApproverCandidate[] {
   const colleagues = candidates.filter(candidate => candidate.id !== order.buyerId);

@@ -9,6 +9,12 @@ export interface StoredLine {
   unitPriceCents: number;
 }
 
+export const storedLineColumns = {
+  productId: cartLines.productId,
+  quantity: cartLines.quantity,
+  unitPriceCents: cartLines.unitPriceCents,
+};
+
 const memberId = sql.placeholder('memberId');
 
 const getLockQuery = definePreparedQuery(executor =>
@@ -26,7 +32,7 @@ export async function lockCart(transaction: Transaction, member: Member): Promis
 
 const getLinesQuery = definePreparedQuery(executor =>
   executor
-    .select({ productId: cartLines.productId, quantity: cartLines.quantity, unitPriceCents: cartLines.unitPriceCents })
+    .select(storedLineColumns)
     .from(cartLines)
     .where(eq(cartLines.memberId, memberId))
     .orderBy(cartLines.position)

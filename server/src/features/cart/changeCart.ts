@@ -5,7 +5,7 @@ import { getAddress } from '../addresses/addresses.js';
 import type { Cart } from './cart.schemas.js';
 import { carts } from './cart.tables.js';
 import { lockCart, saveLines } from './cartRows.js';
-import { priceLines } from './priceCart.js';
+import { priceCart } from './priceCart.js';
 import { readCart } from './readCart.js';
 
 /** Stores the address and its region's prices. A price change that already waited for confirmation keeps waiting. */
@@ -16,12 +16,12 @@ export async function storeCartAddress(
 ): Promise<void> {
   await getAddress(transaction, context.business.id, addressId);
   await lockCart(transaction, context.member);
-  const previousLines = await priceLines(transaction, context);
+  const { lines: previousLines } = await priceCart(transaction, context);
   const confirmedIds = new Set(
     previousLines.filter(line => line.previousUnitPriceCents === null).map(line => line.productId),
   );
   await transaction.update(carts).set({ addressId }).where(eq(carts.memberId, context.member.id));
-  const repricedLines = (await priceLines(transaction, context)).filter(line => confirmedIds.has(line.productId));
+  const repricedLines = (await priceCart(transaction, context)).lines.filter(line => confirmedIds.has(line.productId));
   await saveLines(transaction, context.member, repricedLines);
 }
 
@@ -38,7 +38,7 @@ export async function confirmCartPrices(
   const seenPricesById = new Map(seenPrices.map(price => [price.productId, price.unitPriceCents]));
   await runTransaction(context.database, async transaction => {
     await lockCart(transaction, context.member);
-    const lines = await priceLines(transaction, context);
+    const { lines } = await priceCart(transaction, context);
     const confirmedLines = lines.filter(line => seenPricesById.get(line.productId) === line.unitPriceCents);
     await saveLines(transaction, context.member, confirmedLines);
   });

@@ -3,9 +3,7 @@ import type { MemberContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { sumBy } from '../../utils/money.js';
 import { getApprovalReasons } from '../approvals/approvalReasons.js';
-import { listApprovalRules } from '../approvals/approverRouting.js';
 import type { ApprovalReason } from '../orders/orders.tables.js';
-import { getExemptionOffer } from '../tax/exemptionOffer.js';
 import type { Cart } from './cart.schemas.js';
 import { carts } from './cart.tables.js';
 import { deleteLines, lockCart } from './cartRows.js';
@@ -37,24 +35,17 @@ export async function priceAllowedCart(context: MemberContext): Promise<PricedCa
   return priceCart(context.database, context);
 }
 
-/** The tax that checkout would start with: at the cart's address, with a valid exemption applied. */
-async function estimateTaxCents(context: MemberContext, { lines, taxRate }: PricedCart): Promise<number> {
-  if (!taxRate) return 0;
-  const { exemptionId } = await getExemptionOffer(context.database, context, taxRate);
-  return sumBy(addTaxes(lines, taxRate.ratePpm, exemptionId !== null), line => line.taxCents);
-}
-
-async function predictApprovalReasons(context: MemberContext, cart: PricedCart): Promise<ApprovalReason[]> {
-  if (cart.lines.length === 0) return [];
-  const { approvalLimitCents } = context.member;
-  const rules = await listApprovalRules(context.database, context.business.id);
-  const isTotalRelevant = approvalLimitCents !== null || rules.length > 0;
+/** Uses the tax that checkout would start with: at the cart's address, with a valid exemption applied. */
+function predictApprovalReasons({ member, config }: MemberContext, cart: PricedCart): ApprovalReason[] {
+  const { lines, tax, rules } = cart;
+  if (lines.length === 0) return [];
+  const taxedLines = tax ? addTaxes(lines, tax.ratePpm, tax.exemption.exemptionId !== null) : [];
   return getApprovalReasons({
-    totalCents: cart.subtotalCents + (isTotalRelevant ? await estimateTaxCents(context, cart) : 0),
-    currency: context.config.CURRENCY,
-    approvalLimitCents,
+    totalCents: cart.subtotalCents + sumBy(taxedLines, line => line.taxCents),
+    currency: config.CURRENCY,
+    approvalLimitCents: member.approvalLimitCents,
     rules,
-    products: cart.lines.map(line => line.product),
+    products: lines.map(line => line.product),
   });
 }
 
@@ -63,6 +54,6 @@ export async function readCart(context: MemberContext): Promise<Cart> {
   return {
     ...cart,
     lines: await addPreferredAlternatives(context.database, context, cart.lines),
-    approvalReasons: await predictApprovalReasons(context, cart),
+    approvalReasons: predictApprovalReasons(context, cart),
   };
 }

@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import type { ImageSize } from './imageUrls.js';
 
 const TILE_PIXELS = 480;
@@ -9,6 +8,8 @@ const SHRINK_TO_FIT = { fit: 'inside', withoutEnlargement: true } as const;
 
 /** Re-encodes an image as upright JPEGs on white, without its metadata. Throws if it is unreadable or huge. */
 export async function renderImageSizes(original: Buffer): Promise<Record<ImageSize, Buffer>> {
+  // Loaded on first use, which keeps it out of the memory of a process that never needs it.
+  const { default: sharp } = await import('sharp');
   // Decoding costs more than both encodings, so it is done once.
   const { data, info } = await sharp(original, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true })
     .resize(DETAIL_PIXELS, DETAIL_PIXELS, SHRINK_TO_FIT)

@@ -4,14 +4,13 @@ import { createNotFoundError } from '../../http/apiError.js';
 import { sumBy } from '../../utils/money.js';
 import type { Address } from '../addresses/addresses.tables.js';
 import { getApprovalReasons } from '../approvals/approvalReasons.js';
-import { listApprovalRules, listApproverCandidates, selectApprovers } from '../approvals/approverRouting.js';
+import { listApproverCandidates, selectApprovers } from '../approvals/approverRouting.js';
 import { addPreferredAlternatives } from '../cart/preferredAlternatives.js';
 import { addTaxes, type PricedCart } from '../cart/priceCart.js';
 import type { CostCentreView } from '../costCentres/costCentres.schemas.js';
 import { addBudgets, listActiveCostCentres } from '../costCentres/listCostCentres.js';
 import { getDeclineReason, listPaymentMethods } from '../payments/paymentMethods.js';
 import type { PaymentMethodView } from '../payments/payments.schemas.js';
-import { getExemptionOffer } from '../tax/exemptionOffer.js';
 import { createMissingTaxRateError } from '../tax/taxRates.js';
 import type { CheckoutInput, Quote } from './checkout.schemas.js';
 import { estimateDeliveryDates } from './deliveryDates.js';
@@ -53,20 +52,19 @@ export async function draftOrder(
   input: CheckoutInput,
 ): Promise<OrderDraft> {
   const { member, business, config, clock } = context;
-  const { address, taxRate } = cart;
+  const { address, tax, rules } = cart;
   if (address?.id !== input.addressId) throw createNotFoundError('address');
-  if (!taxRate) throw createMissingTaxRateError(address.regionCode);
+  if (!tax) throw createMissingTaxRateError(address.regionCode);
   const paymentMethod = await getPaymentMethod(executor, context, input.paymentMethodId);
   const { costCentre, isCostCentreMissing } = await resolveCostCentre(executor, context, input.costCentreId);
 
-  const exemption = await getExemptionOffer(executor, context, taxRate);
+  const { exemption } = tax;
   const isAvailable = exemption.exemptionId !== null;
   const isApplied = isAvailable && input.isTaxExemptionApplied;
-  const lines = addTaxes(cart.lines, taxRate.ratePpm, isApplied);
+  const lines = addTaxes(cart.lines, tax.ratePpm, isApplied);
   const taxCents = sumBy(lines, line => line.taxCents);
   const totalCents = cart.subtotalCents + taxCents;
 
-  const rules = await listApprovalRules(executor, business.id);
   const approvalReasons = getApprovalReasons({
     totalCents,
     currency: config.CURRENCY,
@@ -90,10 +88,10 @@ export async function draftOrder(
       notices: cart.notices,
       subtotalCents: cart.subtotalCents,
       savingsCents: cart.savingsCents,
-      taxRatePpm: taxRate.ratePpm,
+      taxRatePpm: tax.ratePpm,
       taxCents,
       totalCents,
-      exemption: { ...exemption, isAvailable, isApplied, regionName: taxRate.regionName },
+      exemption: { ...exemption, isAvailable, isApplied, regionName: tax.regionName },
       estimatedDeliveryDates: estimateDeliveryDates(clock.now(), business.timeZone, address.consolidatedWeekday),
       approvalReasons,
       approverNames: approvers.map(approver => approver.displayName),

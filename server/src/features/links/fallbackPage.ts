@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import type { Config } from '../../config.js';
 import { PAGE_COLORS, renderBrandedPage } from '../notifications/renderBrandedPage.js';
 
@@ -11,6 +10,7 @@ let logoPng: Buffer | undefined;
 
 /** Mail clients do not display SVG. */
 export async function renderLogo(): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
   logoPng ??= await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
   return logoPng;
 }

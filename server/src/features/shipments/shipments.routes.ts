@@ -15,7 +15,6 @@ import {
   shortageCreditSchema,
   trackingUpdateSchema,
 } from './operator.schemas.js';
-import { renderLabel } from './renderLabel.js';
 import { shipmentSchema } from './shipments.schemas.js';
 import { updateTracking } from './updateTracking.js';
 
@@ -72,6 +71,8 @@ export const shipmentRoutes = [
       const order = await getShipmentOrder(database, params.id);
       const shipment = await loadShipment(database, order, params.id);
       const fileName = `${shipment.orderNumber}-${shipment.packageNumber}.pdf`;
+      // Loaded on first use, because its barcode library is large.
+      const { renderLabel } = await import('./renderLabel.js');
       return { content: await renderLabel(config, order, shipment), fileName };
     },
   }),
