@@ -6,6 +6,7 @@ import { expect, test } from 'vitest';
 import { generateCover } from '../../../test/factories/generateCover.js';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createProduct } from '../../../test/factories/catalog.js';
+import { importLines, REQUIRED_HEADER } from '../../../test/factories/catalogFiles.js';
 import { createCoverProduct, createPhoto } from '../../../test/factories/covers.js';
 import { setUpTestServer } from '../../../test/testServer.js';
 import { covers } from './coverSearch.tables.js';
@@ -36,6 +37,15 @@ test.each([12, 90, 200])('a cover turned by %i degrees ranks its product first',
   const { body } = await searchByPhoto(await createPhoto(cover, degrees));
 
   expect(body).toMatchObject({ matchType: 'cover', items: [{ id: product.id }] });
+});
+
+test('an imported image becomes searchable', async () => {
+  const cover = await generateCover('imported');
+  await importLines(database, [`${REQUIRED_HEADER},images`, 'TEA-1,Tea,Drinks,4.00,tea.jpg'], { 'tea.jpg': cover });
+
+  const { body } = await searchByPhoto(await createPhoto(cover));
+
+  expect(body.items).toMatchObject([{ sku: 'TEA-1' }]);
 });
 
 test('color separates two packages with the same artwork', async () => {

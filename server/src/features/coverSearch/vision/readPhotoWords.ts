@@ -19,7 +19,7 @@ async function createRecognizer(): Promise<tesseract.Worker> {
     errorHandler: () => undefined,
   });
   await recognizer.setParameters({
-    tessedit_pageseg_mode: tesseract.PSM.AUTO,
+    tessedit_pageseg_mode: tesseract.PSM.SPARSE_TEXT,
     tessedit_do_invert: '0',
     user_defined_dpi: '200',
     debug_file: '/dev/null',
