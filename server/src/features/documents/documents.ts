@@ -6,6 +6,7 @@ import { createFieldError } from '../../http/apiError.js';
 import type { RateLimit } from '../../http/rateLimits.js';
 import type { UploadedFile, UploadSpec } from '../../http/readUploads.js';
 import type { FileReply, FileResponseSpec } from '../../http/sendFile.js';
+import { renderImageSizes } from '../catalog/renderImageSizes.js';
 import { DOCUMENT_CONTENT_TYPES, privateDocuments, type DocumentReference } from './documents.tables.js';
 
 export const DOCUMENT_UPLOAD: UploadSpec = { field: 'document', maxBytes: 10_000_000, minCount: 1, maxCount: 1 };
@@ -25,6 +26,12 @@ export async function insertDocument(executor: Executor, { name, content }: Uplo
   const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
   const contentType = DOCUMENT_CONTENT_TYPES.find(type => type === fileType?.mime);
   if (!fileType || !contentType) throw createFieldError(DOCUMENT_UPLOAD.field, 'Choose a PDF, JPEG or PNG file.');
+  // The operator opens the file, so an image that is damaged or would exhaust a viewer's memory is refused.
+  if (contentType !== 'application/pdf') {
+    await renderImageSizes(content).catch(() => {
+      throw createFieldError(DOCUMENT_UPLOAD.field, 'That picture is damaged or has too many pixels. Choose another.');
+    });
+  }
   const { documentId } = getOnlyRow(
     await executor.insert(privateDocuments).values({ content }).returning({ documentId: privateDocuments.id }),
   );

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { definePublicRoute, type Route } from '../../http/defineRoute.js';
+import { createTextSchema } from '../../http/schemas.js';
 import { createAppleAssociation, createAssetLinks } from './associationFiles.js';
 import { renderFallbackPage, renderLogo } from './fallbackPage.js';
 
-const segmentSchema = z.string().max(100);
+const segmentSchema = createTextSchema(100, 0);
 
 function defineFallbackRoute(
   operationId: string,
@@ -16,7 +17,7 @@ function defineFallbackRoute(
     path,
     summary: 'Returns a page that opens the link in the app, for a browser that did not hand it over',
     params: paramsSchema,
-    query: z.object({ token: z.string().max(200).optional() }),
+    query: z.object({ token: createTextSchema(200, 0).optional() }),
     response: { contentTypes: ['text/html'] },
     handle: async ({ config }, { params, query }) => ({
       content: renderFallbackPage(config, Object.values(params), query.token),

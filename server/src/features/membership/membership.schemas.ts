@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { STORES, SUBSCRIPTION_STATES } from '../../adapters/purchases/purchaseVerifier.js';
+import { createTextSchema } from '../../http/schemas.js';
 
-export const purchaseBodySchema = z.object({ store: z.enum(STORES), purchaseToken: z.string().min(1).max(20_000) });
+export const purchaseBodySchema = z.object({ store: z.enum(STORES), purchaseToken: createTextSchema(20_000) });
 
 export const membershipSchema = z
   .object({

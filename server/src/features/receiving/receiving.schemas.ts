@@ -5,7 +5,7 @@ import { orderStatusSchema } from '../orders/orders.schemas.js';
 import { createLineListSchema, receiptSchema, shipmentSchema } from '../shipments/shipments.schemas.js';
 
 const codeSchema = createTextSchema(500);
-const symbologySchema = z.string().max(30).optional();
+const symbologySchema = createTextSchema(30, 0).optional();
 const quantitySchema = z.int().min(0).max(MAX_QUANTITY);
 
 export const scanSchema = z.object({ code: codeSchema, symbology: symbologySchema });

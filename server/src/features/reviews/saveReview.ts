@@ -33,6 +33,9 @@ async function replacePhotos(
   const isOfReview = eq(reviewPhotos.reviewId, reviewId);
   await transaction.delete(reviewPhotos).where(and(isOfReview, notInArray(reviewPhotos.id, keptPhotoIds)));
   const keptPhotos = await transaction.select({ position: reviewPhotos.position }).from(reviewPhotos).where(isOfReview);
+  if (keptPhotos.length < new Set(keptPhotoIds).size) {
+    throw createFieldError('photos', 'One of these photos is no longer part of your review. Open it again.');
+  }
   if (keptPhotos.length + newPhotos.length > MAX_PHOTO_COUNT) {
     throw createFieldError('photos', `A review can have up to ${MAX_PHOTO_COUNT} photos.`);
   }
