@@ -14,6 +14,7 @@ import { createApp } from '../src/http/createApp.js';
 import { runDueJobs } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 import { createSession } from './factories/accounts.js';
+import { getListeningPort } from './mocks/getListeningPort.js';
 
 export type TestServer = ReturnType<typeof setUpTestServer>;
 export type TestClient = ReturnType<typeof supertest.agent>;
@@ -49,6 +50,7 @@ export function setUpTestServer(environment: Environment = {}) {
     anonymous: supertest.agent(httpServer),
     operator: createClient(config.OPERATOR_API_KEY),
     createClient,
+    getPort: () => getListeningPort(httpServer),
     signIn: async (member: Member) => createClient((await createSession(database, member)).accessToken),
     runJobs: () => runDueJobs(context),
   };

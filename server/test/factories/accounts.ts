@@ -38,7 +38,7 @@ export async function createUser(database: Database, email = `${randomUUID()}@ex
 }
 
 /** An active buyer without a limit. */
-export async function createMember(database: Database, business: Business, values: Partial<Member> = {}) {
+export async function createMember(database: Database, business: Pick<Business, 'id'>, values: Partial<Member> = {}) {
   const user = await createUser(database, values.email);
   const defaults = { businessId: business.id, userId: user.id, email: user.email, displayName: 'Test Member' };
   return getOnlyRow(

@@ -3,9 +3,11 @@ import { createTextSchema, dateSchema } from '../../http/schemas.js';
 import { ACCOUNTING_EVENT_TYPES, SYNC_STATUSES } from './accounting.tables.js';
 
 export const connectionBodySchema = z.object({
-  url: createTextSchema(2000, 0).pipe(z
-    .url({ protocol: /^https$/, normalize: true, abort: true, error: 'Enter an address that starts with https://.' })
-    .refine(url => !new URL(url).username && !new URL(url).password, 'Leave the user name and password out.')),
+  url: createTextSchema(2000, 0).pipe(
+    z
+      .url({ protocol: /^https$/, normalize: true, abort: true, error: 'Enter an address that starts with https://.' })
+      .refine(url => !new URL(url).username && !new URL(url).password, 'Leave the user name and password out.'),
+  ),
   startDate: dateSchema,
 });
 

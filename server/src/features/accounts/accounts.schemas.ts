@@ -4,7 +4,11 @@ import { BUSINESS_TYPES } from './accounts.tables.js';
 
 export const displayNameSchema = createTextSchema(80);
 export const currentPasswordSchema = z.string().min(1, 'Enter your password.').max(200);
-export const newPasswordSchema = z.string().min(10, 'Use at least 10 characters.').max(200).refine(password => !/[\0\p{Surrogate}]/u.test(password), 'This contains a character that cannot be typed.');
+export const newPasswordSchema = z
+  .string()
+  .min(10, 'Use at least 10 characters.')
+  .max(200)
+  .refine(password => !/[\0\p{Surrogate}]/u.test(password), 'This contains a character that cannot be typed.');
 
 /** The token travels in the body, because proxies log paths and queries. */
 export const linkTokenSchema = z.object({ token: createTextSchema(200) });
