@@ -3,17 +3,19 @@ import { MAX_PRICE_CENTS, MAX_PRICE_TIER_COUNT, MAX_STOCK, MAX_TIER_QUANTITY } f
 import type { PriceTier } from '../catalog/catalog.tables.js';
 import { CellError } from './importErrors.js';
 import { parseAmountCents, parseWholeNumber } from './parseNumbers.js';
+import type { TableCell } from './tableRow.js';
 
 const MAX_IMAGE_COUNT = 10;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
-const SPREADSHEET_ERROR_PATTERN = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{2,})$/;
+const SPREADSHEET_ERROR_PATTERN = /^#(?:N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|CALC!|ERROR!|#{2,})$/;
 // A spreadsheet takes the single tier `24:9.29` for minutes and seconds, and saves `24:09.3`.
 const DURATION_PATTERN = /^\d\d:[0-5]\d\.\d$/;
 const TRUE_WORDS = ['true', 'yes', 'y', '1'];
 const FALSE_WORDS = ['false', 'no', 'n', '0'];
 
 /** Trims a cell, and refuses one whose content was lost when the file was saved. */
-export function cleanCell(cell: string): string {
+export function cleanCell(cell: TableCell): string {
+  if (cell instanceof CellError) throw cell;
   // The CSV library decodes each invalid byte sequence to U+FFFD.
   if (/[\uFFFD\0]/.test(cell)) {
     throw new CellError('contains bytes that are not UTF-8 text. Save the file as "CSV UTF-8" or as .xlsx.');

@@ -1,11 +1,15 @@
-import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
-import { REQUIRED_HEADER, writeCatalogFile } from '../../../test/factories/catalogFiles.js';
+import {
+  REQUIRED_HEADER,
+  WORKBOOK_PATH,
+  writeCatalogFile,
+  writeWorkbookFile,
+} from '../../../test/factories/catalogFiles.js';
 import { openCatalogFile } from './readCatalogRows.js';
 
 const CLEAN_FILE = `${REQUIRED_HEADER}\nA-1,Café Napkins,Paper,4.20\n`;
 const CLEAN_ROW = { sku: 'A-1', title: 'Café Napkins', category: 'Paper', basePriceCents: 420 };
-const WORKBOOK_PATH = fileURLToPath(new URL('../../../test/fixtures/catalog.xlsx', import.meta.url));
+const NOT_AVAILABLE_CELL = { attributes: 't="e"', content: '<f>VLOOKUP(A2,Z:Z,1)</f><v>#N/A</v>' };
 
 async function readFileRows(filePath: string) {
   const rows = [];
@@ -20,6 +24,13 @@ const readPrice = async (cell: string) =>
   (await readRows(`${REQUIRED_HEADER}\nA-1,Pens,Writing,"${cell}"`))[0].basePriceCents;
 const readCell = async (column: string, cell: string) =>
   (await readRows(`${REQUIRED_HEADER},${column}\nA-1,Pens,Writing,1,"${cell}"`))[0];
+const readWorkbookCell = async (column: string, cell: { attributes: string; content: string }) =>
+  readFileRows(
+    await writeWorkbookFile([
+      [...REQUIRED_HEADER.split(','), column],
+      ['A-1', 'Pens', 'Writing', '1', cell],
+    ]),
+  );
 
 test.each([
   ['semicolons and a decimal comma', 'sku;title;category;base_price\nA-1;Café Napkins;Paper;4,20'],
@@ -38,6 +49,35 @@ test('reads the typed cells of a workbook', async () => {
     { rowNumber: 4, sku: 'PAP-1', basePriceCents: 1149, gtin: '00036000291452', stock: 1200, taxExemptEligible: true },
     { rowNumber: 5, sku: '1002', basePriceCents: 420, gtin: '', stock: 0, taxExemptEligible: false },
   ]);
+});
+
+test.each([
+  ['the spreadsheet error #N/A', NOT_AVAILABLE_CELL],
+  ['the spreadsheet error #REF!', { attributes: 't="e"', content: '<v>#REF!</v>' }],
+  ['a formula without a result', { attributes: '', content: '<f>Z2</f><v/>' }],
+  ['a formula without a result', { attributes: '', content: '<f t="shared" si="0"/>' }],
+  ['a formula without a result', { attributes: 't="str"', content: '<f>Z2</f>' }],
+  ['a date', { attributes: 't="d"', content: '<v>2027-01-02T00:00:00Z</v>' }],
+])("refuses a workbook's cell with %s by row and column", async (cause, cell) => {
+  await expect(readWorkbookCell('requires_credential', cell)).rejects.toThrow(
+    new RegExp(`^Row 2, column requires_credential: .*${cause}`),
+  );
+});
+
+test.each(['Acme', ''])("reads the result '%s' of a workbook's formula", async brand => {
+  const cell = { attributes: 't="str"', content: `<f>Z2</f><v>${brand}</v>` };
+
+  expect(await readWorkbookCell('brand', cell)).toMatchObject([{ brand }]);
+});
+
+test("accepts a failed formula in a workbook's ignored column", async () => {
+  expect(await readWorkbookCell('margin', NOT_AVAILABLE_CELL)).toMatchObject([{ sku: 'A-1' }]);
+});
+
+test("refuses a workbook's last row that holds only a failed formula", async () => {
+  const filePath = await writeWorkbookFile([REQUIRED_HEADER.split(','), [], [NOT_AVAILABLE_CELL]]);
+
+  await expect(readFileRows(filePath)).rejects.toThrow('Row 3, column sku: holds the spreadsheet error #N/A');
 });
 
 test('keeps an inch mark in an unquoted title', async () => {

@@ -14,7 +14,7 @@ import {
   parseStock,
 } from './parseCells.js';
 import { readHeader, type CatalogColumn, type CatalogHeader } from './readHeader.js';
-import type { TableRow } from './readTable.js';
+import type { TableRow } from './tableRow.js';
 
 /** An undefined field keeps the stored value, and an empty string clears it. */
 export interface CatalogRow {
@@ -81,7 +81,7 @@ function parseRow({ rowNumber, cells }: TableRow, header: CatalogHeader, currenc
 
 async function* parseRows(header: CatalogHeader, currency: string): AsyncGenerator<CatalogRow> {
   for await (const row of header.dataRows) {
-    if (row.cells.every(cell => cell.trim() === '')) {
+    if (row.cells.every(cell => typeof cell === 'string' && cell.trim() === '')) {
       continue;
     }
     // An unquoted `4,20` shifts every later cell, so even an empty surplus cell is refused.

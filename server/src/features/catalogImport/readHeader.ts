@@ -1,5 +1,6 @@
 import { CatalogFileError, createRowError } from './importErrors.js';
-import { listTableReaders, type TableRow } from './readTable.js';
+import { listTableReaders } from './readTable.js';
+import type { TableCell, TableRow } from './tableRow.js';
 
 const REQUIRED_COLUMNS = ['sku', 'title', 'category', 'base_price'] as const;
 const CATALOG_COLUMNS = [
@@ -27,7 +28,8 @@ export interface CatalogHeader {
 }
 
 /** `Base Price`, `basePrice` and `base_price` name the same column. */
-function findColumn(heading: string): CatalogColumn | undefined {
+function findColumn(heading: TableCell): CatalogColumn | undefined {
+  if (typeof heading !== 'string') return undefined;
   const key = heading.toLowerCase().replace(/[\s_\-\u200B]/g, '');
   return CATALOG_COLUMNS.find(column => column.replaceAll('_', '') === key);
 }
@@ -56,7 +58,7 @@ function parseHeader({ rowNumber, cells }: TableRow): Omit<CatalogHeader, 'dataR
       throw createRowError(rowNumber, column, 'appears twice in the header.');
     } else if (column) {
       columnIndexes.set(column, index);
-    } else if (heading.trim() !== '') {
+    } else if (typeof heading === 'string' && heading.trim() !== '') {
       ignoredColumns.push(heading.trim());
     }
   }
