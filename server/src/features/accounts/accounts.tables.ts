@@ -4,7 +4,7 @@ import { createCentsColumn, createIdColumn, createTimeColumn } from '../../datab
 
 export const ALL_ROLES = ['buyer', 'approver', 'admin'] as const;
 export const BUSINESS_TYPES = ['solo', 'company', 'school', 'non_profit'] as const;
-export const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
+const MEMBER_STATUSES = ['invited', 'active', 'removed'] as const;
 
 export const users = pgTable('users', {
   id: createIdColumn(),

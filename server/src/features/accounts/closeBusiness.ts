@@ -3,12 +3,13 @@ import type { MemberContext } from '../../context.js';
 import { runTransaction, type Executor } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import { sessions } from '../auth/auth.tables.js';
+import { carts } from '../cart/cart.tables.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
 import { orders } from '../orders/orders.tables.js';
 import { lockBusinessAsAdmin } from '../team/admins.js';
 import { invites } from '../team/team.tables.js';
 import { businesses, members } from './accounts.tables.js';
-import { eraseUser } from './deleteAccount.js';
+import { eraseUser, lockUserProducts } from './deleteAccount.js';
 import { confirmPassword, lockConfirmedUser } from './users.js';
 
 const OPEN_STATUSES = ['pending_approval', 'placed', 'shipped', 'partially_received'] as const;
@@ -52,7 +53,11 @@ export async function closeBusiness(
     await transaction.update(members).set({ status: 'removed' }).where(isInBusiness);
     await transaction.delete(sessions).where(inArray(sessions.memberId, memberIds));
     await transaction.delete(invites).where(inArray(invites.memberId, memberIds));
+    await transaction.delete(carts).where(inArray(carts.memberId, memberIds));
     await transaction.update(businesses).set({ closedAt: context.clock.now() }).where(eq(businesses.id, business.id));
-    if (shouldDeleteAccount) await eraseUser(transaction, user);
+    if (shouldDeleteAccount) {
+      await lockUserProducts(transaction, user);
+      await eraseUser(transaction, user);
+    }
   });
 }

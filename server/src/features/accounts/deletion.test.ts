@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../../dev/devConfig.js';
 import { readLinkToken, readMail } from '../../../test/emailLinks.js';
@@ -8,8 +8,11 @@ import { createCredential } from '../../../test/factories/documents.js';
 import { createOrder } from '../../../test/factories/orders.js';
 import { createEmailAddress, createSoleAdmin } from '../../../test/factories/team.js';
 import { setUpTestServer, type TestClient } from '../../../test/testServer.js';
+import { runTransaction } from '../../database/database.js';
+import { carts } from '../cart/cart.tables.js';
 import { credentials } from '../credentials/credentials.tables.js';
 import { invoices } from '../invoices/invoices.tables.js';
+import { lockProducts } from '../orders/stock.js';
 import { members } from './accounts.tables.js';
 
 const server = setUpTestServer();
@@ -27,6 +30,11 @@ async function createTeam() {
   return { business, admin, adminClient, buyer, buyerClient: await server.signIn(buyer) };
 }
 
+async function waitUntilQueryIsBlocked() {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await server.database.execute(query)).rowCount, { timeout: 20_000 }).toBe(1);
+}
+
 describe('deleting an account', () => {
   test("erases the user and the member's name and address", async () => {
     const { buyer, buyerClient } = await createTeam();
@@ -37,6 +45,42 @@ describe('deleting an account', () => {
     expect(await server.database.select().from(members).where(eq(members.id, buyer.id))).toMatchObject([
       { status: 'removed', userId: null, displayName: 'Former member', email: `${buyer.id}@deleted.invalid` },
     ]);
+  });
+
+  test('erases the name from an open invite of a former business', async () => {
+    const { buyer, buyerClient } = await createTeam();
+    const { business, client: formerAdminClient } = await createSoleAdmin(server);
+    const { userId, email, displayName, roles } = buyer;
+    await server.database
+      .insert(members)
+      .values({ businessId: business.id, userId, email, displayName, roles, status: 'removed' });
+    await formerAdminClient.post('/team/invites').send({ email, roles }).expect(201);
+
+    await deleteAccount(buyerClient).expect(204);
+
+    expect((await formerAdminClient.get('/team/members?status=invited')).body.items).toMatchObject([
+      { displayName: email },
+    ]);
+  });
+
+  test('does not deadlock with a checkout of a reviewed product and a pending one', async () => {
+    const { business } = await createTeam();
+    const buyer = await createMember(server.database, business, { approvalLimitCents: 0 });
+    const client = await server.signIn(buyer);
+    const products = [await createProduct(server.database), await createProduct(server.database)];
+    const [reviewedId, orderedId] = products.map(product => product.id).sort();
+    await client.put(`/products/${reviewedId}/review`).send({ stars: 5 }).expect(200);
+    await createOrder(server.database, buyer, { lines: [{ productId: orderedId, quantity: 1 }] });
+
+    const { statusPromise } = await runTransaction(server.database, async checkout => {
+      await lockProducts(checkout, [reviewedId]);
+      const deletion = deleteAccount(client).then(response => response.status);
+      await waitUntilQueryIsBlocked();
+      await lockProducts(checkout, [orderedId]);
+      return { statusPromise: deletion };
+    });
+
+    expect(await statusPromise).toBe(204);
   });
 
   test('deletes reviews', async () => {
@@ -124,6 +168,16 @@ describe('closing a business', () => {
     await closeBusiness(adminClient).expect(204);
 
     expect((await server.anonymous.post('/invites/preview').send({ token })).status).toBe(410);
+  });
+
+  test("deletes the members' carts", async () => {
+    const { adminClient, buyer, buyerClient } = await createTeam();
+    const product = await createProduct(server.database);
+    await buyerClient.post('/cart/lines').send({ productId: product.id, quantity: 1 }).expect(200);
+
+    await closeBusiness(adminClient).expect(204);
+
+    expect(await server.database.$count(carts, eq(carts.memberId, buyer.id))).toBe(0);
   });
 
   test("can delete the admin's account too", async () => {
