@@ -134,3 +134,13 @@ test.each([
 
   expect((await operator.patch(`/operator/products/${sku}`).send(changes)).status).toBe(422);
 });
+
+test('refuses to activate a product whose GTIN an active product has', async () => {
+  const gtin = '00036000291452';
+  await createProduct(database, { gtin });
+  const { sku } = await createProduct(database, { gtin, isActive: false });
+
+  const response = await operator.patch(`/operator/products/${sku}`).send({ isActive: true });
+
+  expect(response.body.code).toBe('duplicate_gtin');
+});

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { getOnlyRow, runTransaction, type Database, type Transaction } from '../../database/database.js';
-import { getRowOrNotFound } from '../../http/apiError.js';
+import { ApiError, getRowOrNotFound } from '../../http/apiError.js';
 import { finishIndexing, indexProducts } from '../search/indexProducts.js';
 import type { Vocabulary } from '../search/vocabulary.js';
 import type { ProductChanges } from './catalog.schemas.js';
@@ -17,6 +17,15 @@ export async function publishProduct(transaction: Transaction, product: Product)
   await refreshCategories(transaction, category.id);
 }
 
+async function assertGtinIsUnique(transaction: Transaction, { id, gtin }: Product): Promise<void> {
+  if (gtin === null) return;
+  const [other] = await transaction
+    .select({ sku: products.sku })
+    .from(products)
+    .where(and(eq(products.gtin, gtin), eq(products.isActive, true), ne(products.id, id)));
+  if (other) throw new ApiError(409, 'duplicate_gtin', `The active product "${other.sku}" has the same GTIN, ${gtin}.`);
+}
+
 export function updateProduct(database: Database, sku: string, changes: ProductChanges): Promise<Product> {
   return runTransaction(database, async transaction => {
     await lockCatalog(transaction);
@@ -29,6 +38,7 @@ export function updateProduct(database: Database, sku: string, changes: ProductC
         .returning(),
       'product',
     );
+    if (changes.isActive) await assertGtinIsUnique(transaction, product);
     if (changes.basePriceCents !== undefined || changes.isActive !== undefined) {
       await publishProduct(transaction, product);
     }
