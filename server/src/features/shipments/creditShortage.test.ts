@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { readMail } from '../../../test/emailLinks.js';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createAddress } from '../../../test/factories/addresses.js';
 import { getInvoiceMethod } from '../../../test/factories/orders.js';
@@ -21,6 +22,7 @@ async function createPlacedOrder() {
   const { orderLineId } = (await getOrder()).lines[0];
   return {
     business,
+    buyer,
     client,
     order,
     getOrder,
@@ -134,4 +136,14 @@ test('cancelling after a credit refunds exactly the rest', async () => {
   await client.post(`/orders/${order.id}/cancel`).expect(200);
 
   expect((await getInvoiceMethod(database, business.id)).balanceCents).toBe(0);
+});
+
+test('a late delivery of a fully credited package does not ask the buyer to scan it', async () => {
+  const { buyer, creditUnits, shipUnits } = await createPlacedOrder();
+  const shipment = await shipUnits(10);
+  await creditUnits(10).expect(201);
+
+  await operator.patch(`/operator/shipments/${shipment.id}`).send({ status: 'delivered' }).expect(200);
+
+  expect((await readMail(server, buyer.email)).filter(mail => mail.subject.includes('delivered'))).toEqual([]);
 });

@@ -27,8 +27,9 @@ export function updateTracking(
     const changes = { ...update, status, deliveredAt: isNewlyDelivered ? context.clock.now() : shipment.deliveredAt };
     await transaction.update(shipments).set(changes).where(eq(shipments.id, shipmentId));
     const updatedShipment = { ...shipment, ...changes };
-    // A carrier often reports late. Once someone has counted the package, its delivery is no longer news.
-    if (isNewlyDelivered && shipment.receipts.length === 0) {
+    // A carrier often reports late. A package that was counted, or credited in full, needs no request to scan it.
+    const isAwaited = shipment.receipts.length === 0 && shipment.lines.some(line => line.openQty > 0);
+    if (isNewlyDelivered && isAwaited) {
       await recordShipmentEvent(transaction, context, fulfilment.order, updatedShipment, 'delivered');
     }
     return updatedShipment;
