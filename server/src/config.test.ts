@@ -17,3 +17,7 @@ test('names a secret that is not set', () => {
 test('gives a new business no credit by default', () => {
   expect(readConfig(environment).STARTING_CREDIT_CENTS).toBe(0);
 });
+
+test.each(['JPY', 'KWD'])('refuses the currency %s, which does not have two decimals', currency => {
+  expect(() => readConfig({ ...environment, CURRENCY: currency })).toThrow('two decimals');
+});

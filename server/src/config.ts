@@ -9,10 +9,15 @@ export const databaseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
 });
 
+function hasTwoDecimals(currency: string): boolean {
+  return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits === 2;
+}
+
 export const currencyConfigSchema = z.object({
   CURRENCY: z
     .string()
-    .regex(/^[A-Z]{3}$/)
+    .regex(/^[A-Z]{3}$/, { abort: true })
+    .refine(hasTwoDecimals, 'must be a currency with two decimals, because amounts are stored in cents')
     .default('USD'),
 });
 
