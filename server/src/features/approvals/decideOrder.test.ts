@@ -1,7 +1,9 @@
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
-import { createMember } from '../../../test/factories/accounts.js';
-import { createPolicy } from '../../../test/factories/policies.js';
+import { describe, expect, test } from 'vitest';
+import { createBusiness, createMember } from '../../../test/factories/accounts.js';
+import { createProduct } from '../../../test/factories/catalog.js';
+import { createOrder } from '../../../test/factories/orders.js';
+import { createApprovalRule, createPolicy } from '../../../test/factories/policies.js';
 import { createPendingOrder } from '../../../test/pendingOrder.js';
 import { getStock, listLedgerKinds } from '../../../test/shopper.js';
 import { setUpTestServer } from '../../../test/testServer.js';
@@ -50,17 +52,34 @@ test.each([undefined, '   ', 'x'.repeat(1001)])('refuses a rejection with invali
   expect((await approverClient.post(`/orders/${order.id}/reject`).send({ note })).status).toBe(422);
 });
 
-test('refuses a buyer who approves their own order with 403', async () => {
-  const { shopper, order } = await createPendingOrder(server, { roles: ['buyer', 'approver'] });
+describe.each(['over_limit', 'over_threshold', 'non_preferred'])("an approver's own order that is %s", reasonCode => {
+  async function createOwnOrder() {
+    const business = await createBusiness(database);
+    const approvalLimitCents = reasonCode === 'over_limit' ? 0 : null;
+    const buyer = await createMember(database, business, { roles: ['buyer', 'approver'], approvalLimitCents });
+    const { id: productId, categoryId } = await createProduct(database);
+    if (reasonCode === 'over_threshold') await createApprovalRule(database, business, 0, [buyer.id]);
+    if (reasonCode === 'non_preferred') {
+      const preferredProductIds = [(await createProduct(database, { categoryId })).id];
+      await createPolicy(database, business, { categoryId, kind: 'prefer', preferredProductIds });
+    }
+    const order = await createOrder(database, buyer, { lines: [{ productId, quantity: 1 }] });
+    expect(order.approvalReasons).toMatchObject([{ code: reasonCode }]);
+    return { order, client: await server.signIn(buyer) };
+  }
 
-  expect((await shopper.client.post(`/orders/${order.id}/approve`)).status).toBe(403);
-});
+  test('cannot be approved by them', async () => {
+    const { client, order } = await createOwnOrder();
 
-test("leaves a buyer's own order out of their queue and badge", async () => {
-  const { shopper } = await createPendingOrder(server, { roles: ['buyer', 'approver'] });
+    expect((await client.post(`/orders/${order.id}/approve`)).status).toBe(403);
+  });
 
-  expect((await shopper.client.get('/approvals')).body.items).toEqual([]);
-  expect((await shopper.client.get('/approvals/count')).body.waitingCount).toBe(0);
+  test('is not in their queue or badge', async () => {
+    const { client } = await createOwnOrder();
+
+    expect((await client.get('/approvals')).body.items).toEqual([]);
+    expect((await client.get('/approvals/count')).body.waitingCount).toBe(0);
+  });
 });
 
 test('refuses an admin to whom the order was not routed with 403', async () => {
