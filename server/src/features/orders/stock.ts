@@ -13,9 +13,9 @@ const getLockQuery = definePreparedQuery(executor =>
     .prepare('lock_products'),
 );
 
-/** Locks in id order, so that orders with the same products cannot deadlock. */
-export async function lockProducts(transaction: Transaction, productIds: string[]): Promise<void> {
-  await getLockQuery(transaction).execute({ productIds });
+/** Locks in id order, so that orders with the same products cannot deadlock. Returns the count of existing ones. */
+export async function lockProducts(transaction: Transaction, productIds: string[]): Promise<number> {
+  return (await getLockQuery(transaction).execute({ productIds })).length;
 }
 
 const getChangeQuery = definePreparedQuery(executor =>

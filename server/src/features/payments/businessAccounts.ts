@@ -8,16 +8,14 @@ import { idSchema } from '../../http/schemas.js';
 import { formatMoney } from '../../utils/money.js';
 import { businesses, members } from '../accounts/accounts.tables.js';
 import { lockBusiness } from '../accounts/businesses.js';
-import { enqueueNotification } from '../notifications/enqueueNotification.js';
+import { notifyAdmins } from '../notifications/notifyAdmins.js';
+import { matchActiveAdmins } from '../team/admins.js';
 import { postLedgerEntry } from './ledger.js';
 import type { BusinessAccount } from './payments.schemas.js';
 import { ledgerEntries, paymentMethods, type PaymentMethod } from './payments.tables.js';
 
 const invoiceMethod = alias(paymentMethods, 'invoice_method');
 const prepaidMethod = alias(paymentMethods, 'prepaid_method');
-
-const matchAdmins = (businessId: string | typeof businesses.id): SQL =>
-  sql`${members.businessId} = ${businessId} and ${members.status} = 'active' and 'admin' = any(${members.roles})`;
 
 const matchMethod = (businessId: string, kind: PaymentMethod['kind']): SQL | undefined =>
   and(eq(paymentMethods.businessId, businessId), eq(paymentMethods.kind, kind));
@@ -29,7 +27,9 @@ function selectAccounts(executor: Executor, condition: SQL | undefined, limit: n
       name: businesses.name,
       type: businesses.type,
       createdAt: businesses.createdAt,
-      adminEmails: sql<string[]>`array(select ${members.email} from ${members} where ${matchAdmins(businesses.id)})`,
+      adminEmails: sql<
+        string[]
+      >`array(select ${members.email} from ${members} where ${matchActiveAdmins(businesses.id)})`,
       creditLimitCents: invoiceMethod.creditLimitCents,
       owedCents: sql`-${invoiceMethod.balanceCents}`.mapWith(Number),
       prepaidCents: prepaidMethod.balanceCents,
@@ -69,9 +69,7 @@ export function setCreditLimit(
     const account = await getAccount(transaction, businessId);
     await transaction.update(paymentMethods).set({ creditLimitCents }).where(matchMethod(businessId, 'invoice'));
     if (creditLimitCents > account.creditLimitCents) {
-      const admins = await transaction.select({ id: members.id }).from(members).where(matchAdmins(businessId));
-      const adminIds = admins.map(admin => admin.id);
-      await enqueueNotification(transaction, adminIds, {
+      await notifyAdmins(transaction, businessId, {
         category: 'account',
         title: 'Your credit is approved',
         body: `${account.name} can now pay by invoice, up to ${formatMoney(creditLimitCents, context.config.CURRENCY)}.`,

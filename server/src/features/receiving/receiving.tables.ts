@@ -49,6 +49,3 @@ export const receiptLines = pgTable(
     index().on(table.orderLineId),
   ],
 );
-
-export type Receipt = typeof receipts.$inferSelect;
-export type ReceiptLine = typeof receiptLines.$inferSelect;

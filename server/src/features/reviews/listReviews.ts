@@ -4,6 +4,7 @@ import type { Executor } from '../../database/database.js';
 import { createNotFoundError } from '../../http/apiError.js';
 import { createPage, decodeCursor } from '../../http/pagination.js';
 import { timeCursorSchema } from '../../http/timeCursor.js';
+import { sumBy } from '../../utils/money.js';
 import { members } from '../accounts/accounts.tables.js';
 import { products } from '../catalog/catalog.tables.js';
 import { getRatingAverage } from '../catalog/getRatingAverage.js';
@@ -62,8 +63,8 @@ async function getRating(
     throw createNotFoundError('product');
   }
   const distribution = STAR_VALUES.map(stars => ({ stars, count: rows.find(row => row.stars === stars)?.count ?? 0 }));
-  const ratingCount = distribution.reduce((sum, bar) => sum + bar.count, 0);
-  const starSum = distribution.reduce((sum, bar) => sum + bar.stars * bar.count, 0);
+  const ratingCount = sumBy(distribution, bar => bar.count);
+  const starSum = sumBy(distribution, bar => bar.stars * bar.count);
   return { ratingAverage: getRatingAverage(starSum, ratingCount), ratingCount, distribution };
 }
 

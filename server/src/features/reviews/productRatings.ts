@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../database/database.js';
 import { createNotFoundError } from '../../http/apiError.js';
-import { products } from '../catalog/catalog.tables.js';
+import { lockProducts } from '../orders/stock.js';
 
 /**
  * Runs `changeReviews` with the products locked, then recomputes their ratings. Every change to a review's stars or
@@ -12,14 +12,7 @@ export async function changeRatedReviews<Result>(
   productIds: string[],
   changeReviews: () => Promise<Result>,
 ): Promise<Result> {
-  const isRatedProduct = sql`${products.id} = any(${sql.param(productIds)})`;
-  const lockedProducts = await transaction
-    .select({ id: products.id })
-    .from(products)
-    .where(isRatedProduct)
-    .orderBy(products.id)
-    .for('no key update');
-  if (lockedProducts.length < new Set(productIds).size) {
+  if ((await lockProducts(transaction, productIds)) < new Set(productIds).size) {
     throw createNotFoundError('product');
   }
   const result = await changeReviews();
@@ -27,6 +20,6 @@ export async function changeRatedReviews<Result>(
     update products set (rating_count, rating_star_sum) = (
       select count(*), coalesce(sum(stars), 0) from reviews where product_id = products.id and hidden_at is null
     )
-    where ${isRatedProduct}`);
+    where id = any(${sql.param(productIds)})`);
   return result;
 }

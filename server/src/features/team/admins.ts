@@ -1,11 +1,11 @@
-import { and, arrayContains, eq, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import { members, type Business, type Member } from '../accounts/accounts.tables.js';
 import { lockBusiness } from '../accounts/businesses.js';
 
-const isActiveAdmin = (businessId: string): SQL | undefined =>
+export const matchActiveAdmins = (businessId: string | SQLWrapper): SQL | undefined =>
   and(eq(members.businessId, businessId), eq(members.status, 'active'), arrayContains(members.roles, ['admin']));
 
 /** Checks the caller's role again under the lock, since another admin can have demoted them during the wait. */
@@ -13,7 +13,7 @@ export async function lockBusinessAsAdmin(transaction: Transaction, context: Mem
   const business = await lockBusiness(transaction, context.business.id);
   const rowCount = await transaction.$count(
     members,
-    and(isActiveAdmin(business.id), eq(members.id, context.member.id)),
+    and(matchActiveAdmins(business.id), eq(members.id, context.member.id)),
   );
   if (rowCount === 0) throw new ApiError(403, 'role_required', 'You need the admin role to do this.');
   return business;
@@ -26,7 +26,7 @@ export async function findLongestServingAdmin(
   const [admin] = await transaction
     .select()
     .from(members)
-    .where(isActiveAdmin(businessId))
+    .where(matchActiveAdmins(businessId))
     .orderBy(members.createdAt)
     .limit(1);
   return admin;
@@ -37,7 +37,7 @@ export async function assertNotLastAdmin(transaction: Transaction, member: Membe
   const admins = await transaction
     .select({ id: members.id })
     .from(members)
-    .where(isActiveAdmin(member.businessId))
+    .where(matchActiveAdmins(member.businessId))
     .limit(2);
   if (admins.length === 1 && admins[0]?.id === member.id) {
     throw new ApiError(409, 'last_admin', "You're the last admin. Make someone else an admin first.");
