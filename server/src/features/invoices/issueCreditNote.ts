@@ -52,7 +52,7 @@ export async function issueCreditNote(
     .update(orders)
     .set({ refundedCents: sql`${orders.refundedCents} + ${creditNote.totalCents}` })
     .where(eq(orders.id, orderId));
-  await recordCreditNoteSpend(transaction, context.business, creditNote.id, placedAt);
+  await recordCreditNoteSpend(transaction, creditNote.id);
   await enqueueCreditNoteSync(transaction, creditNote, creditNote.issuedAt);
   return creditNote;
 }

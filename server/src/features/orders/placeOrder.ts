@@ -18,7 +18,7 @@ export async function placeOrder(
   const changes = { ...transition.changes, placedAt };
   const order = await transitionOrder(transaction, context, pendingOrder, { ...transition, status: 'placed', changes });
   await capturePayment(transaction, order, placedAt);
-  await recordOrderSpend(transaction, context.business, order.id, placedAt);
+  await recordOrderSpend(transaction, order.id);
   await enqueueOrderSync(transaction, order, placedAt);
   // Last, because every business shares the invoice counter's lock.
   await issueInvoice(transaction, context, order);

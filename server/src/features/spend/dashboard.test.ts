@@ -8,7 +8,8 @@ import { createMemberContext, createOrder } from '../../../test/factories/orders
 import { setUpTestServer } from '../../../test/testServer.js';
 import { getOnlyRow, runTransaction } from '../../database/database.js';
 import { sumBy } from '../../utils/money.js';
-import { businesses, type Business, type Member } from '../accounts/accounts.tables.js';
+import type { Business, Member } from '../accounts/accounts.tables.js';
+import { approveOrder } from '../approvals/decideOrder.js';
 import { costCentres } from '../costCentres/costCentres.tables.js';
 import { issueCreditNote } from '../invoices/issueCreditNote.js';
 import { orderLines, orders } from '../orders/orders.tables.js';
@@ -17,6 +18,8 @@ import { dashboardSchema } from './spend.schemas.js';
 
 const server = setUpTestServer();
 const { database, clock } = server;
+
+const PARIS_PROFILE = { businessName: 'Northgate', businessType: 'company', timeZone: 'Europe/Paris' };
 
 async function createPremiumBusiness(values: Partial<Business> = {}) {
   const business = await createBusiness(database, {
@@ -77,12 +80,23 @@ test("assigns an order to its month in the business's time zone", async () => {
   ]);
 });
 
-test('reassigns orders to months when rebuilt in another time zone', async () => {
-  const { business, admin, getDashboard } = await createPremiumBusiness();
+test('reassigns orders to months when the time zone changes', async () => {
+  const { admin, client, getDashboard } = await createPremiumBusiness();
   await orderProduct(admin, 10_000, '2027-04-01T01:30Z');
-  await database.update(businesses).set({ timeZone: 'Europe/Paris' }).where(eq(businesses.id, business.id));
 
-  await rebuildDailySpend(database, { ...business, timeZone: 'Europe/Paris' });
+  await client.put('/business').send(PARIS_PROFILE).expect(200);
+
+  expect((await getDashboard()).byMonth.map(month => month.totalCents)).toEqual([0, 10_000]);
+});
+
+test('counts an approval in the new time zone when the zone changed during its request', async () => {
+  const { business, admin, client, getDashboard } = await createPremiumBusiness();
+  const buyer = await createMember(database, business, { approvalLimitCents: 0 });
+  const order = await orderProduct(buyer, 10_000, '2027-04-01T01:30Z');
+  const earlierContext = await createMemberContext(database, admin, clock);
+  await client.put('/business').send(PARIS_PROFILE).expect(200);
+
+  await approveOrder(earlierContext, order.id, null);
 
   expect((await getDashboard()).byMonth.map(month => month.totalCents)).toEqual([0, 10_000]);
 });
@@ -122,6 +136,15 @@ test('measures savings against the base price', async () => {
   await createOrder(database, admin, { clock, lines: [{ productId: product.id, quantity: 50 }] });
 
   expect((await getDashboard()).savingsCents).toBe(10_000);
+});
+
+test('counts no negative savings for a tier above the base price', async () => {
+  const { admin, getDashboard } = await createPremiumBusiness();
+  const product = await createProduct(database, { priceTiers: [{ minQty: 50, unitPriceCents: 1200 }] });
+  clock.setTime('2027-03-15T12:00Z');
+  await createOrder(database, admin, { clock, lines: [{ productId: product.id, quantity: 50 }] });
+
+  expect((await getDashboard()).savingsCents).toBe(0);
 });
 
 test("returns the previous period's total", async () => {

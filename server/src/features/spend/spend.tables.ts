@@ -2,7 +2,7 @@ import { date, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createCentsColumn } from '../../database/columns.js';
 import { businesses } from '../accounts/accounts.tables.js';
 
-export const SPEND_DIMENSIONS = ['category', 'member', 'cost_centre'] as const;
+const SPEND_DIMENSIONS = ['category', 'member', 'cost_centre'] as const;
 
 /** The `keyId` of spend without a cost centre. A primary key column cannot be null. */
 export const NO_COST_CENTRE_ID = '00000000-0000-0000-0000-000000000000';
