@@ -66,7 +66,3 @@ export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   const cause = error instanceof Error && error.cause ? error.cause : error;
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
-
-export function isUniqueViolation(error: unknown): boolean {
-  return getDatabaseError(error)?.code === '23505';
-}

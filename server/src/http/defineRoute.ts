@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import type { MemberContext, ServerContext } from '../context.js';
 import type { Role } from '../features/accounts/accounts.tables.js';
+import { ApiError } from './apiError.js';
 import { authenticateMember, authenticateOperator } from './authenticate.js';
 import { parseInput } from './parseInput.js';
 import { readUploads, type UploadedFile, type UploadSpec } from './readUploads.js';
@@ -48,6 +49,15 @@ export interface Route extends RouteDescription {
 const parsePart = <Part>(schema: z.ZodType<Part> | undefined, input: unknown): Part =>
   parseInput(schema ?? z.custom<Part>(), input);
 
+/** An absent body counts as an empty object. One that no parser read is refused, so that it is not silently dropped. */
+function getBody(request: Request): unknown {
+  if (request.body !== undefined) return request.body;
+  if (request.headers['transfer-encoding'] || Number(request.headers['content-length']) > 0) {
+    throw new ApiError(415, 'unsupported_media_type', 'Send the body with Content-Type: application/json.');
+  }
+  return {};
+}
+
 function createRoute<Context, Params, Query, Headers, Body, Spec extends ResponseSpec>(
   spec: RouteSpec<Context, Params, Query, Headers, Body, Spec>,
   access: Route['access'],
@@ -60,7 +70,7 @@ function createRoute<Context, Params, Query, Headers, Body, Spec extends Respons
       params: parsePart(spec.params, request.params),
       query: parsePart(spec.query, request.query),
       headers: parsePart(spec.headers, request.headers),
-      body: parsePart(spec.body, request.body ?? {}),
+      body: parsePart(spec.body, spec.body && getBody(request)),
       files,
       ipAddress: request.ip ?? '',
     });

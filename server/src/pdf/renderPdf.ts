@@ -1,14 +1,13 @@
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { BRAND_COLORS } from '../brand.js';
 
 export type Pdf = PDFKit.PDFDocument;
-
-export const PDF_COLORS = { text: '#16181D', secondary: '#5B6472', divider: '#E6E9EE', tint: '#F6F7F9' } as const;
 
 export interface TextStyle {
   size?: number;
   isBold?: boolean;
-  color?: keyof typeof PDF_COLORS;
+  color?: keyof typeof BRAND_COLORS;
   align?: 'left' | 'center' | 'right';
   /** Longer text ends in an ellipsis. */
   maxHeight?: number;
@@ -40,7 +39,7 @@ function applyStyle(pdf: Pdf, { size = 9.5, isBold = false, color = 'text' }: Te
   pdf
     .font(isBold ? BOLD_FONT_PATH : REGULAR_FONT_PATH)
     .fontSize(size)
-    .fillColor(PDF_COLORS[color]);
+    .fillColor(BRAND_COLORS[color]);
 }
 
 export function measureText(pdf: Pdf, text: string, width: number, style: TextStyle = {}): number {
@@ -55,12 +54,12 @@ export function drawText(pdf: Pdf, text: string, { x, y, width }: TextBox, style
   return y + height;
 }
 
-export function drawRule(pdf: Pdf, { x, y, width }: TextBox, color: keyof typeof PDF_COLORS = 'divider'): void {
+export function drawRule(pdf: Pdf, { x, y, width }: TextBox, color: keyof typeof BRAND_COLORS = 'divider'): void {
   pdf
     .moveTo(x, y)
     .lineTo(x + width, y)
     .lineWidth(0.75)
-    .stroke(PDF_COLORS[color]);
+    .stroke(BRAND_COLORS[color]);
 }
 
 /** The font has no glyph for a tab or a carriage return. */

@@ -1,9 +1,10 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
 import { consumeRateLimit, refundRateLimit, type RateLimit } from '../../http/rateLimits.js';
-import { businesses, members, users } from '../accounts/accounts.tables.js';
+import { users } from '../accounts/accounts.tables.js';
+import { findActiveMembership } from '../accounts/users.js';
 import type { Session } from './auth.schemas.js';
 import { verifyPassword } from './passwords.js';
 import { startSession } from './sessions.js';
@@ -33,11 +34,7 @@ export async function signIn(
     const [currentUser] = await transaction.select().from(users).where(eq(users.id, user.id)).for('share');
     if (currentUser?.passwordHash !== user.passwordHash) throw createCredentialsError();
 
-    const [account] = await transaction
-      .select({ member: members, business: businesses })
-      .from(members)
-      .innerJoin(businesses, eq(businesses.id, members.businessId))
-      .where(and(eq(members.userId, user.id), eq(members.status, 'active')));
+    const account = await findActiveMembership(transaction, email);
     if (!account) {
       throw new ApiError(
         403,

@@ -1,4 +1,5 @@
 import type { ProductSummary } from '../catalog/productSummary.schemas.js';
+import { formatCredentialType } from '../credentials/credentialTypes.js';
 import { MAX_QUANTITY, type PurchaseProblem } from './cart.schemas.js';
 
 /** Returns the policy or credential that keeps the buyer from a product, if any. */
@@ -6,8 +7,8 @@ export function findRestriction(product: ProductSummary): PurchaseProblem | null
   if (product.policyStatus === 'blocked') {
     return { code: 'product_blocked', message: `Your business blocks ${product.category}: ${product.policyReason}` };
   }
-  if (product.isCredentialMissing) {
-    const credential = product.requiresCredential?.replaceAll('_', ' ');
+  if (product.requiresCredential && product.isCredentialMissing) {
+    const credential = formatCredentialType(product.requiresCredential);
     return { code: 'credential_required', message: `This product needs an approved credential: ${credential}.` };
   }
   return null;

@@ -6,7 +6,7 @@ import { orderLines, orders, type Order } from '../orders/orders.tables.js';
 import type { OrderInput } from './checkout.schemas.js';
 import type { OrderDraft } from './draftOrder.js';
 
-export const APPROVAL_WINDOW_HOURS = 168;
+const APPROVAL_WINDOW_HOURS = 168;
 const PREVIEW_IMAGE_COUNT = 4;
 
 /** Stores the draft as a pending order. An order that needs no approval is placed in the same transaction. */

@@ -2,6 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { definePreparedQuery, runTransaction, type Transaction } from '../../database/database.js';
 import { ApiError } from '../../http/apiError.js';
+import { assertRole } from '../../http/authenticate.js';
 import { members } from '../accounts/accounts.tables.js';
 import { lockBusiness } from '../accounts/businesses.js';
 import { deleteLines, listStoredLines, lockCart } from '../cart/cartRows.js';
@@ -46,10 +47,11 @@ async function lockAndPriceCart(
 export function submitOrder(requestContext: MemberContext, input: OrderInput, idempotencyKey: string): Promise<Order> {
   return runTransaction(requestContext.database, async transaction => {
     const business = await lockBusiness(transaction, requestContext.business.id);
-    // Read again under the lock: an admin may have just removed the member or lowered their limit.
+    // Read again under the lock: an admin may have just removed the member, or changed their roles or limit.
     const [buyer] = await getBuyerQuery(transaction).execute({ memberId: requestContext.member.id, idempotencyKey });
     if (!buyer) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
     if (buyer.previousOrder) return buyer.previousOrder;
+    assertRole(buyer.member, ['buyer']);
     const context = { ...requestContext, business, member: buyer.member };
 
     const cart = await lockAndPriceCart(transaction, context, input.addressId);

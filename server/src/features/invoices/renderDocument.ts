@@ -1,5 +1,6 @@
+import { BRAND_COLORS } from '../../brand.js';
 import { drawLogo } from '../../pdf/drawLogo.js';
-import { drawRule, drawText, measureText, PDF_COLORS, renderPdf, type Pdf } from '../../pdf/renderPdf.js';
+import { drawRule, drawText, measureText, renderPdf, type Pdf } from '../../pdf/renderPdf.js';
 import { sumBy } from '../../utils/money.js';
 import type { DocumentContent, DocumentRow, LabelledValue } from './documentContent.js';
 
@@ -65,7 +66,7 @@ function drawParties(pdf: Pdf, { parties, facts }: DocumentContent, top: number)
 }
 
 function drawTableHeader(pdf: Pdf, top: number): number {
-  pdf.roundedRect(CONTENT.x, top, CONTENT.width, TABLE_HEADER_HEIGHT, 4).fill(PDF_COLORS.tint);
+  pdf.roundedRect(CONTENT.x, top, CONTENT.width, TABLE_HEADER_HEIGHT, 4).fill(BRAND_COLORS.tint);
   const y = top + 6.5;
   drawText(pdf, 'DESCRIPTION', { ...DESCRIPTION_COLUMN, y }, LABEL_STYLE);
   for (const column of FIGURE_COLUMNS) {

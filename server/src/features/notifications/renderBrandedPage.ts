@@ -1,14 +1,6 @@
+import { BRAND_COLORS } from '../../brand.js';
 import type { Config } from '../../config.js';
 import { renderHtml, type Html } from '../../utils/html.js';
-
-export const PAGE_COLORS = {
-  brand: '#D63C00',
-  text: '#16181D',
-  textSecondary: '#5B6472',
-  page: '#F6F7F9',
-  surface: '#FFFFFF',
-  divider: '#E6E9EE',
-};
 
 const FONT_FAMILY = 'Inter, -apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif';
 
@@ -27,8 +19,8 @@ export function formatFooter(config: Config): string {
 
 /** The layout of e-mails and of the link fallback page. Mail clients need tables and inline styles. */
 export function renderBrandedPage(config: Config, { title, body, details, button, footnote }: BrandedPage): string {
-  const { brand, text, textSecondary, page, surface, divider } = PAGE_COLORS;
-  const smallText = `font-size:13px;line-height:19px;color:${textSecondary}`;
+  const { brand, text, secondary, tint, surface, divider } = BRAND_COLORS;
+  const smallText = `font-size:13px;line-height:19px;color:${secondary}`;
   const buttonStyle = `display:block;padding:16px;border-radius:14px;background:${brand};color:${surface};font-size:16px;font-weight:700;text-align:center;text-decoration:none`;
   const cardStyle = `padding:24px;border:1px solid ${divider};border-radius:16px;background:${surface}`;
   const tableStyle = `width:100%;max-width:520px;margin:0 auto;table-layout:fixed;font-family:${FONT_FAMILY};color:${text};overflow-wrap:break-word`;
@@ -41,7 +33,7 @@ export function renderBrandedPage(config: Config, { title, body, details, button
     <meta name="color-scheme" content="light">
     <title>${title}</title>
   </head>
-  <body style="margin:0;padding:32px 16px;background:${page}">
+  <body style="margin:0;padding:32px 16px;background:${tint}">
     <table role="presentation" cellpadding="0" cellspacing="0" style="${tableStyle}">
       <tr><td style="padding-bottom:20px;font-size:22px;font-weight:700">
         <img src="${config.PUBLIC_BASE_URL}/brand/logo.png" alt="" width="36" height="36" style="margin-right:6px;vertical-align:middle">

@@ -1,16 +1,17 @@
+import { BRAND_COLORS } from '../../brand.js';
 import type { MailMessage } from '../../adapters/mail/mailer.js';
 import type { Config } from '../../config.js';
 import { renderHtml, type Html } from '../../utils/html.js';
 import type { Message } from './notifications.schemas.js';
-import { formatFooter, PAGE_COLORS, renderBrandedPage } from './renderBrandedPage.js';
+import { formatFooter, renderBrandedPage } from './renderBrandedPage.js';
 
 function renderDetails(details: NonNullable<Message['details']>): Html | undefined {
   if (details.length === 0) return undefined;
-  const cellStyle = `padding:10px 0;border-top:1px solid ${PAGE_COLORS.divider};font-size:14px;vertical-align:top`;
+  const cellStyle = `padding:10px 0;border-top:1px solid ${BRAND_COLORS.divider};font-size:14px;vertical-align:top`;
   const rows = details.map(
     ({ label, value }) =>
       renderHtml`<tr>
-        <td style="${cellStyle};width:40%;color:${PAGE_COLORS.textSecondary}">${label}</td>
+        <td style="${cellStyle};width:40%;color:${BRAND_COLORS.secondary}">${label}</td>
         <td style="${cellStyle};text-align:right;font-weight:600">${value}</td>
       </tr>`,
   );

@@ -37,7 +37,7 @@ function mayBeCode(query: string, { terms, correctedQuery, ignoredWords }: Analy
   return /[\d_-]/.test(query) || terms.length === 0 || correctedQuery !== null || ignoredWords.length > 0;
 }
 
-export async function findProductIds(
+async function findProductIds(
   { database, business }: SearchContext,
   request: ProductQuery,
 ): Promise<ProductIdPage> {
