@@ -37,10 +37,7 @@ function mayBeCode(query: string, { terms, correctedQuery, ignoredWords }: Analy
   return /[\d_-]/.test(query) || terms.length === 0 || correctedQuery !== null || ignoredWords.length > 0;
 }
 
-async function findProductIds(
-  { database, business }: SearchContext,
-  request: ProductQuery,
-): Promise<ProductIdPage> {
+async function findProductIds({ database, business }: SearchContext, request: ProductQuery): Promise<ProductIdPage> {
   const { query } = request;
   const [preferences, analyzedQuery] = await Promise.all([
     getPreferences(database, business.id),
