@@ -1,12 +1,13 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary, type Asset, type OptionsCommon } from 'react-native-image-picker';
-import { Images } from 'react-native-nitro-image';
+import { type Image, Images } from 'react-native-nitro-image';
 import type { LocalFile } from '../services/device/fileStore';
 import { MAX_PHOTO_BYTES, type PhotoPicker } from '../services/device/pickers';
 import { compressPhoto } from './compressPhoto';
+import { applyExifOrientation } from './exifOrientation';
 import { convertUriToPath, readLocalFile } from './localFile';
 
-// The picker's own resize keeps the EXIF orientation, which Nitro Image ignores on Android.
-// These values therefore bring camera photos under MAX_PHOTO_BYTES without a second encoding.
+// These values bring most photos under MAX_PHOTO_BYTES without a second encoding.
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
   maxWidth: 1600,
@@ -18,6 +19,12 @@ const PICKER_OPTIONS: OptionsCommon = {
 // The library reports `image/jpg` on iOS.
 const JPEG_TYPES = ['image/jpeg', 'image/jpg'];
 
+/** Android's decoder ignores the EXIF orientation, and the second encoding drops it. */
+async function loadUprightImage(path: string): Promise<Image> {
+  const image = await Images.loadFromFileAsync(path);
+  return Platform.OS === 'android' ? applyExifOrientation(image, path) : image;
+}
+
 async function convertAssetToPhoto({ uri, type = '', fileName }: Asset): Promise<LocalFile> {
   if (!uri) {
     throw new Error(`Picked photo has no uri: fileName=${fileName}`);
@@ -26,7 +33,7 @@ async function convertAssetToPhoto({ uri, type = '', fileName }: Asset): Promise
   const photo = await readLocalFile(path, 'photo.jpg', 'image/jpeg');
   return JPEG_TYPES.includes(type) && photo.sizeBytes <= MAX_PHOTO_BYTES
     ? photo
-    : compressPhoto(await Images.loadFromFileAsync(path));
+    : compressPhoto(await loadUprightImage(path));
 }
 
 export function createSystemPhotoPicker(): PhotoPicker {

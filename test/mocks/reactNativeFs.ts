@@ -19,6 +19,8 @@ export const DocumentDirectoryPath = '/documents';
 
 export const downloadFile: jest.MockedFunction<typeof FileSystem.downloadFile> = jest.fn();
 
+export const read: jest.MockedFunction<typeof FileSystem.read> = jest.fn();
+
 export const mkdir: typeof FileSystem.mkdir = async () => {};
 
 export const exists: typeof FileSystem.exists = async path => findPaths(path).length > 0;
