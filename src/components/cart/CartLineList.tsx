@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
 import type { Cart } from '../../types/cart';
+import { ListScrollView } from '../shared/ListScrollView';
 import { useRefreshControl } from '../shared/useRefreshControl';
 import { ApprovalNotice } from './ApprovalNotice';
 import { CartLineCard } from './CartLineCard';
@@ -31,7 +32,7 @@ export function CartLineList({ cart, onRefresh }: CartLineListProps): ReactEleme
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={ListScrollView}
       contentContainerStyle={styles.content}
     />
   );

@@ -10,6 +10,7 @@ import { spacing } from '../../theme/spacing';
 import type { ItemList, ListItem } from '../../types/lists';
 import { applyItemChanges } from '../../utils/listItems';
 import { EmptyState } from '../shared/EmptyState';
+import { ListScrollView } from '../shared/ListScrollView';
 import { ScrollContent } from '../shared/ScrollContent';
 import { useContentBottomPadding } from '../shared/useContentBottomPadding';
 import { useRefreshControl } from '../shared/useRefreshControl';
@@ -69,7 +70,7 @@ export function ListContent({ storedList, onRefresh }: ListContentProps): ReactE
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={ListScrollView}
         contentContainerStyle={StyleSheet.flatten([styles.content, !canBuy && { paddingBottom }])}
       />
       {canBuy && <AddAllFooter list={list} />}

@@ -1,11 +1,11 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { ActivityIndicator, type ScrollViewProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import { useTabBarScrollHandler } from '../navigation/tabBarVisibility';
+import { ListScrollView } from './ListScrollView';
 import { Notice } from './Notice';
 import { QueryView } from './QueryView';
 import { ScrollContent } from './ScrollContent';
@@ -96,10 +96,7 @@ export function PagedList<Item>({
   );
 }
 
-/** Keeps a focused input in a row, such as a stepper's, above the keyboard. */
-function ListScrollView(props: ScrollViewProps): ReactElement {
-  return <KeyboardAwareScrollView {...props} bottomOffset={spacing.xxxl} />;
-}
+
 
 function ItemSeparator(): ReactElement {
   return <View style={styles.separator} />;
