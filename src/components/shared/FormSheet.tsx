@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 import { Sheet } from './Sheet';
 import type { SheetProps } from './SheetPanel';
 import { SubmitButton } from './SubmitButton';
@@ -25,16 +26,21 @@ export function FormSheet<Values extends FieldValues, Output>({
   onClose,
   ...sheetProps
 }: FormSheetProps<Values, Output>): ReactElement {
-  function closeSheet(): void {
-    onClose();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+ const { isDirty } = form.formState;
+
+ function closeSheet(): void {
+ setIsConfirmingDiscard(false);
+ onClose();
     form.reset();
   }
 
   return (
-    <Sheet
-      {...sheetProps}
+    <><Sheet {...sheetProps}
       onClose={closeSheet}
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={isDirty}
+ // Back also hides the keyboard, so one press too many must not discard the text.
+ onBackPress={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
       footer={
         <SubmitButton
           control={form.control}
@@ -42,7 +48,5 @@ export function FormSheet<Values extends FieldValues, Output>({
           variant={isDestructive ? 'destructive' : 'primary'}
           onPress={onSubmit}
         />
-      }
-    />
-  );
+      } /><DiscardChangesSheet isOpen={sheetProps.isOpen && isConfirmingDiscard} onClose={() => setIsConfirmingDiscard(false)} onDiscard={closeSheet} /></> );
 }

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { Extrapolation, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -23,6 +23,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Disables closing by a drag or a tap outside, so typed text is not lost by accident. */
   hasUnsavedChanges?: boolean;
+  /** Handles Android's back button. The default is `onClose`. */
+  onBackPress?: () => void;
 }
 
 export function SheetPanel({
@@ -33,6 +35,7 @@ export function SheetPanel({
   children,
   footer,
   hasUnsavedChanges = false,
+ onBackPress = onClose,
 }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
@@ -51,15 +54,15 @@ export function SheetPanel({
     }
   }, [isOpen]);
 
+  // The newest subscription runs first, so a re-render must not subscribe again and overtake a sheet above this one.
+  const handleBackPress = useEffectEvent(() => {
+    onBackPress();
+    return true;
+  });
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (isOpen) {
-        onClose();
-      }
-      return isOpen;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+    const subscription = isOpen ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()) : undefined;
+    return () => subscription?.remove();
+  }, [isOpen]);
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>

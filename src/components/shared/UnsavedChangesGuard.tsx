@@ -1,6 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardChangesSheet } from './DiscardChangesSheet';
 
 /** Asks before the user leaves the screen while `hasUnsavedChanges` is true. */
 export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {
@@ -16,15 +16,6 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
   }
 
   return (
-    <ConfirmSheet
-      isOpen={blockedAction !== null}
-      onClose={() => setBlockedAction(null)}
-      title="Discard changes?"
-      message="What you entered here has not been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={discardChanges}
-    />
+    <DiscardChangesSheet isOpen={blockedAction !== null} onClose={() => setBlockedAction(null)} onDiscard={discardChanges} />
   );
 }
