@@ -11,6 +11,7 @@ import { renderFinanceScreens } from './areas/finance';
 import { renderGovernanceScreens } from './areas/governance';
 import { renderListsScreens } from './areas/lists';
 import { renderOrdersScreens } from './areas/orders';
+import { getLinkAction } from './links';
 import { Stack } from './navigators';
 import type { AppParamList } from './routes';
 import type { IncomingLink } from './useIncomingLink';
@@ -46,7 +47,7 @@ export function AppNavigator({ isSignedIn, pendingLink, clearPendingLink }: AppN
 
   useEffect(() => {
     if (isReady && pendingLink && (isSignedIn || pendingLink.isPublic)) {
-      navigation.dispatch(pendingLink.action);
+      navigation.dispatch(getLinkAction(pendingLink, navigation.getCurrentRoute()));
       clearPendingLink();
     }
   }, [isReady, isSignedIn, pendingLink, clearPendingLink, navigation]);

@@ -1,4 +1,4 @@
-import { parseAppLink } from './links';
+import { getLinkAction, parseAppLink } from './links';
 
 test.each(['https://shop.example.com/app/orders/42', 'tallycrate://app/orders/42', '/app/orders/42'])(
   '%s opens the order',
@@ -24,3 +24,19 @@ test.each(['/app/unknown', 'https://shop.example.com/orders/42', '/app/orders/%E
     expect(parseAppLink(url)).toBeUndefined();
   },
 );
+
+test('a link to another order opens a new screen above the current order', () => {
+  const link = parseAppLink('/app/approvals/42');
+
+  const action = getLinkAction(link, { name: 'ApprovalDetail', params: { orderId: '41' } });
+
+  expect(action).toMatchObject({ type: 'PUSH', payload: { name: 'ApprovalDetail', params: { orderId: '42' } } });
+});
+
+test('a link to the current order stays on its screen', () => {
+  const link = parseAppLink('/app/approvals/42');
+
+  const action = getLinkAction(link, { name: 'ApprovalDetail', params: { orderId: '42' } });
+
+  expect(action.type).toBe('NAVIGATE');
+});

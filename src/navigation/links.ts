@@ -1,4 +1,4 @@
-import { getActionFromState, getStateFromPath, type NavigationAction } from '@react-navigation/native';
+import { getActionFromState, getStateFromPath, type NavigationAction, StackActions } from '@react-navigation/native';
 import { ACCOUNTS_LINK_PATHS, PUBLIC_ROUTE_NAMES } from './areas/accounts';
 import { CATALOG_LINK_PATHS } from './areas/catalog';
 import { CHECKOUT_LINK_PATHS } from './areas/checkout';
@@ -26,8 +26,15 @@ const LINK_CONFIG = {
   },
 };
 
+interface LinkRoute {
+ name: string;
+ params?: object;
+}
+
 export interface AppLink {
   action: NavigationAction;
+ /** The stack route that `action` opens. */
+ route: LinkRoute;
   /** True when the link opens without a session. */
   isPublic: boolean;
 }
@@ -49,8 +56,19 @@ export function parseAppLink(url: string): AppLink | undefined {
   const path = APP_LINK_PATTERN.exec(url)?.[1];
   const state = path ? parseLinkPath(path) : undefined;
   const action = state && getActionFromState(state, LINK_CONFIG);
-  if (!state || !action) {
+  const route = state?.routes[0];
+  if (!route || !action) {
     return undefined;
   }
-  return { action, isPublic: state.routes.every(route => PUBLIC_ROUTE_NAMES.includes(route.name)) };
+  return { action, route, isPublic: PUBLIC_ROUTE_NAMES.includes(route.name) };
+}
+
+/**
+ * Navigating to the current route would only replace its parameters, and apply its draft or open sheet to another
+ * order. Such a link opens a new screen instead.
+ */
+export function getLinkAction({ action, route }: AppLink, currentRoute: LinkRoute | undefined): NavigationAction {
+  const replacesParams =
+    currentRoute?.name === route.name && JSON.stringify(currentRoute.params) !== JSON.stringify(route.params);
+  return replacesParams ? StackActions.push(route.name, route.params) : action;
 }

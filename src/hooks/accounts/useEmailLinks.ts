@@ -10,7 +10,8 @@ export function useLinkPreviewQuery<Preview>(
   return useQuery({
     queryKey: ['linkPreview', token],
     queryFn: () => previewLink(token),
-    staleTime: 'static',
+    // A static query never refetches, but a link that was opened offline must load on reconnect.
+ staleTime: query => (query.state.data === undefined ? 0 : 'static'),
     gcTime: 0,
   });
 }

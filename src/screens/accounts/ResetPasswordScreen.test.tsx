@@ -30,3 +30,17 @@ test('a server failure offers Retry instead of calling the link expired', async 
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
+
+test('a link that was opened offline loads on reconnect', async () => {
+  const { device } = await renderScreen(ResetPasswordScreen, {
+    member: null,
+    isOffline: true,
+    params: { token: 'abc' },
+    routes: { 'POST /password-resets/preview': { email: 'ana@example.com' } },
+  });
+  await screen.findByText('No connection');
+
+  device.network.setConnected(true);
+
+  expect(await screen.findByText('Set a new password')).toBeOnTheScreen();
+});
