@@ -28,3 +28,7 @@ export function removePendingChange(change: QuantityChange): void {
     changes: new Map([...changes].filter(([, pendingChange]) => pendingChange !== change)),
   }));
 }
+
+export function clearPendingChanges(): void {
+  usePendingQuantitiesStore.setState({ changes: new Map() });
+}

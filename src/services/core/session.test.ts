@@ -1,7 +1,10 @@
+import { buildProductSummary } from '../../../test/factories/catalog';
 import { buildMember } from '../../../test/factories/member';
 import { startServices } from '../../../test/support/startServices';
+import { addPendingChange, usePendingQuantitiesStore } from '../../store/pendingQuantities.store';
 import { usePreferencesStore } from '../../store/preferences.store';
 import { useSessionStore } from '../../store/session.store';
+import { showToast, useCurrentToastStore } from '../../store/toast.store';
 import { restoreSession, signOut } from './session';
 
 test('a stored session is restored without a network', async () => {
@@ -49,4 +52,22 @@ test("sign-out forgets the member's searches", async () => {
   await signOut();
 
   expect(usePreferencesStore.getState().recentSearches).toEqual([]);
+});
+
+test("sign-out keeps unsent quantities out of the next member's cart", async () => {
+  await startServices();
+  addPendingChange({ product: buildProductSummary(), quantity: 5 });
+
+  await signOut();
+
+  expect(usePendingQuantitiesStore.getState().changes.size).toBe(0);
+});
+
+test("sign-out dismisses the member's toast", async () => {
+  await startServices();
+  showToast('Order TC-1051 approved');
+
+  await signOut();
+
+  expect(useCurrentToastStore.getState().toast).toBeNull();
 });

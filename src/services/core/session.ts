@@ -1,5 +1,7 @@
+import { clearPendingChanges } from '../../store/pendingQuantities.store';
 import { usePreferencesStore } from '../../store/preferences.store';
 import { useSessionStore, type SignOutReason } from '../../store/session.store';
+import { dismissToast } from '../../store/toast.store';
 import type { Member, Session } from '../../types/member';
 import { setDeploymentCurrency } from '../../utils/money';
 import { deviceStorage } from './deviceStorage';
@@ -54,6 +56,9 @@ export async function endSession(signOutReason: SignOutReason): Promise<void> {
   const { files, tokenStorage } = getRuntime().device;
   useSessionStore.setState({ session: null, signOutReason });
   usePreferencesStore.getState().clearMemberPreferences();
+ clearPendingChanges();
+ // A toast can name an order, and its Undo would act as the next member.
+ dismissToast();
   await Promise.all([
     tokenStorage.clearTokens(),
     deviceStorage.removeItem(MEMBER_STORAGE_KEY),
