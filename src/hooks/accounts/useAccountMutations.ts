@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import * as accountService from '../../services/api/account.service';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { endSession, saveMember } from '../../services/core/session';
 import { showToast } from '../../store/toast.store';
 import type { ApiBody } from '../../types/api';
@@ -14,7 +15,7 @@ function useMemberMutation<Body>(
     onSuccess: async member => {
       await saveMember(member);
       // Names appear on many screens, and the time zone decides every date.
-      void queryClient.invalidateQueries();
+      void invalidateServerQueries(queryClient);
     },
   });
 }

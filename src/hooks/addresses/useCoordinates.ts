@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { DEVICE_QUERY_KEY } from '../../services/core/queryClient';
 import { useDevice } from '../../services/device/DeviceProvider';
 import type { Coordinates } from '../../services/device/locationSource';
 import { usePermission } from '../device/usePermission';
@@ -10,7 +11,7 @@ export function useCoordinates(): Coordinates | undefined {
   const { location } = useDevice();
   const isGranted = usePermission('location').status === 'granted';
   const { data } = useQuery({
-    queryKey: ['coordinates'],
+    queryKey: [...DEVICE_QUERY_KEY, 'coordinates'],
     queryFn: () => location.getCoordinates(),
     enabled: isGranted,
     staleTime: POSITION_STALE_TIME_MS,

@@ -11,11 +11,11 @@ import {
 import { decideOrder, getApproval, listApprovals } from '../../services/api/approval.service';
 import { getErrorMessage, hasErrorCode } from '../../services/core/apiError';
 import { KEYSET_PAGING } from '../../services/core/paging';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { showToast } from '../../store/toast.store';
 import type { Page } from '../../types/api';
 import type { Approval, ApprovalDetail, ApprovalState } from '../../types/governance';
 import type { Order } from '../../types/orders';
-import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
 import { ORDERS_QUERY_KEY } from '../orders/orderKeys';
 
 /** After these refusals the order leaves the queue, together with the controls that would show the message. */
@@ -48,13 +48,14 @@ export function useOrderDecision(
     mutationFn: note => decideOrder(orderId, decision, note),
     onSuccess: order => {
       showToast(`Order ${order.number} ${decision === 'approve' ? 'approved' : 'rejected'}`, { tone: 'success' });
-      void queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
+      
     },
     onError: error => {
       if (NO_LONGER_WAITING_CODES.some(code => hasErrorCode(error, code))) {
         showToast(getErrorMessage(error), { tone: 'error' });
       }
     },
-    onSettled: () => queryClient.invalidateQueries({ queryKey: ORDERS_QUERY_KEY }),
+    // A decision changes stock, credit, budgets and spend, and a refusal means that the order changed.
+ onSettled: () => invalidateServerQueries(queryClient),
   });
 }

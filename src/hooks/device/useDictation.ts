@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
+import { DEVICE_QUERY_KEY } from '../../services/core/queryClient';
 import { useDevice } from '../../services/device/DeviceProvider';
 import type { DictationSession } from '../../services/device/dictation';
 import { showToast } from '../../store/toast.store';
@@ -20,7 +21,7 @@ export function useCanDictate(): boolean {
   const { dictation } = useDevice();
   const { status } = usePermission('microphone');
   const { data: hasRecognizer = false } = useQuery({
-    queryKey: ['device', 'dictation'],
+    queryKey: [...DEVICE_QUERY_KEY, 'dictation'],
     queryFn: () => dictation.checkAvailability(),
   });
   return hasRecognizer && status !== undefined && status !== 'denied';

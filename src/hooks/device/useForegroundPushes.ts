@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { useDevice } from '../../services/device/DeviceProvider';
 
 /** Displays each push that arrives while the app is open, and refetches because an order or an approval has changed. */
@@ -11,7 +12,7 @@ export function useForegroundPushes(): void {
     () =>
       notifications.subscribeToMessages(message => {
         void notifications.displayNotification(message);
-        void queryClient.invalidateQueries();
+        void invalidateServerQueries(queryClient);
       }),
     [notifications, queryClient],
   );

@@ -13,6 +13,7 @@ import * as submissionService from '../../services/api/submission.service';
 import type { SubmissionInput, SubmissionResource } from '../../services/api/submission.service';
 import { getErrorMessage } from '../../services/core/apiError';
 import { KEYSET_PAGING } from '../../services/core/paging';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { useDevice } from '../../services/device/DeviceProvider';
 import { showToast } from '../../store/toast.store';
 import type { Page } from '../../types/api';
@@ -70,7 +71,7 @@ export function useSubmissionUpload(resource: SubmissionResource): SubmissionUpl
 export function useSubmissionRemoval(removeSubmission: () => Promise<void>): UseMutationResult<void, Error, void> {
   const queryClient = useQueryClient();
   // Products, the cart and quotes all depend on credentials and exemptions.
-  return useMutation({ mutationFn: removeSubmission, onSuccess: () => queryClient.invalidateQueries() });
+  return useMutation({ mutationFn: removeSubmission, onSuccess: () => invalidateServerQueries(queryClient) });
 }
 
 export function useShareSubmission(resource: SubmissionResource): UseMutationResult<void, Error, Submission> {

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { listApprovalRules, listApprovers } from '../../services/api/approvalRule.service';
 import { listPolicies } from '../../services/api/policy.service';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import type { ApprovalRule, Approver, Policy } from '../../types/governance';
 
 export function usePoliciesQuery(): UseQueryResult<Policy[]> {
@@ -28,5 +29,5 @@ export function usePolicyMutation<Input>(
   mutationFn: (input: Input) => Promise<void>,
 ): UseMutationResult<void, Error, Input> {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => void queryClient.invalidateQueries() });
+  return useMutation({ mutationFn, onSuccess: () => void invalidateServerQueries(queryClient) });
 }

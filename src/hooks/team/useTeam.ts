@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { getTeamMember, listTeamMembers } from '../../services/api/team.service';
 import { KEYSET_PAGING } from '../../services/core/paging';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import type { TeamMemberDetail, TeamPage } from '../../types/team';
 
 export function useTeamQuery(searchText = ''): UseInfiniteQueryResult<InfiniteData<TeamPage>> {
@@ -36,5 +37,5 @@ export function useTeamMutation<Result, Variables = void>(
   changeTeam: (variables: Variables) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> {
   const queryClient = useQueryClient();
-  return useMutation({ mutationFn: changeTeam, onSuccess: () => void queryClient.invalidateQueries() });
+  return useMutation({ mutationFn: changeTeam, onSuccess: () => void invalidateServerQueries(queryClient) });
 }

@@ -16,6 +16,7 @@ import { Screen } from '../../components/shared/Screen';
 import { useContentBottomPadding } from '../../components/shared/useContentBottomPadding';
 import { useRefreshControl } from '../../components/shared/useRefreshControl';
 import { useHomeQuery } from '../../hooks/home/useHomeQuery';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { spacing } from '../../theme/spacing';
 
 export function HomeScreen(): ReactElement {
@@ -23,7 +24,7 @@ export function HomeScreen(): ReactElement {
   const homeQuery = useHomeQuery();
   const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
   const paddingBottom = useContentBottomPadding();
-  const refreshControl = useRefreshControl(() => queryClient.refetchQueries({ type: 'active' }), headerHeight);
+  const refreshControl = useRefreshControl(() => invalidateServerQueries(queryClient), headerHeight);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   useScrollToTop(scrollViewRef);
 

@@ -9,6 +9,7 @@ import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollContent } from '../../components/shared/ScrollContent';
 import { useMember } from '../../hooks/core/useMember';
+import { invalidateServerQueries } from '../../services/core/queryClient';
 import { spacing } from '../../theme/spacing';
 import { hasRole } from '../../utils/roles';
 
@@ -20,7 +21,7 @@ export function MenuScreen(): ReactElement {
     <Screen isEdgeToEdge statusBarStyle="light-content">
       <MenuHeader />
       <OfflineBanner style={styles.banner} />
-      <ScrollContent onRefresh={() => queryClient.invalidateQueries()} contentStyle={styles.content}>
+      <ScrollContent onRefresh={() => invalidateServerQueries(queryClient)} contentStyle={styles.content}>
         <BuyingRows />
         {hasRole(member, 'admin') ? <AdminRows /> : <MemberRows />}
       </ScrollContent>
