@@ -1,3 +1,5 @@
+import { formatIsoDate } from './dates';
+
 const COMMON_ZONE_LABELS: Partial<Record<string, string>> = {
   'America/New_York': 'Eastern Time (New York)',
   'America/Chicago': 'Central Time (Chicago)',
@@ -14,7 +16,7 @@ export function getDeviceTimeZone(): string {
 }
 
 /** "America/Sao_Paulo" → "Sao Paulo, America" */
-export function formatTimeZone(timeZone: string): string {
+function formatTimeZone(timeZone: string): string {
   return COMMON_ZONE_LABELS[timeZone] ?? timeZone.replace(/_/g, ' ').split('/').reverse().join(', ');
 }
 
@@ -25,4 +27,16 @@ export function buildTimeZoneOptions(timeZones: string[], currentTimeZone: strin
   );
   const orderedZones = new Set([currentTimeZone, ...Object.keys(COMMON_ZONE_LABELS), ...sortedZones]);
   return [...orderedZones].map(timeZone => ({ value: timeZone, label: formatTimeZone(timeZone) }));
+}
+
+/** The calendar date of `instant` in `timeZone`, such as "2027-01-14". */
+export function formatDateInTimeZone(instant: Date, timeZone: string): string {
+  try {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+    const [month, day, year] = instant.toLocaleDateString('en-US', options).split('/');
+    return `${year}-${month}-${day}`;
+  } catch {
+    // Hermes throws for a zone that the phone's time zone database lacks, such as a recently added one.
+    return formatIsoDate(instant);
+  }
 }

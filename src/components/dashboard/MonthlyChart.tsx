@@ -93,7 +93,8 @@ function MonthBar({ month, totalCents, peakCents, hasYear, onSelectMonth }: Mont
         />
       </Svg>
       <AppText variant="caption" color="textSecondary" align="center">
-        {format(date, hasYear ? 'MMM\nyyyy' : 'MMM')}
+        {format(date, 'MMM')}
+{hasYear && `\n${date.getFullYear()}`}
       </AppText>
     </AppPressable>
   );

@@ -3,7 +3,7 @@ import { apiClient } from './apiClient';
 // A 10 MB document needs more than the default timeout on a mobile network.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-export interface UploadOptions {
+interface UploadOptions {
   method?: 'post' | 'put';
   /** Receives the uploaded fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void;
@@ -18,8 +18,7 @@ export async function uploadForm<Reply>(path: string, form: FormData, options: U
     data: form,
     signal,
     timeout: UPLOAD_TIMEOUT_MS,
-    // Without this header axios sends React Native's FormData as URL-encoded, which Android rejects.
-    headers: { 'Content-Type': 'multipart/form-data' },
+    
     onUploadProgress: event => onProgress?.(event.progress ?? 0),
   });
   return data;
