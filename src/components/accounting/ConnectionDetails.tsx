@@ -72,8 +72,7 @@ function DisconnectButton(): ReactElement {
         message="Nothing more is sent, and the signing secret is discarded. If you connect again, synced orders aren't sent twice."
         confirmLabel="Disconnect"
         isDestructive
-        isLoading={disconnection.isPending}
-        errorMessage={disconnection.error ? getErrorMessage(disconnection.error) : undefined}
+        mutation={disconnection}
         onConfirm={() => disconnection.mutate()}
       />
     </>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useCartMutation } from '../../hooks/cart/useCartMutation';
 import { confirmCartPrices } from '../../services/api/cart.service';
-import { getErrorMessage } from '../../services/core/apiError';
 import type { CartLine } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
@@ -51,8 +50,7 @@ export function PriceChangeSheet({ isOpen, onClose, lines, onConfirmed }: PriceC
       message="This happened after you filled your cart."
       confirmLabel="Accept and continue"
       cancelLabel="Not now"
-      isLoading={confirmPrices.isPending}
-      errorMessage={confirmPrices.isError ? getErrorMessage(confirmPrices.error) : undefined}
+      mutation={confirmPrices}
       onConfirm={acceptPrices}
     >
       <View>{repricedLines.map(renderPriceChange)}</View>

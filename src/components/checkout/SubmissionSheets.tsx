@@ -6,6 +6,7 @@ import { isRefusal } from '../../services/core/apiError';
 import type { OrderInput } from '../../types/checkout';
 import { formatMoney } from '../../utils/money';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
+import { Notice } from '../shared/Notice';
 
 interface SubmissionSheetsProps {
   submission: SubmitOrderMutation;
@@ -26,12 +27,11 @@ export function SubmissionSheets({ submission, onRetry }: SubmissionSheetsProps)
         onClose={reset}
         title="We couldn't confirm your order"
         message="It may or may not have gone through. Trying again is safe: it is never placed twice."
-        errorMessage={isOffline ? "You're offline. Try again when you reconnect." : undefined}
+        
         confirmLabel="Try again"
         cancelLabel="Not now"
         isConfirmDisabled={isOffline}
-        onConfirm={() => variables && onRetry(variables)}
-      />
+        onConfirm={() => variables && onRetry(variables)}>{isOffline && <Notice tone="error" message="You're offline. Try again when you reconnect." />}</ConfirmSheet>
       {earlierOrder && (
         <ConfirmSheet
           isOpen

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useShareSubmission, useSubmissionRemoval } from '../../hooks/finance/useSubmissions';
 import type { SubmissionResource } from '../../services/api/submission.service';
-import { getErrorMessage } from '../../services/core/apiError';
 import { spacing } from '../../theme/spacing';
 import type { Submission } from '../../types/finance';
 import { formatDate, formatFullDate } from '../../utils/dates';
@@ -98,10 +97,7 @@ function RemovalButton({
   const [isConfirming, setIsConfirming] = useState(false);
   const mutation = useSubmissionRemoval(removeSubmission);
 
-  function closeSheet(): void {
-    setIsConfirming(false);
-    mutation.reset();
-  }
+  const closeSheet = (): void => setIsConfirming(false);
 
   return (
     <>
@@ -120,8 +116,7 @@ function RemovalButton({
         message={message}
         confirmLabel={label}
         isDestructive
-        isLoading={mutation.isPending}
-        errorMessage={mutation.error ? getErrorMessage(mutation.error) : undefined}
+        mutation={mutation}
         onConfirm={() => mutation.mutate(undefined, { onSuccess: closeSheet })}
       />
     </>

@@ -4,7 +4,6 @@ import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useMember } from '../../hooks/core/useMember';
 import { useDeleteList, useUpdateList } from '../../hooks/lists/useListMutations';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getErrorMessage } from '../../services/core/apiError';
 import type { ItemList } from '../../types/lists';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { IconButton } from '../shared/IconButton';
@@ -23,10 +22,7 @@ export function ListActions({ list }: { list: ItemList }): ReactElement {
   const isShared = list.kind === 'shared';
   const editTitle = isOwner ? 'Rename or share' : 'Rename';
 
-  function closeSheet(): void {
-    setOpenSheet(null);
-    deleteList.reset();
-  }
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <>
@@ -73,8 +69,7 @@ export function ListActions({ list }: { list: ItemList }): ReactElement {
         message={`“${list.name}” will be deleted${isShared ? ' for everyone in your business' : ''}. This can't be undone.`}
         confirmLabel="Delete"
         isDestructive
-        isLoading={deleteList.isPending}
-        errorMessage={deleteList.error ? getErrorMessage(deleteList.error) : undefined}
+        mutation={deleteList}
         onConfirm={() => deleteList.mutate()}
       />
     </>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useCancelOrder } from '../../hooks/orders/useCancelOrder';
-import { getErrorMessage } from '../../services/core/apiError';
 import { showToast } from '../../store/toast.store';
 import type { Order } from '../../types/orders';
 import { formatMoney } from '../../utils/money';
@@ -16,10 +15,7 @@ export function CancelOrderSheet({ order, isOpen, onClose }: CancelOrderSheetPro
   const cancellation = useCancelOrder(order.id);
   const amount = formatMoney(order.totalCents - order.refundedCents, order.currency);
 
-  function closeSheet(): void {
-    cancellation.reset();
-    onClose();
-  }
+  
 
   function cancelOrder(): void {
     cancellation.mutate(undefined, {
@@ -34,7 +30,7 @@ export function CancelOrderSheet({ order, isOpen, onClose }: CancelOrderSheetPro
     <ConfirmSheet
       isDestructive
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={onClose}
       title={`Cancel order ${order.number}?`}
       message={
         order.placedAt
@@ -43,9 +39,8 @@ export function CancelOrderSheet({ order, isOpen, onClose }: CancelOrderSheetPro
       }
       confirmLabel="Yes, cancel order"
       cancelLabel="Keep order"
-      isLoading={cancellation.isPending}
+      mutation={cancellation}
       isConfirmDisabled={cancellation.isError && !order.canCancel}
-      errorMessage={cancellation.error ? getErrorMessage(cancellation.error) : undefined}
       onConfirm={cancelOrder}
     />
   );

@@ -4,7 +4,6 @@ import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { usePolicyMutation } from '../../hooks/policies/usePolicies';
-import { getErrorMessage } from '../../services/core/apiError';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { FormScreen } from '../shared/FormScreen';
 import { IconButton } from '../shared/IconButton';
@@ -52,9 +51,8 @@ export function PolicyFormFrame<Values extends FieldValues, Output>(
           title={`Delete this ${noun}?`}
           message={props.deletionConsequence}
           confirmLabel="Yes, delete it"
-          isLoading={deletion.isPending}
+          mutation={deletion}
           isConfirmDisabled={isOffline}
-          errorMessage={deletion.error ? getErrorMessage(deletion.error) : undefined}
           onConfirm={() => deletion.mutate(id)}
         />
       )}

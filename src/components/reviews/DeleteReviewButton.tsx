@@ -1,6 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../services/core/apiError';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { IconButton } from '../shared/IconButton';
 
@@ -16,8 +15,7 @@ export function DeleteReviewButton({ deletion }: { deletion: UseMutationResult<v
         message="Your rating, text and photos will be removed. This can't be undone."
         confirmLabel="Delete"
         isDestructive
-        isLoading={deletion.isPending}
-        errorMessage={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        mutation={deletion}
         onConfirm={() => deletion.mutate()}
       />
     </>

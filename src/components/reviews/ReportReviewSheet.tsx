@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useReportReview } from '../../hooks/reviews/useReviews';
-import { getErrorMessage } from '../../services/core/apiError';
 import { showToast } from '../../store/toast.store';
 import type { ReportReason, Review } from '../../types/reviews';
 import { ChoiceRow } from '../shared/ChoiceRow';
@@ -27,7 +26,7 @@ export function ReportReviewSheet({ review, onClose }: ReportReviewSheetProps): 
   function closeSheet(): void {
     onClose();
     setReason(null);
-    report.reset();
+    
   }
 
   function confirmReport(): void {
@@ -49,8 +48,7 @@ export function ReportReviewSheet({ review, onClose }: ReportReviewSheetProps): 
       message="The author won't know who reported it."
       confirmLabel="Send report"
       isConfirmDisabled={reason === null}
-      isLoading={report.isPending}
-      errorMessage={report.error ? getErrorMessage(report.error) : undefined}
+      mutation={report}
       onConfirm={sendReport}
     >
       <View role="radiogroup" aria-label="Reason">

@@ -1,4 +1,6 @@
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { getErrorMessage } from '../../services/core/apiError';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -11,10 +13,10 @@ interface ConfirmSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'tit
   cancelLabel?: string;
   /** The sheet stays open, so that it can show progress and a refusal. The caller closes it. */
   onConfirm: () => void;
+  /** The request that `onConfirm` starts. The sheet shows its progress and error, and clears the error on closing. */
+  mutation?: Pick<UseMutationResult, 'isPending' | 'error' | 'reset'>;
   isDestructive?: boolean;
-  isLoading?: boolean;
   isConfirmDisabled?: boolean;
-  errorMessage?: string;
   children?: ReactNode;
 }
 
@@ -23,26 +25,27 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
-  isDestructive = false,
-  isLoading,
-  isConfirmDisabled,
-  errorMessage,
-  children,
+  onClose, mutation, isDestructive = false, isConfirmDisabled, children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
-  return (
-    <Sheet
-      {...sheetProps}
+  function closeSheet(): void {
+ onClose();
+ if (mutation?.error) {
+ mutation.reset();
+ }
+ }
+
+ return ( <Sheet {...sheetProps} onClose={closeSheet}
       footer={
         <>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
-            isLoading={isLoading}
+            isLoading={mutation?.isPending}
             isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={sheetProps.onClose} />
+          <Button label={cancelLabel} variant="secondary" onPress={closeSheet} />
         </>
       }
     >
@@ -50,7 +53,7 @@ export function ConfirmSheet({
         {message}
       </AppText>
       {children}
-      {!!errorMessage && <Notice tone="error" message={errorMessage} />}
+      {mutation?.error && <Notice tone="error" message={getErrorMessage(mutation.error)} />}
     </Sheet>
   );
 }

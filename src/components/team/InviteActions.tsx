@@ -22,10 +22,7 @@ export function InviteActions({ member, onRevoked }: { member: TeamMember; onRev
     });
   }
 
-  function closeSheet(): void {
-    setIsConfirming(false);
-    revocation.reset();
-  }
+  
 
   return (
     <>
@@ -48,13 +45,12 @@ export function InviteActions({ member, onRevoked }: { member: TeamMember; onRev
       </ListGroup>
       <ConfirmSheet
         isOpen={isConfirming}
-        onClose={closeSheet}
+        onClose={() => setIsConfirming(false)}
         title="Revoke this invite?"
         message={`The link sent to ${member.email} will stop working. You can invite them again later.`}
         confirmLabel="Revoke"
         isDestructive
-        isLoading={revocation.isPending}
-        errorMessage={revocation.isError ? getErrorMessage(revocation.error) : undefined}
+        mutation={revocation}
         onConfirm={() => revocation.mutate(member.id, { onSuccess: onRevoked })}
       />
     </>

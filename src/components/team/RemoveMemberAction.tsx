@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useTeamMemberQuery, useTeamMutation } from '../../hooks/team/useTeam';
 import { removeMember } from '../../services/api/team.service';
-import { getErrorMessage } from '../../services/core/apiError';
 import type { TeamMember } from '../../types/team';
 import { formatCount } from '../../utils/text';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
@@ -20,7 +19,7 @@ export function RemoveMemberAction({ member, onRemoved }: { member: TeamMember; 
   function openSheet(): void {
     // The member can have ordered since the screen opened.
     void memberQuery.refetch();
-    removal.reset();
+    
     setIsConfirming(true);
   }
 
@@ -43,8 +42,7 @@ export function RemoveMemberAction({ member, onRemoved }: { member: TeamMember; 
         message="They are signed out at once. Their past orders stay, and their shared lists pass to you."
         confirmLabel="Remove"
         isDestructive
-        isLoading={removal.isPending || memberQuery.isFetching}
-        errorMessage={removal.isError ? getErrorMessage(removal.error) : undefined}
+        mutation={removal} isConfirmDisabled={memberQuery.isFetching}
         onConfirm={() => removal.mutate(member.id, { onSuccess: onRemoved })}
       >
         {pendingOrderCount > 0 ? (
