@@ -27,14 +27,14 @@ const LINK_CONFIG = {
 };
 
 interface LinkRoute {
- name: string;
- params?: object;
+  name: string;
+  params?: object;
 }
 
 export interface AppLink {
   action: NavigationAction;
- /** The stack route that `action` opens. */
- route: LinkRoute;
+  /** The stack route that `action` opens. */
+  route: LinkRoute;
   /** True when the link opens without a session. */
   isPublic: boolean;
 }

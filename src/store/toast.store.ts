@@ -1,6 +1,7 @@
 import { create } from 'zustand';
+import { getErrorMessage } from '../services/core/apiError';
 
-export interface ToastMessage {
+interface ToastMessage {
   id: number;
   message: string;
   tone: 'success' | 'error' | 'neutral';
@@ -15,6 +16,10 @@ let lastToastId = 0;
 export function showToast(message: string, options: Partial<Pick<ToastMessage, 'tone' | 'action'>> = {}): void {
   lastToastId += 1;
   useCurrentToastStore.setState({ toast: { id: lastToastId, message, tone: 'success', ...options } });
+}
+
+export function showErrorToast(error: Error): void {
+  showToast(getErrorMessage(error), { tone: 'error' });
 }
 
 export function dismissToast(): void {

@@ -47,3 +47,8 @@ export function formatAddress(address: Pick<Address, 'lines' | 'city' | 'regionC
 export function formatWeekday(weekday: Address['consolidatedWeekday']): string {
   return weekday.charAt(0).toUpperCase() + weekday.slice(1);
 }
+
+/** "Ana Ruiz · 555 0100", or an empty string without a contact. */
+export function formatContact({ contactName, contactPhone }: Pick<Address, 'contactName' | 'contactPhone'>): string {
+  return [contactName, contactPhone].filter(Boolean).join(' · ');
+}

@@ -1,9 +1,6 @@
 import type { Receipt, Shipment } from '../types/orders';
+import { sumBy } from './sumBy';
 import { formatNumber } from './text';
-
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
-}
 
 export function countOpenUnits(shipment: Shipment): number {
   return sumBy(shipment.lines, line => line.openQty);

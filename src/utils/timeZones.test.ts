@@ -1,6 +1,5 @@
 import { formatDateInTimeZone } from './timeZones';
 
-
 test("the date follows the given time zone, not the device's", () => {
   expect(formatDateInTimeZone(new Date('2027-01-14T20:00:00Z'), 'Asia/Tokyo')).toBe('2027-01-15');
 });

@@ -8,7 +8,9 @@ export function createMockImage(width: number, height: number, bytesPerPixel: nu
     resizeAsync: async (newWidth: number, newHeight: number): Promise<unknown> =>
       createMockImage(newWidth, newHeight, bytesPerPixel),
     rotateAsync: async (degrees: number): Promise<unknown> =>
-      degrees % 180 === 0 ? createMockImage(width, height, bytesPerPixel) : createMockImage(height, width, bytesPerPixel),
+      degrees % 180 === 0
+        ? createMockImage(width, height, bytesPerPixel)
+        : createMockImage(height, width, bytesPerPixel),
     saveToTemporaryFileAsync: async (format: string) => {
       const path = `/tmp/${width}x${height}.${format}`;
       fileSizesByPath.set(path, width * height * bytesPerPixel);

@@ -1,7 +1,6 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast, showToast } from '../../store/toast.store';
 import { EmptyState } from '../shared/EmptyState';
 import { Screen } from '../shared/Screen';
 import { ScrollContent } from '../shared/ScrollContent';
@@ -26,7 +25,7 @@ export function CheckEmailView<Request>({
   function resendLink(): void {
     mutation.mutate(request, {
       onSuccess: () => showToast('Sent again'),
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
   }
 

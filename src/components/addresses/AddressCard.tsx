@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { spacing } from '../../theme/spacing';
 import type { Address } from '../../types/checkout';
-import { formatAddress, formatWeekday } from '../../utils/addresses';
+import { formatAddress, formatContact, formatWeekday } from '../../utils/addresses';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
@@ -21,7 +21,7 @@ interface AddressCardProps {
 
 export function AddressCard({ address, isCartAddress, actions }: AddressCardProps): ReactElement {
   const isOffline = useIsOffline();
-  const contact = [address.contactName, address.contactPhone].filter(Boolean).join(' · ');
+  const contact = formatContact(address);
   return (
     <Card>
       <View style={styles.header}>

@@ -12,8 +12,6 @@ interface RemoveAddressSheetProps {
 export function RemoveAddressSheet({ address, onClose }: RemoveAddressSheetProps): ReactElement {
   const archiveAddress = useArchiveAddress();
 
-  
-
   return (
     <ConfirmSheet
       isOpen={address !== null}

@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { useSignInMutation } from '../../hooks/auth/useSignInMutation';
+import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getErrorMessage } from '../../services/core/apiError';
-import { applyFieldErrors } from '../../services/core/fieldErrors';
 import { useSessionStore } from '../../store/session.store';
 import { spacing } from '../../theme/spacing';
 import { currentPasswordSchema, emailSchema } from '../../utils/accountSchemas';
@@ -23,9 +23,7 @@ export function SignInForm(): ReactElement {
   const signIn = useSignInMutation();
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
 
-  const submitCredentials = form.handleSubmit(credentials =>
-    signIn.mutate(credentials, { onError: error => applyFieldErrors(error, form) }),
-  );
+  const submitCredentials = useSubmitHandler(form, signIn.mutateAsync);
 
   return (
     <View style={styles.form}>
@@ -45,7 +43,7 @@ export function SignInForm(): ReactElement {
         labelAccessory={<TextLink label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />}
         placeholder="Your password"
         enterKeyHint="go"
-        onSubmitEditing={() => submitCredentials()}
+        onSubmitEditing={submitCredentials}
       />
       {signIn.isError && <Notice tone="error" message={getErrorMessage(signIn.error)} />}
       <Button label="Sign in" isLoading={signIn.isPending} onPress={submitCredentials} style={styles.submit} />

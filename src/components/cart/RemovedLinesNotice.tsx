@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCartMutation } from '../../hooks/cart/useCartMutation';
 import { dismissCartNotices } from '../../services/api/cart.service';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import { Notice } from '../shared/Notice';
 
 export function RemovedLinesNotice({ notices }: { notices: string[] }): ReactElement | null {
@@ -16,9 +15,7 @@ export function RemovedLinesNotice({ notices }: { notices: string[] }): ReactEle
       icon="cancel"
       title="Your cart changed"
       message={notices.join('\n')}
-      onDismiss={() =>
-        dismissNotices.mutate(undefined, { onError: error => showToast(getErrorMessage(error), { tone: 'error' }) })
-      }
+      onDismiss={() => dismissNotices.mutate(undefined, { onError: showErrorToast })}
     />
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCartSelector } from '../../hooks/cart/useCartQuery';
 import { useSetCartAddress } from '../../hooks/cart/useSetCartAddress';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { Address } from '../../types/checkout';
 import { Notice } from '../shared/Notice';
 
@@ -20,7 +19,7 @@ export function OfferRegionNotice({ address }: { address: Address }): ReactEleme
       message={`These prices apply to deliveries to ${address.label}. Your cart goes to ${cartAddress.label}.`}
       action={{
         label: `Deliver to ${address.label}`,
-        onPress: () => mutate(address.id, { onError: error => showToast(getErrorMessage(error), { tone: 'error' }) }),
+        onPress: () => mutate(address.id, { onError: showErrorToast }),
       }}
     />
   );

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAddressesQuery } from '../../hooks/addresses/useAddressesQuery';
 import { useCoordinates } from '../../hooks/addresses/useCoordinates';
 import { useSetCartAddress } from '../../hooks/cart/useSetCartAddress';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import { spacing } from '../../theme/spacing';
 import type { Address, DeliveryPref, Quote } from '../../types/checkout';
 import { findNearestAddress } from '../../utils/addresses';
@@ -85,7 +84,7 @@ function NearestAddressSuggestion({ address }: { address: Address }): ReactEleme
       message={`You are near ${address.label}.`}
       action={{
         label: 'Deliver there instead',
-        onPress: () => mutate(address.id, { onError: error => showToast(getErrorMessage(error), { tone: 'error' }) }),
+        onPress: () => mutate(address.id, { onError: showErrorToast }),
       }}
     />
   );

@@ -27,11 +27,14 @@ export function SubmissionSheets({ submission, onRetry }: SubmissionSheetsProps)
         onClose={reset}
         title="We couldn't confirm your order"
         message="It may or may not have gone through. Trying again is safe: it is never placed twice."
-        
+
         confirmLabel="Try again"
         cancelLabel="Not now"
         isConfirmDisabled={isOffline}
-        onConfirm={() => variables && onRetry(variables)}>{isOffline && <Notice tone="error" message="You're offline. Try again when you reconnect." />}</ConfirmSheet>
+        onConfirm={() => variables && onRetry(variables)}
+      >
+        {isOffline && <Notice tone="error" message="You're offline. Try again when you reconnect." />}
+      </ConfirmSheet>
       {earlierOrder && (
         <ConfirmSheet
           isOpen

@@ -94,7 +94,7 @@ function MonthBar({ month, totalCents, peakCents, hasYear, onSelectMonth }: Mont
       </Svg>
       <AppText variant="caption" color="textSecondary" align="center">
         {format(date, 'MMM')}
-{hasYear && `\n${date.getFullYear()}`}
+        {hasYear && `\n${date.getFullYear()}`}
       </AppText>
     </AppPressable>
   );

@@ -8,17 +8,16 @@ import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useSubmissionUpload } from '../../hooks/finance/useSubmissions';
 import type { SubmissionResource } from '../../services/api/submission.service';
 import type { LocalFile } from '../../services/device/fileStore';
-import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { DateField } from '../shared/DateField';
 import { FormScreen } from '../shared/FormScreen';
 import { Notice } from '../shared/Notice';
 import type { SheetOption } from '../shared/OptionSheet';
-import { ProgressBar } from '../shared/ProgressBar';
 import { QueryView, type QueryViewProps } from '../shared/QueryView';
 import { SelectField } from '../shared/SelectField';
 import { Skeleton, SkeletonGroup } from '../shared/Skeleton';
 import { SubmitButton } from '../shared/SubmitButton';
+import { UploadProgress } from '../shared/UploadProgress';
 import { DocumentField } from './DocumentField';
 
 const MAX_DOCUMENT_BYTES = 10_000_000;
@@ -79,14 +78,7 @@ export function SubmissionForm<Subject>({
 
   const footer = (
     <>
-      {progress !== null && (
-        <>
-          <AppText variant="footnote" color="textSecondary" isTabular>
-            Uploading… {Math.round(progress * 100)}%
-          </AppText>
-          <ProgressBar fraction={progress} label="Upload progress" />
-        </>
-      )}
+      {progress !== null && <UploadProgress label="Uploading" fraction={progress} />}
       <SubmitButton control={form.control} label="Send for review" onPress={submitForm} />
     </>
   );

@@ -1,14 +1,13 @@
 import { isPast } from 'date-fns/isPast';
 import { isToday } from 'date-fns/isToday';
-import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/core/useMember';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Home } from '../../types/home';
-import { formatWeekdayDate } from '../../utils/dates';
 import { hasRole } from '../../utils/roles';
 import { formatCount } from '../../utils/text';
+import { formatArrival } from '../orders/orderProgress';
 import { Button } from '../shared/Button';
 import { ListGroup } from '../shared/ListGroup';
 import { ListRow, type ListRowProps } from '../shared/ListRow';
@@ -19,13 +18,7 @@ function describeArrival({ shipmentStatus, estimatedDeliveryDate }: Home['arrivi
   if (shipmentStatus === 'delivered') {
     return 'Delivered';
   }
-  if (isToday(date)) {
-    return 'Arriving today';
-  }
-  if (isPast(date)) {
-    return 'On its way';
-  }
-  return `Arriving ${isTomorrow(date) ? 'tomorrow' : formatWeekdayDate(date)}`;
+  return isPast(date) && !isToday(date) ? 'On its way' : formatArrival(estimatedDeliveryDate);
 }
 
 export function AttentionList({ home }: { home: Home }): ReactElement | null {

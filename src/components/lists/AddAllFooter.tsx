@@ -4,6 +4,7 @@ import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { addListToCart } from '../../services/api/list.service';
 import type { ItemList } from '../../types/lists';
 import { findItemProblem, getItemTotalCents } from '../../utils/listItems';
+import { sumBy } from '../../utils/sumBy';
 import { formatCount } from '../../utils/text';
 import { SkippedItemsSheet } from '../cart/SkippedItemsSheet';
 import { AppText } from '../shared/AppText';
@@ -24,7 +25,7 @@ export function AddAllFooter({ list }: { list: ItemList }): ReactElement {
       )}
       <Button
         label="Add all to cart"
-        amountCents={availableItems.reduce((totalCents, item) => totalCents + getItemTotalCents(item), 0)}
+        amountCents={sumBy(availableItems, getItemTotalCents)}
         isLoading={isAdding}
         isDisabled={isOffline}
         onPress={addItems}

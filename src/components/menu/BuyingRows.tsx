@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWaitingApprovalCount } from '../../hooks/approvals/useWaitingApprovalCount';
 import { useMember } from '../../hooks/core/useMember';
+import { useCanReceive } from '../../hooks/receiving/useCanReceive';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { hasRole } from '../../utils/roles';
 import { CountBadge } from '../shared/CountBadge';
@@ -10,6 +11,7 @@ import { ListRow } from '../shared/ListRow';
 export function BuyingRows(): ReactElement {
   const navigation = useAppNavigation();
   const member = useMember();
+  const canReceive = useCanReceive();
   const waitingCount = useWaitingApprovalCount();
 
   return (
@@ -29,7 +31,7 @@ export function BuyingRows(): ReactElement {
         />
       )}
       <ListRow icon="format-list-checks" title="Lists" onPress={() => navigation.navigate('Lists')} />
-      {hasRole(member, 'buyer', 'admin') && (
+      {canReceive && (
         <ListRow icon="barcode-scan" title="Receive a delivery" onPress={() => navigation.navigate('Receive')} />
       )}
     </ListGroup>

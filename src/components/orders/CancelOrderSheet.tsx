@@ -15,8 +15,6 @@ export function CancelOrderSheet({ order, isOpen, onClose }: CancelOrderSheetPro
   const cancellation = useCancelOrder(order.id);
   const amount = formatMoney(order.totalCents - order.refundedCents, order.currency);
 
-  
-
   function cancelOrder(): void {
     cancellation.mutate(undefined, {
       onSuccess: () => {

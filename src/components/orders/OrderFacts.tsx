@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Order } from '../../types/orders';
-import { formatAddress } from '../../utils/addresses';
+import { formatAddress, formatContact } from '../../utils/addresses';
 import { DELIVERY_PREF_LABELS, PAYMENT_KIND_LABELS } from '../../utils/checkoutLabels';
 import { formatDateTime } from '../../utils/dates';
 import { ListGroup } from '../shared/ListGroup';
 import { ListRow } from '../shared/ListRow';
 
 function formatAddressDetails({ address }: Order): string {
-  const contact = [address.contactName, address.contactPhone].filter(Boolean).join(' · ');
+  const contact = formatContact(address);
   return [formatAddress(address), contact, address.deliveryInstructions].filter(Boolean).join('\n');
 }
 

@@ -5,7 +5,8 @@ import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
 import type { OrderDetail, Shipment } from '../../types/orders';
 import { formatDate, formatWeekdayDate } from '../../utils/dates';
-import { countOpenUnits, sumBy } from '../../utils/shipments';
+import { countOpenUnits } from '../../utils/shipments';
+import { sumBy } from '../../utils/sumBy';
 import { formatCount } from '../../utils/text';
 
 export interface OrderHeadline {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RecordedReceipt } from '../../types/orders';
-import { formatPackageName, formatReceiptLines, sumBy } from '../../utils/shipments';
+import { formatPackageName, formatReceiptLines } from '../../utils/shipments';
+import { sumBy } from '../../utils/sumBy';
 import { formatCount } from '../../utils/text';
 import { PanelHeading } from '../scan/PanelHeading';
 import { Icon } from '../shared/Icon';

@@ -9,7 +9,7 @@ import { getErrorMessage, isRefusal } from '../../services/core/apiError';
 import { spacing } from '../../theme/spacing';
 import type { Shipment } from '../../types/orders';
 import { hasRole } from '../../utils/roles';
-import { sumBy } from '../../utils/shipments';
+import { sumBy } from '../../utils/sumBy';
 import { formatCount } from '../../utils/text';
 import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';

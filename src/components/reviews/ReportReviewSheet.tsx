@@ -26,7 +26,6 @@ export function ReportReviewSheet({ review, onClose }: ReportReviewSheetProps): 
   function closeSheet(): void {
     onClose();
     setReason(null);
-    
   }
 
   function confirmReport(): void {

@@ -14,8 +14,8 @@ import { AppText } from '../shared/AppText';
 import { FormScreen } from '../shared/FormScreen';
 import { FormTextField } from '../shared/FormTextField';
 import { Notice } from '../shared/Notice';
-import { ProgressBar } from '../shared/ProgressBar';
 import { SubmitButton } from '../shared/SubmitButton';
+import { UploadProgress } from '../shared/UploadProgress';
 import { DeleteReviewButton } from './DeleteReviewButton';
 import { PhotosField } from './PhotosField';
 import { RatingField } from './RatingField';
@@ -57,7 +57,9 @@ export function ReviewForm({ productId, product, initialReview, recoveredDraft }
       actions={review && <DeleteReviewButton deletion={deletion} />}
       footer={
         <>
-          {saving.isPending && photos.some(photo => 'uri' in photo) && <UploadProgress fraction={uploadedFraction} />}
+          {saving.isPending && photos.some(photo => 'uri' in photo) && (
+            <UploadProgress label="Uploading photos" fraction={uploadedFraction} />
+          )}
           <SubmitButton control={control} label={review ? 'Save changes' : 'Post review'} onPress={submitForm} />
         </>
       }
@@ -107,16 +109,5 @@ function LengthCounter({ length }: { length: number }): ReactElement {
     <AppText variant="caption" color={length > MAX_REVIEW_LENGTH ? 'error' : 'textSecondary'} isTabular>
       {formatNumber(length)} / {formatNumber(MAX_REVIEW_LENGTH)}
     </AppText>
-  );
-}
-
-function UploadProgress({ fraction }: { fraction: number }): ReactElement {
-  return (
-    <>
-      <AppText variant="footnote" color="textSecondary" isTabular>
-        Uploading photos… {Math.round(100 * fraction)}%
-      </AppText>
-      <ProgressBar label="Uploading photos" fraction={fraction} />
-    </>
   );
 }

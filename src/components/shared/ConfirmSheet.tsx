@@ -25,17 +25,24 @@ export function ConfirmSheet({
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
-  onClose, mutation, isDestructive = false, isConfirmDisabled, children,
+  onClose,
+  mutation,
+  isDestructive = false,
+  isConfirmDisabled,
+  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   function closeSheet(): void {
- onClose();
- if (mutation?.error) {
- mutation.reset();
- }
- }
+    onClose();
+    if (mutation?.error) {
+      mutation.reset();
+    }
+  }
 
- return ( <Sheet {...sheetProps} onClose={closeSheet}
+  return (
+    <Sheet
+      {...sheetProps}
+      onClose={closeSheet}
       footer={
         <>
           <Button

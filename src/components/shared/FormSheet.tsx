@@ -27,26 +27,36 @@ export function FormSheet<Values extends FieldValues, Output>({
   ...sheetProps
 }: FormSheetProps<Values, Output>): ReactElement {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
- const { isDirty } = form.formState;
+  const { isDirty } = form.formState;
 
- function closeSheet(): void {
- setIsConfirmingDiscard(false);
- onClose();
+  function closeSheet(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
     form.reset();
   }
 
   return (
-    <><Sheet {...sheetProps}
-      onClose={closeSheet}
-      hasUnsavedChanges={isDirty}
- // Back also hides the keyboard, so one press too many must not discard the text.
- onBackPress={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
-      footer={
-        <SubmitButton
-          control={form.control}
-          label={submitLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          onPress={onSubmit}
-        />
-      } /><DiscardChangesSheet isOpen={sheetProps.isOpen && isConfirmingDiscard} onClose={() => setIsConfirmingDiscard(false)} onDiscard={closeSheet} /></> );
+    <>
+      <Sheet
+        {...sheetProps}
+        onClose={closeSheet}
+        hasUnsavedChanges={isDirty}
+        // Back also hides the keyboard, so one press too many must not discard the text.
+        onBackPress={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
+        footer={
+          <SubmitButton
+            control={form.control}
+            label={submitLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={onSubmit}
+          />
+        }
+      />
+      <DiscardChangesSheet
+        isOpen={sheetProps.isOpen && isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={closeSheet}
+      />
+    </>
+  );
 }

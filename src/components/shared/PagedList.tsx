@@ -96,8 +96,6 @@ export function PagedList<Item>({
   );
 }
 
-
-
 function ItemSeparator(): ReactElement {
   return <View style={styles.separator} />;
 }

@@ -35,7 +35,7 @@ export function SheetPanel({
   children,
   footer,
   hasUnsavedChanges = false,
- onBackPress = onClose,
+  onBackPress = onClose,
 }: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
@@ -60,7 +60,9 @@ export function SheetPanel({
     return true;
   });
   useEffect(() => {
-    const subscription = isOpen ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress()) : undefined;
+    const subscription = isOpen
+      ? BackHandler.addEventListener('hardwareBackPress', () => handleBackPress())
+      : undefined;
     return () => subscription?.remove();
   }, [isOpen]);
 

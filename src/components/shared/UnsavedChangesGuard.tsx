@@ -16,6 +16,10 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: { hasUnsavedChanges: 
   }
 
   return (
-    <DiscardChangesSheet isOpen={blockedAction !== null} onClose={() => setBlockedAction(null)} onDiscard={discardChanges} />
+    <DiscardChangesSheet
+      isOpen={blockedAction !== null}
+      onClose={() => setBlockedAction(null)}
+      onDiscard={discardChanges}
+    />
   );
 }

@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useTeamMutation } from '../../hooks/team/useTeam';
 import { resendInvite, revokeInvite } from '../../services/api/team.service';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast, showToast } from '../../store/toast.store';
 import type { TeamMember } from '../../types/team';
 import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { ListGroup } from '../shared/ListGroup';
@@ -18,11 +17,9 @@ export function InviteActions({ member, onRevoked }: { member: TeamMember; onRev
   function sendNewInvite(): void {
     resend.mutate(member.id, {
       onSuccess: () => showToast(`New invite sent to ${member.email}`),
-      onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+      onError: showErrorToast,
     });
   }
-
-  
 
   return (
     <>

@@ -19,7 +19,7 @@ export function RemoveMemberAction({ member, onRemoved }: { member: TeamMember; 
   function openSheet(): void {
     // The member can have ordered since the screen opened.
     void memberQuery.refetch();
-    
+
     setIsConfirming(true);
   }
 
@@ -42,7 +42,8 @@ export function RemoveMemberAction({ member, onRemoved }: { member: TeamMember; 
         message="They are signed out at once. Their past orders stay, and their shared lists pass to you."
         confirmLabel="Remove"
         isDestructive
-        mutation={removal} isConfirmDisabled={memberQuery.isFetching}
+        mutation={removal}
+        isConfirmDisabled={memberQuery.isFetching}
         onConfirm={() => removal.mutate(member.id, { onSuccess: onRemoved })}
       >
         {pendingOrderCount > 0 ? (

@@ -11,7 +11,7 @@ export function useLinkPreviewQuery<Preview>(
     queryKey: ['linkPreview', token],
     queryFn: () => previewLink(token),
     // A static query never refetches, but a link that was opened offline must load on reconnect.
- staleTime: query => (query.state.data === undefined ? 0 : 'static'),
+    staleTime: query => (query.state.data === undefined ? 0 : 'static'),
     gcTime: 0,
   });
 }

@@ -9,10 +9,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { decideOrder, getApproval, listApprovals } from '../../services/api/approval.service';
-import { getErrorMessage, hasErrorCode } from '../../services/core/apiError';
+import { hasErrorCode } from '../../services/core/apiError';
 import { KEYSET_PAGING } from '../../services/core/paging';
 import { invalidateServerQueries } from '../../services/core/queryClient';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast, showToast } from '../../store/toast.store';
 import type { Page } from '../../types/api';
 import type { Approval, ApprovalDetail, ApprovalState } from '../../types/governance';
 import type { Order } from '../../types/orders';
@@ -48,14 +48,13 @@ export function useOrderDecision(
     mutationFn: note => decideOrder(orderId, decision, note),
     onSuccess: order => {
       showToast(`Order ${order.number} ${decision === 'approve' ? 'approved' : 'rejected'}`, { tone: 'success' });
-      
     },
     onError: error => {
       if (NO_LONGER_WAITING_CODES.some(code => hasErrorCode(error, code))) {
-        showToast(getErrorMessage(error), { tone: 'error' });
+        showErrorToast(error);
       }
     },
     // A decision changes stock, credit, budgets and spend, and a refusal means that the order changed.
- onSettled: () => invalidateServerQueries(queryClient),
+    onSettled: () => invalidateServerQueries(queryClient),
   });
 }

@@ -1,6 +1,7 @@
 import type { QuantityChange } from '../../store/pendingQuantities.store';
 import type { Cart, CartLine } from '../../types/cart';
 import { getUnitPriceCents } from '../../utils/pricing';
+import { sumBy } from '../../utils/sumBy';
 
 function buildLine(change: QuantityChange, confirmedLine: CartLine | undefined): CartLine {
   const { quantity } = change;
@@ -32,7 +33,7 @@ export function applyQuantityChanges(cart: Cart, changes: ReadonlyMap<string, Qu
   return {
     ...cart,
     lines,
-    subtotalCents: lines.reduce((sum, line) => sum + line.totalCents, 0),
-    savingsCents: lines.reduce((sum, line) => sum + line.savingsCents, 0),
+    subtotalCents: sumBy(lines, line => line.totalCents),
+    savingsCents: sumBy(lines, line => line.savingsCents),
   };
 }

@@ -1,6 +1,5 @@
 import { type QueryClient, useMutation, useQueryClient } from '@tanstack/react-query';
 import { addCartLine, removeCartLine, setCartLineQuantity } from '../../services/api/cart.service';
-import { getErrorMessage } from '../../services/core/apiError';
 import {
   addPendingChange,
   isNewestChange,
@@ -8,7 +7,7 @@ import {
   removePendingChange,
   usePendingQuantitiesStore,
 } from '../../store/pendingQuantities.store';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { Cart } from '../../types/cart';
 import type { ProductSummary } from '../../types/catalog';
 import { CART_MUTATION_OPTIONS, storeCart } from './useCartMutation';
@@ -47,7 +46,7 @@ export function useCartQuantity(product: ProductSummary): CartQuantity {
     mutationFn: (change: QuantityChange) => saveChange(queryClient, change),
     onError: (error, change) => {
       if (isNewestChange(change)) {
-        showToast(getErrorMessage(error), { tone: 'error' });
+        showErrorToast(error);
         // After a timeout the write may have succeeded.
         void queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });
       }

@@ -8,10 +8,10 @@ export function useOpenProduct(): (product: ProductSummary) => void {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   return product => {
- // A second tap can arrive during the transition, and would open the product twice.
- if (!navigation.isFocused()) {
- return;
- }
+    // A second tap can arrive during the transition, and would open the product twice.
+    if (!navigation.isFocused()) {
+      return;
+    }
     queryClient.setQueryData(getProductSummaryKey(product.id), product);
     // `navigate` would replace the current product when opening a related one.
     navigation.push('ProductDetail', { productId: product.id });

@@ -11,11 +11,10 @@ import {
 import { useState } from 'react';
 import * as submissionService from '../../services/api/submission.service';
 import type { SubmissionInput, SubmissionResource } from '../../services/api/submission.service';
-import { getErrorMessage } from '../../services/core/apiError';
 import { KEYSET_PAGING } from '../../services/core/paging';
 import { invalidateServerQueries } from '../../services/core/queryClient';
 import { useDevice } from '../../services/device/DeviceProvider';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { Page } from '../../types/api';
 import type { Credential, CredentialType, Submission, TaxExemption } from '../../types/finance';
 
@@ -79,6 +78,6 @@ export function useShareSubmission(resource: SubmissionResource): UseMutationRes
   return useMutation({
     mutationFn: async submission =>
       shareSheet.shareFile(await submissionService.downloadSubmission(resource, submission)),
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 }

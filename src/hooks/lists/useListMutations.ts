@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createList, deleteList, setListItem, updateList } from '../../services/api/list.service';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { ItemList, ListChanges, ListItem, NewList } from '../../types/lists';
 import { CART_MUTATION_OPTIONS } from '../cart/useCartMutation';
 import { getListKey, MEMBER_LISTS_QUERY_KEY } from './useListQueries';
@@ -50,7 +49,7 @@ export function useListItemChanges(listId: string): ListItemChanges {
     scope: CART_MUTATION_OPTIONS.scope,
     mutationFn: (item: ListItem) => setListItem(listId, item),
     onSuccess: list => storeList(queryClient, list),
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
     onSettled: (_list, _error, item) => setPendingChanges(changes => changes.filter(change => change !== item)),
   });
 

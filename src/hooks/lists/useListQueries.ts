@@ -1,20 +1,18 @@
 import {
   useInfiniteQuery,
   useQuery,
-  useQueryClient,
   type InfiniteData,
   type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { getList, listCuratedLists, listMemberLists } from '../../services/api/list.service';
 import { KEYSET_PAGING } from '../../services/core/paging';
 import type { Page } from '../../types/api';
 import type { ItemList, ItemListSummary, MemberItemList } from '../../types/lists';
 import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
-import { useIsOffline } from '../core/useIsOffline';
+import { useOfflinePrefetch } from '../core/useOfflinePrefetch';
 
 export const MEMBER_LISTS_QUERY_KEY = ['memberLists'] as const;
 
@@ -53,24 +51,12 @@ export function useListQuery(listId: string): UseQueryResult<ItemList> {
   return useQuery(getListOptions(listId));
 }
 
-/** Caches, one at a time, each of `lists` that is new or changed, so that it also opens offline. */
-export function usePrefetchLists(lists: ItemListSummary[] | undefined): void {
-  const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
-
-  useEffect(() => {
-    const controller = new AbortController();
-    if (lists && !isOffline) {
-      void prefetchLists(queryClient, lists, controller.signal);
-    }
-    return () => controller.abort();
-  }, [lists, isOffline, queryClient]);
+async function prefetchChangedList(queryClient: QueryClient, { id, updatedAt }: ItemListSummary): Promise<void> {
+  if (queryClient.getQueryData<ItemList>(getListKey(id))?.updatedAt !== updatedAt) {
+    await queryClient.prefetchQuery(getListOptions(id));
+  }
 }
 
-async function prefetchLists(queryClient: QueryClient, lists: ItemListSummary[], signal: AbortSignal): Promise<void> {
-  for (const { id, updatedAt } of lists) {
-    if (!signal.aborted && queryClient.getQueryData<ItemList>(getListKey(id))?.updatedAt !== updatedAt) {
-      await queryClient.prefetchQuery(getListOptions(id));
-    }
-  }
+export function usePrefetchLists(lists: ItemListSummary[] | undefined): void {
+  useOfflinePrefetch(lists, prefetchChangedList);
 }

@@ -8,6 +8,6 @@ export function useCancelOrder(orderId: string): UseMutationResult<Order, Error,
   return useMutation({
     mutationFn: () => cancelOrder(orderId),
     // Cancelling changes stock, credit, budgets and spend, and a refusal means that the order changed.
- onSettled: () => invalidateServerQueries(queryClient),
+    onSettled: () => invalidateServerQueries(queryClient),
   });
 }

@@ -1,27 +1,15 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import type { QueryClient } from '@tanstack/react-query';
 import type { OrderDetail, OrderSummary } from '../../types/orders';
-import { useIsOffline } from '../core/useIsOffline';
+import { useOfflinePrefetch } from '../core/useOfflinePrefetch';
 import { getOrderDetailKey } from './orderKeys';
 import { getOrderDetailOptions } from './useOrderDetailQuery';
 
-/** Caches, one at a time, the detail of each listed order that is new or changed, so that it also opens offline. */
-export function usePrefetchOrderDetails(orders: OrderSummary[] | undefined): void {
-  const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
+async function prefetchChangedOrder(queryClient: QueryClient, { id, status }: OrderSummary): Promise<void> {
+  if (queryClient.getQueryData<OrderDetail>(getOrderDetailKey(id))?.order.status !== status) {
+    await queryClient.prefetchQuery({ ...getOrderDetailOptions(id), staleTime: 0 });
+  }
+}
 
-  useEffect(() => {
-    let isActive = !isOffline;
-    async function prefetchDetails(): Promise<void> {
-      for (const { id, status } of orders ?? []) {
-        if (isActive && queryClient.getQueryData<OrderDetail>(getOrderDetailKey(id))?.order.status !== status) {
-          await queryClient.prefetchQuery({ ...getOrderDetailOptions(id), staleTime: 0 });
-        }
-      }
-    }
-    void prefetchDetails();
-    return () => {
-      isActive = false;
-    };
-  }, [orders, isOffline, queryClient]);
+export function usePrefetchOrderDetails(orders: OrderSummary[] | undefined): void {
+  useOfflinePrefetch(orders, prefetchChangedOrder);
 }

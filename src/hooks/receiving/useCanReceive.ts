@@ -2,6 +2,5 @@ import { hasRole } from '../../utils/roles';
 import { useMember } from '../core/useMember';
 
 export function useCanReceive(): boolean {
-  const member = useMember();
-  return hasRole(member, 'buyer') || hasRole(member, 'admin');
+  return hasRole(useMember(), 'buyer', 'admin');
 }

@@ -50,7 +50,7 @@ export async function uploadSubmission(
 
 export function downloadSubmission(resource: SubmissionResource, submission: Submission): Promise<LocalFile> {
   // The uploader chose the name. Without a prefix it could replace a stored invoice, which is shared without a request.
- const fileName = { name: `${resource}-${submission.fileName}`, mimeType: submission.contentType };
+  const fileName = { name: `${resource}-${submission.fileName}`, mimeType: submission.contentType };
   return downloadMemberFile(`/${resource}/${submission.id}/document`, fileName);
 }
 

@@ -56,9 +56,9 @@ export async function endSession(signOutReason: SignOutReason): Promise<void> {
   const { files, tokenStorage } = getRuntime().device;
   useSessionStore.setState({ session: null, signOutReason });
   usePreferencesStore.getState().clearMemberPreferences();
- clearPendingChanges();
- // A toast can name an order, and its Undo would act as the next member.
- dismissToast();
+  clearPendingChanges();
+  // A toast can name an order, and its Undo would act as the next member.
+  dismissToast();
   await Promise.all([
     tokenStorage.clearTokens(),
     deviceStorage.removeItem(MEMBER_STORAGE_KEY),

@@ -18,7 +18,7 @@ export async function uploadForm<Reply>(path: string, form: FormData, options: U
     data: form,
     signal,
     timeout: UPLOAD_TIMEOUT_MS,
-    
+
     onUploadProgress: event => onProgress?.(event.progress ?? 0),
   });
   return data;
