@@ -5,19 +5,18 @@ import { ApiError } from '../../http/apiError.js';
 import { sessions } from '../auth/auth.tables.js';
 import { carts } from '../cart/cart.tables.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';
-import { orders } from '../orders/orders.tables.js';
+import { orders, UNFINISHED_ORDER_STATUSES } from '../orders/orders.tables.js';
 import { lockBusinessAsAdmin } from '../team/admins.js';
 import { invites } from '../team/team.tables.js';
 import { businesses, members } from './accounts.tables.js';
 import { eraseUser, lockUserProducts } from './deleteAccount.js';
 import { confirmPassword, lockConfirmedUser } from './users.js';
 
-const OPEN_STATUSES = ['pending_approval', 'placed', 'shipped', 'partially_received'] as const;
 
 async function assertNoOpenOrder(executor: Executor, businessId: string): Promise<void> {
   const openOrderCount = await executor.$count(
     orders,
-    and(eq(orders.businessId, businessId), inArray(orders.status, OPEN_STATUSES)),
+    and(eq(orders.businessId, businessId), inArray(orders.status, UNFINISHED_ORDER_STATUSES)),
   );
   if (openOrderCount === 0) return;
   const message =

@@ -8,14 +8,13 @@ import { getOrder, toOrderDetail } from '../orders/getOrder.js';
 import { listOrders } from '../orders/listOrders.js';
 import { matchVisibleOrders } from '../orders/orderAccess.js';
 import type { OrderDetail, OrderSummary } from '../orders/orders.schemas.js';
-import { orders } from '../orders/orders.tables.js';
+import { orders, UNFINISHED_ORDER_STATUSES } from '../orders/orders.tables.js';
 import { shipments } from '../shipments/shipments.tables.js';
 import { parseDate } from '../spend/period.js';
 import type { AssistantReply } from './assistant.schemas.js';
 import { findOrderNumber } from './intents.js';
 
 const MAX_ORDER_COUNT = 3;
-const OPEN_STATUSES: OrderSummary['status'][] = ['pending_approval', 'placed', 'shipped', 'partially_received'];
 
 const formatArrivalDate = (date: string): string => format(parseDate(date), 'EEEE, MMMM d');
 
@@ -57,7 +56,7 @@ export async function trackOrder(context: MemberContext, orderNumber: number | n
 
 /** The member's own open orders, or else the open ones that they may see, or else the latest order. */
 async function listOrdersToTrack(context: MemberContext): Promise<OrderSummary[]> {
-  const openQuery = { status: OPEN_STATUSES, limit: MAX_ORDER_COUNT };
+  const openQuery = { status: [...UNFINISHED_ORDER_STATUSES], limit: MAX_ORDER_COUNT };
   const ownOrders = await listOrders(context, { ...openQuery, buyerId: context.member.id });
   if (ownOrders.items.length > 0) return ownOrders.items;
   const visibleOrders = await listOrders(context, openQuery);
@@ -77,7 +76,9 @@ async function describeOrder(context: MemberContext, order: OrderDetail): Promis
     case 'partially_received':
       return describeShippedOrder(context, order);
     case 'received':
-      return `${order.number} was received in full.`;
+      return order.refundedCents > 0
+ ? `${order.number} is complete, with ${formatMoney(order.refundedCents, order.currency)} credited for missing units.`
+ : `${order.number} was received in full.`;
     case 'rejected':
       return `${order.number} was rejected by ${order.approverName}: “${order.approvalNote}”`;
     case 'cancelled':

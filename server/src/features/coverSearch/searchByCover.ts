@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import type { Database } from '../../database/database.js';
 import { createFieldError } from '../../http/apiError.js';
+import { assertPhotoType } from '../catalog/assertPhotoType.js';
 import { products } from '../catalog/catalog.tables.js';
 import { listProductSummaries } from '../catalog/productSummaries.js';
 import type { ProductSummary } from '../catalog/productSummary.schemas.js';
@@ -16,7 +16,6 @@ export interface CoverSearchResult {
   items: ProductSummary[];
 }
 
-const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const MAX_RESULT_COUNT = 8;
 
 // Thresholds on the logarithmic score of `scoreCover`.
@@ -36,10 +35,7 @@ export async function searchByCover(context: SearchContext, content: Buffer): Pr
 }
 
 async function decodePhoto(content: Buffer): Promise<RgbImage> {
-  const fileType = await fileTypeFromBuffer(content);
-  if (!PHOTO_MIME_TYPES.includes(fileType?.mime ?? '')) {
-    throw createFieldError('photo', 'Choose a JPEG, PNG or WebP photo.');
-  }
+  await assertPhotoType(content, 'photo');
   const photo = await runVisionTask('decodePhoto', content);
   if (!photo) throw createFieldError('photo', 'That photo is damaged or larger than 50 megapixels. Try another one.');
   return photo;

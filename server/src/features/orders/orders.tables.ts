@@ -31,6 +31,9 @@ export const ORDER_STATUSES = [
   'cancelled',
 ] as const;
 
+/** An order in one of these statuses still waits for a decision or for goods. */
+export const UNFINISHED_ORDER_STATUSES = ['pending_approval', 'placed', 'shipped', 'partially_received'] as const;
+
 export const ORDER_EVENT_KINDS = [
   'submitted',
   'placed',

@@ -1,8 +1,8 @@
 import { and, eq, notInArray } from 'drizzle-orm';
-import { fileTypeFromBuffer } from 'file-type';
 import type { MemberContext } from '../../context.js';
 import { getOnlyRow, runTransaction, type Transaction } from '../../database/database.js';
 import { createFieldError } from '../../http/apiError.js';
+import { assertPhotoType } from '../catalog/assertPhotoType.js';
 import type { ImageSize } from '../catalog/imageUrls.js';
 import { renderImageSizes } from '../catalog/renderImageSizes.js';
 import { selectOwnReviews } from './listReviews.js';
@@ -12,13 +12,9 @@ import { reviewPhotos, reviews } from './reviews.tables.js';
 
 type RenderedPhoto = Record<ImageSize, Buffer>;
 
-const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 async function renderPhoto(content: Buffer): Promise<RenderedPhoto> {
-  const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
-  if (!PHOTO_TYPES.includes(fileType?.mime ?? '')) {
-    throw createFieldError('photos', 'Choose a JPEG, PNG or WebP photo.');
-  }
+  await assertPhotoType(content, 'photos');
   return renderImageSizes(content).catch(() => {
     throw createFieldError('photos', 'That photo is damaged or has too many pixels. Choose another.');
   });

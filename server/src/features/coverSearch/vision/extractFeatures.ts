@@ -21,7 +21,7 @@ export interface ExtractedFeatures {
 export const THUMBNAIL_STRIDE = 7;
 
 export const PHOTO_PIXELS = 640;
-export const COVER_PIXELS = 448;
+const COVER_PIXELS = 448;
 const MAX_PHOTO_FEATURE_COUNT = 2000;
 const MAX_COVER_FEATURE_COUNT = 500;
 const BACKGROUND_TOLERANCE = 16;
