@@ -12,7 +12,6 @@ import { businesses, members } from './accounts.tables.js';
 import { eraseUser, lockUserProducts } from './deleteAccount.js';
 import { confirmPassword, lockConfirmedUser } from './users.js';
 
-
 async function assertNoOpenOrder(executor: Executor, businessId: string): Promise<void> {
   const openOrderCount = await executor.$count(
     orders,

@@ -77,8 +77,8 @@ async function describeOrder(context: MemberContext, order: OrderDetail): Promis
       return describeShippedOrder(context, order);
     case 'received':
       return order.refundedCents > 0
- ? `${order.number} is complete, with ${formatMoney(order.refundedCents, order.currency)} credited for missing units.`
- : `${order.number} was received in full.`;
+        ? `${order.number} is complete, with ${formatMoney(order.refundedCents, order.currency)} credited for missing units.`
+        : `${order.number} was received in full.`;
     case 'rejected':
       return `${order.number} was rejected by ${order.approverName}: “${order.approvalNote}”`;
     case 'cancelled':

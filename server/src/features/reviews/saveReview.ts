@@ -12,7 +12,6 @@ import { reviewPhotos, reviews } from './reviews.tables.js';
 
 type RenderedPhoto = Record<ImageSize, Buffer>;
 
-
 async function renderPhoto(content: Buffer): Promise<RenderedPhoto> {
   await assertPhotoType(content, 'photos');
   return renderImageSizes(content).catch(() => {
