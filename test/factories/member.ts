@@ -16,6 +16,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
       type: 'company',
       timeZone: 'America/Los_Angeles',
       plan: 'premium',
+      accountingConnected: false,
       currency: 'USD',
     },
     ...overrides,

@@ -1,27 +1,20 @@
 import type { ReactElement } from 'react';
-import { useAccountingQuery, useHasSyncFailed } from '../../hooks/finance/useAccounting';
+import { useMember } from '../../hooks/core/useMember';
+import { useHasSyncFailed } from '../../hooks/finance/useAccounting';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { AccountingStatus } from '../../types/finance';
 import { Badge } from '../shared/Badge';
 import { ListRow } from '../shared/ListRow';
 
-function describeConnection(status: AccountingStatus | undefined): string {
-  if (!status) {
-    return 'Sync orders to your books';
-  }
-  return status.connection ? 'Connected' : 'Not connected';
-}
-
 export function AccountingRow(): ReactElement {
   const navigation = useAppNavigation();
-  const status = useAccountingQuery().data;
+  const connectionLabel = useMember().business.accountingConnected ? 'Connected' : 'Not connected';
   const hasSyncFailed = useHasSyncFailed();
   return (
     <ListRow
       icon="book-sync-outline"
       iconTone="neutral"
       title="Accounting"
-      subtitle={hasSyncFailed ? undefined : describeConnection(status)}
+      subtitle={hasSyncFailed ? undefined : connectionLabel}
       badge={hasSyncFailed && <Badge label="Sync failed" tone="error" icon="sync-alert" />}
       onPress={() => navigation.navigate('Accounting')}
     />

@@ -11,7 +11,7 @@ import { showToast } from '../../store/toast.store';
 import type { ApiBody } from '../../types/api';
 import type { AccountingStatus } from '../../types/finance';
 import { hasRole } from '../../utils/roles';
-import { useMember } from '../core/useMember';
+import { MEMBER_QUERY_KEY, useMember } from '../core/useMember';
 
 const ACCOUNTING_QUERY_KEY = ['accounting'] as const;
 const POLL_INTERVAL_MS = 3000;
@@ -35,7 +35,10 @@ export function useConnectAccounting(): UseMutationResult<AccountingStatus, Erro
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: accountingService.connectAccounting,
-    onSuccess: status => queryClient.setQueryData(ACCOUNTING_QUERY_KEY, status),
+    onSuccess: status => {
+      queryClient.setQueryData(ACCOUNTING_QUERY_KEY, status);
+      void queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY });
+    },
   });
 }
 
@@ -52,7 +55,10 @@ export function useDisconnectAccounting(): UseMutationResult<void, Error, void> 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: accountingService.disconnectAccounting,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ACCOUNTING_QUERY_KEY }),
+    onSuccess: () => {
+      void queryClient.invalidateQueries({ queryKey: MEMBER_QUERY_KEY });
+      return queryClient.invalidateQueries({ queryKey: ACCOUNTING_QUERY_KEY });
+    },
   });
 }
 

@@ -14,6 +14,14 @@ test('an admin sees that the accounting sync failed', async () => {
   expect(await screen.findByText('Sync failed')).toBeOnTheScreen();
 });
 
+test('the accounting connection is shown offline', async () => {
+  const member = buildMember({ business: { ...buildMember().business, accountingConnected: true } });
+
+  await renderScreen(SettingsScreen, { member, isOffline: true });
+
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});
+
 test('a buyer sees no finance settings', async () => {
   await renderScreen(SettingsScreen, { member: buildBuyer() });
 

@@ -240,3 +240,17 @@ test('hides the connection from a member who is not an admin', async () => {
 
   expect((await client.get('/accounting')).status).toBe(403);
 });
+
+test('reports a connection in the business record', async () => {
+  const { client } = await createConnectedCustomer();
+
+  expect((await client.get('/me')).body.business.accountingConnected).toBe(true);
+});
+
+test('reports no connection in the business record after a disconnect', async () => {
+  const { client } = await createConnectedCustomer();
+
+  await client.delete('/accounting/connection').expect(204);
+
+  expect((await client.get('/me')).body.business.accountingConnected).toBe(false);
+});

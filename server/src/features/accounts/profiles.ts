@@ -3,7 +3,7 @@ import type { MemberContext } from '../../context.js';
 import { getOnlyRow, runTransaction } from '../../database/database.js';
 import { getRowOrNotFound } from '../../http/apiError.js';
 import type { SignedInMember } from '../auth/auth.schemas.js';
-import { toSignedInMember } from '../auth/sessions.js';
+import { getSignedInMember } from '../auth/sessions.js';
 import { rebuildDailySpend } from '../spend/recordSpend.js';
 import { lockBusinessAsAdmin } from '../team/admins.js';
 import type { BusinessProfile } from './accounts.schemas.js';
@@ -16,7 +16,7 @@ export async function updateProfile(context: MemberContext, displayName: string)
     .set({ displayName })
     .where(and(eq(members.id, context.member.id), eq(members.status, 'active')))
     .returning();
-  return toSignedInMember(context, getRowOrNotFound(rows, 'account'), context.business);
+  return getSignedInMember(context.database, context, getRowOrNotFound(rows, 'account'), context.business);
 }
 
 export async function updateBusinessProfile(
@@ -34,6 +34,6 @@ export async function updateBusinessProfile(
         .returning(),
     );
     if (timeZone !== previousBusiness.timeZone) await rebuildDailySpend(transaction, business);
-    return toSignedInMember(context, context.member, business);
+    return getSignedInMember(transaction, context, context.member, business);
   });
 }

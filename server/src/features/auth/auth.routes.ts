@@ -4,7 +4,7 @@ import { emailSchema } from '../../http/schemas.js';
 import { ALL_ROLES } from '../accounts/accounts.tables.js';
 import { sessionSchema, signedInMemberSchema } from './auth.schemas.js';
 import { endSession, refreshSession } from './refreshSession.js';
-import { toSignedInMember } from './sessions.js';
+import { getSignedInMember } from './sessions.js';
 import { signIn } from './signIn.js';
 
 const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(200) });
@@ -44,6 +44,6 @@ export const authRoutes = [
     summary: 'Returns the caller with their current roles and business',
     roles: ALL_ROLES,
     response: signedInMemberSchema,
-    handle: async context => toSignedInMember(context, context.member, context.business),
+    handle: context => getSignedInMember(context.database, context, context.member, context.business),
   }),
 ];

@@ -17,6 +17,7 @@ export const signedInMemberSchema = z
       type: z.enum(BUSINESS_TYPES),
       timeZone: z.string(),
       plan: z.enum(['standard', 'premium']),
+      accountingConnected: z.boolean(),
       currency: z.string(),
     }),
   })

@@ -7,7 +7,7 @@ import { hashSecretToken } from '../../utils/secretTokens.js';
 import { businesses, members } from '../accounts/accounts.tables.js';
 import type { Session } from './auth.schemas.js';
 import { sessions, sessionTokens } from './auth.tables.js';
-import { issueTokens, SESSION_IDLE_DAYS, toSignedInMember } from './sessions.js';
+import { getSignedInMember, issueTokens, SESSION_IDLE_DAYS } from './sessions.js';
 
 const hasRefreshToken = (refreshToken: string): ReturnType<typeof inArray> =>
   inArray(
@@ -54,7 +54,7 @@ async function rotateTokens(
       ),
     );
   const tokens = await issueTokens(transaction, now, session.id, row.token.id);
-  return { ...tokens, member: toSignedInMember(context, row.member, row.business) };
+  return { ...tokens, member: await getSignedInMember(transaction, context, row.member, row.business) };
 }
 
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<Session> {

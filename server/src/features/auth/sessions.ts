@@ -3,6 +3,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { MemberContext, ServerContext } from '../../context.js';
 import { definePreparedQuery, getOnlyRow, type Executor, type Transaction } from '../../database/database.js';
 import { createSecretToken, hashSecretToken } from '../../utils/secretTokens.js';
+import { findConnection } from '../accounting/getAccountingStatus.js';
 import { businesses, members, type Business, type Member } from '../accounts/accounts.tables.js';
 import { getPlan } from '../accounts/businesses.js';
 import type { Session, SignedInMember } from './auth.schemas.js';
@@ -11,9 +12,10 @@ import { sessions, sessionTokens } from './auth.tables.js';
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 60;
 
-export function toSignedInMember(context: ServerContext, member: Member, business: Business): SignedInMember {
+export async function getSignedInMember(executor: Executor, context: ServerContext, member: Member, business: Business): Promise<SignedInMember> {
   const plan = getPlan(business, context.clock.now());
-  return { ...member, business: { ...business, plan, currency: context.config.CURRENCY } };
+  const accountingConnected = (await findConnection(executor, business.id)) !== undefined;
+  return { ...member, business: { ...business, plan, accountingConnected, currency: context.config.CURRENCY } };
 }
 
 export async function issueTokens(
@@ -44,7 +46,7 @@ export async function startSession(
   const expiresAt = addDays(now, SESSION_IDLE_DAYS);
   const session = getOnlyRow(await transaction.insert(sessions).values({ memberId: member.id, expiresAt }).returning());
   const tokens = await issueTokens(transaction, now, session.id);
-  return { ...tokens, member: toSignedInMember(context, member, business) };
+  return { ...tokens, member: await getSignedInMember(transaction, context, member, business) };
 }
 
 const getSessionQuery = definePreparedQuery(executor =>
