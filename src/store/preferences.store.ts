@@ -11,6 +11,7 @@ export interface NotificationToggles {
 }
 
 interface Preferences {
+  /** The address of the last order submitted from this device. The server stores the cart's address. */
   lastAddressId: string | null;
   lastCostCentreId: string | null;
   deliveryPref: DeliveryPref;

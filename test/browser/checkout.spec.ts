@@ -37,7 +37,8 @@ test('acceptance 1: Tier price', async ({ page, app, database }) => {
 
   expect((await (await cartWrite).json()).lines).toMatchObject([{ unitPriceCents: 800, totalCents: 40_000 }]);
   await expect(page.getByRole('link', { name: /Copy Paper \$8\.00 each/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Go to checkout, $400.00' })).toBeVisible();
+  // The line's total, and the amount in the checkout button.
+  await expect(page.getByText('$400.00', { exact: true }).filter({ visible: true })).toHaveCount(2);
 });
 
 test('acceptance 7: Tax exemption', async ({ page, app, database }) => {
@@ -141,4 +142,20 @@ test('a new owner adds their first address from checkout', async ({ page, app, d
   await page.getByRole('button', { name: 'Save address' }).click();
 
   await expect(page.getByRole('button', { name: 'Place order, $10.60' })).toBeEnabled();
+});
+
+test("the last order's address is listed first after a restart", async ({ page, app, database }) => {
+  const { business, buyer } = await createBuyerWithCart(database);
+  await createAddress(database, business, { label: 'Warehouse' });
+  await app.signIn(buyer, '/app/cart');
+  await openCheckout(page);
+  await page.getByRole('button', { name: 'Change address' }).click();
+  await page.getByRole('radio', { name: /Warehouse/ }).click();
+  await page.getByRole('button', { name: /^Place order/ }).click();
+  await page.getByRole('heading', { name: 'Order placed' }).waitFor();
+
+  await page.goto('/');
+  await page.getByRole('button', { name: /Deliver to/ }).click();
+
+  await expect(page.getByRole('radio').first()).toContainText(/Used for your last order.*Warehouse/);
 });

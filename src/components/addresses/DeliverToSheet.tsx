@@ -8,6 +8,7 @@ import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useMember } from '../../hooks/core/useMember';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getErrorMessage } from '../../services/core/apiError';
+import { usePreferencesStore } from '../../store/preferences.store';
 import type { Address } from '../../types/checkout';
 import { findNearestAddress, formatAddress } from '../../utils/addresses';
 import { hasRole } from '../../utils/roles';
@@ -52,10 +53,18 @@ function AddressOptions({ addresses, onDone }: { addresses: Address[]; onDone: (
   const cartAddressId = useCartSelector(cart => cart.address?.id);
   const setAddress = useSetCartAddress();
   const nearestAddress = findNearestAddress(addresses, useCoordinates());
+  const lastAddressId = usePreferencesStore(state => state.lastAddressId);
+  const lastAddress = addresses.find(address => address.id === lastAddressId);
   const checkedId = setAddress.isPending ? setAddress.variables : cartAddressId;
-  const sortedAddresses = nearestAddress
-    ? [nearestAddress, ...addresses.filter(address => address !== nearestAddress)]
-    : addresses;
+  const suggestedAddresses = [nearestAddress, lastAddress].filter(address => address !== undefined);
+  const sortedAddresses = [...new Set([...suggestedAddresses, ...addresses])];
+
+  function getCaption(address: Address): string | undefined {
+    if (address === nearestAddress) {
+      return 'Nearest to you';
+    }
+    return address === lastAddress ? 'Used for your last order' : undefined;
+  }
 
   return (
     <>
@@ -68,7 +77,7 @@ function AddressOptions({ addresses, onDone }: { addresses: Address[]; onDone: (
             role="radio"
             icon={address === nearestAddress ? 'near-me' : 'map-marker-outline'}
             iconTone={address === nearestAddress ? 'success' : 'neutral'}
-            caption={address === nearestAddress ? 'Nearest to you' : undefined}
+            caption={getCaption(address)}
             title={address.label}
             subtitle={formatAddress(address)}
             isChecked={address.id === checkedId}

@@ -1,6 +1,5 @@
 import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
 import { setCartAddress } from '../../services/api/cart.service';
-import { usePreferencesStore } from '../../store/preferences.store';
 import type { Cart } from '../../types/cart';
 import { CATALOG_QUERY_KEY } from '../catalog/catalogKeys';
 import { useCartMutation } from './useCartMutation';
@@ -10,7 +9,6 @@ export function useSetCartAddress(): UseMutationResult<Cart, Error, string> {
   const queryClient = useQueryClient();
   return useCartMutation(async (addressId: string) => {
     const cart = await setCartAddress(addressId);
-    usePreferencesStore.getState().setLastAddressId(addressId);
     void queryClient.invalidateQueries({ queryKey: CATALOG_QUERY_KEY });
     return cart;
   });

@@ -3,6 +3,7 @@ import { getCart } from '../../services/api/cart.service';
 import { findConflictQuote, submitOrder } from '../../services/api/checkout.service';
 import { isRefusal } from '../../services/core/apiError';
 import { submitIdempotently } from '../../services/core/idempotency';
+import { usePreferencesStore } from '../../store/preferences.store';
 import type { OrderInput } from '../../types/checkout';
 import type { Order } from '../../types/orders';
 import { QUOTE_QUERY_KEY } from './useQuoteQuery';
@@ -35,6 +36,7 @@ export function useSubmitOrder(): SubmitOrderMutation {
   return useMutation({
     mutationFn: submitCart,
     onSuccess: ({ order }) => {
+      usePreferencesStore.getState().setLastAddressId(order.addressId);
       invalidateAllButQuote();
       queryClient.setQueryData(getSubmittedOrderKey(order.id), order);
     },
