@@ -55,6 +55,19 @@ test('acceptance 6: Repeat scan', async ({ app, connectApi, database, page }) =>
   expect(await getReceiptState(api, shipment.orderId)).toEqual(RECEIVED_ONCE);
 });
 
+test('receiving takes two taps and the scan from Home', async ({ app, connectApi, database, page }) => {
+  const { buyer, shipment } = await createDelivery(database);
+  const api = await connectApi(buyer);
+  await app.signIn(buyer);
+  await app.setPermission('camera', 'granted');
+
+  await page.getByRole('button', { name: /^Receive order TC-/ }).click();
+  await scanLabel(page, shipment);
+  await page.getByRole('button', { name: 'Confirm 5 units received' }).click();
+
+  await expect.poll(() => getReceiptState(api, shipment.orderId)).toEqual(RECEIVED_ONCE);
+});
+
 test('a label scanned twice offline is confirmed once, after restarts and reconnects', async ({
   app,
   connectApi,
