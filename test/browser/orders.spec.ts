@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Database } from '../../server/src/database/database.js';
 import { createBusiness, createMember } from '../../server/test/factories/accounts.js';
 import { createOrder } from '../../server/test/factories/orders.js';
-import { createOrderOfProducts, createShippedOrder } from '../../server/test/factories/shipments.js';
+import { createCostCentre } from '../../server/test/factories/policies.js';
+import { createShippedOrder } from '../../server/test/factories/shipments.js';
 import { expect, test } from './support/fixtures.js';
 import { waitUntilCached } from './support/receivingSteps.js';
 
@@ -72,9 +73,17 @@ test('cancelling a placed order adds its credit note', async ({ app, database, p
   await expect(page.getByRole('button', { name: /^Credit note CN-.*−\$10\.00/ })).toBeVisible();
 });
 
-test('rebuying a past order takes five taps from Home', async ({ app, connectApi, database, page }) => {
-  const buyer = await createBuyer(database);
-  await createOrderOfProducts(database, buyer);
+test('rebuying a past order takes five taps from Home, with no cost centre to choose again', async ({
+  app,
+  connectApi,
+  database,
+  page,
+}) => {
+  const business = await createBusiness(database);
+  const buyer = await createMember(database, business);
+  await createCostCentre(database, business, { name: 'Operations' });
+  const studio = await createCostCentre(database, business, { name: 'Studio' });
+  await createOrder(database, buyer, { costCentreId: studio.id });
   const api = await connectApi(buyer);
   await app.signIn(buyer);
 
@@ -86,5 +95,5 @@ test('rebuying a past order takes five taps from Home', async ({ app, connectApi
 
   await expect
     .poll(async () => (await (await api.get('/orders')).json()).items)
-    .toMatchObject([{ totalCents: 10_000 }, { totalCents: 10_000 }]);
+    .toMatchObject([{ totalCents: 1000 }, { totalCents: 1000 }]);
 });

@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAddItemsToCart } from '../../hooks/cart/useAddItemsToCart';
 import { useCanBuy } from '../../hooks/cart/useCanBuy';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
+import { useReorder } from '../../hooks/orders/useReorder';
 import { useShareInvoice } from '../../hooks/orders/useShareDocument';
 import { useCanReceive } from '../../hooks/receiving/useCanReceive';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { addOrderToCart } from '../../services/api/order.service';
 import { spacing } from '../../theme/spacing';
 import type { OrderDetail } from '../../types/orders';
 import { countOpenUnits } from '../../utils/shipments';
@@ -31,7 +30,7 @@ export function OrderDetailContent({ detail, onRefresh }: OrderDetailContentProp
   const { order, fulfilment } = detail;
   const isOffline = useIsOffline();
   const [isCancelOpen, setIsCancelOpen] = useState(false);
-  const reorder = useAddItemsToCart(() => addOrderToCart(order.id));
+  const reorder = useReorder(order);
   const [primaryAction, ...secondaryActions] = useOrderActions(detail, reorder);
   const hasActionRow = fulfilment.invoice !== null || order.canCancel;
 
@@ -104,9 +103,10 @@ function useOrderActions(
     });
   }
   if (canBuy && order.status !== 'pending_approval') {
+    const isUnfulfilled = order.status === 'rejected' || order.status === 'cancelled';
     actions.push({
-      label: order.status === 'rejected' ? 'Put back in cart' : 'Reorder',
-      icon: order.status === 'rejected' ? 'cart-plus' : 'refresh',
+      label: isUnfulfilled ? 'Put back in cart' : 'Reorder',
+      icon: isUnfulfilled ? 'cart-plus' : 'refresh',
       isLoading: reorder.isAdding,
       isDisabled: isOffline,
       onPress: reorder.addItems,

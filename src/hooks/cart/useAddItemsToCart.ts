@@ -5,7 +5,7 @@ import { showToast } from '../../store/toast.store';
 import type { AddedItems } from '../../types/orders';
 import { CART_MUTATION_OPTIONS, storeCart } from './useCartMutation';
 
-interface AddItemsToCart {
+export interface AddItemsToCart {
   addItems: () => void;
   isAdding: boolean;
   /** The props of `SkippedItemsSheet`. */

@@ -55,9 +55,9 @@ test("a rejected order shows the approver's note", async () => {
   expect(screen.getByText('Use the storeroom first.')).toBeOnTheScreen();
 });
 
-test('a rejected order goes back in the cart', async () => {
+test.each(['rejected', 'cancelled'] as const)('a %s order goes back in the cart', async status => {
   const { navigationActions } = await renderDetail({
-    order: { status: 'rejected' },
+    order: { status },
     routes: { 'POST /orders/order-1/reorder': { cart: buildCart([]), addedCount: 1, skippedItems: [] } },
   });
 

@@ -12,7 +12,12 @@ import { sessions, sessionTokens } from './auth.tables.js';
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 60;
 
-export async function getSignedInMember(executor: Executor, context: ServerContext, member: Member, business: Business): Promise<SignedInMember> {
+export async function getSignedInMember(
+  executor: Executor,
+  context: ServerContext,
+  member: Member,
+  business: Business,
+): Promise<SignedInMember> {
   const plan = getPlan(business, context.clock.now());
   const accountingConnected = (await findConnection(executor, business.id)) !== undefined;
   return { ...member, business: { ...business, plan, accountingConnected, currency: context.config.CURRENCY } };

@@ -81,6 +81,7 @@ export const orderSchema = z
     addressId: z.string(),
     address: addressSnapshotSchema,
     deliveryPref: deliveryPrefSchema,
+    costCentreId: z.string().nullable(),
     costCentre: z.string().nullable(),
     purchaseOrderNumber: z.string().nullable(),
     subtotalCents: z.int(),
