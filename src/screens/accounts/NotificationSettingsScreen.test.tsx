@@ -12,9 +12,14 @@ function renderWithPermission(status: PermissionStatus) {
   return renderScreen(NotificationSettingsScreen, { device });
 }
 
-test('the permission is requested only on a tap', async () => {
+test('the permission is not requested on arrival', async () => {
   const { device } = await renderWithPermission('undetermined');
+
   expect(await device.permissions.checkPermission('notifications')).toBe('undetermined');
+});
+
+test('granting the permission turns the toggles on', async () => {
+  await renderWithPermission('undetermined');
 
   await pressButton('Turn on notifications');
 

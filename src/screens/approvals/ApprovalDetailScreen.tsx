@@ -13,6 +13,7 @@ import { ScrollContent } from '../../components/shared/ScrollContent';
 import { StickyFooter } from '../../components/shared/StickyFooter';
 import { TextField } from '../../components/shared/TextField';
 import { TopBar } from '../../components/shared/TopBar';
+import { UnsavedChangesGuard } from '../../components/shared/UnsavedChangesGuard';
 import { useApprovalQuery } from '../../hooks/approvals/useApprovals';
 import type { AppScreenProps } from '../../navigation/routes';
 
@@ -50,6 +51,7 @@ export function ApprovalDetailScreen({ navigation, route }: AppScreenProps<'Appr
                 <Button label="See all approvals" variant="secondary" onPress={() => navigation.popTo('Approvals')} />
               )}
             </StickyFooter>
+            <UnsavedChangesGuard hasUnsavedChanges={approval.canDecide && note.trim() !== ''} />
           </>
         )}
       </QueryView>

@@ -15,9 +15,14 @@ function renderScanScreen(cameraStatus: PermissionStatus, routes = {}) {
   return renderScreen(ScanScreen, { device, routes });
 }
 
-test('the camera permission is requested on a tap, not on arrival', async () => {
+test('the camera permission is not requested on arrival', async () => {
   const { device } = await renderScanScreen('undetermined');
+
   expect(device.permissions.getStatus('camera')).toBe('undetermined');
+});
+
+test('granting the camera permission starts the scanner', async () => {
+  const { device } = await renderScanScreen('undetermined');
 
   fireEvent.press(screen.getByRole('button', { name: 'Turn on camera' }));
 
