@@ -40,6 +40,8 @@ const configSchema = databaseConfigSchema.extend({
     .string()
     .regex(/^\d{6,9}$/)
     .default('0400000'),
+  TERMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PRIVACY_URL: z.url({ protocol: /^https?$/ }).optional(),
   APPLE_TEAM_ID: z.string().optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: z.string().optional(),
 });

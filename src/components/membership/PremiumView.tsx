@@ -11,12 +11,14 @@ import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { ScrollContent } from '../shared/ScrollContent';
 import { StickyFooter } from '../shared/StickyFooter';
+import { LegalLinks } from './LegalLinks';
 import { PlanCard } from './PlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 
 const STORE_NAMES = { app_store: 'App Store', google_play: 'Google Play' };
 
-export function PremiumView({ subscription }: Pick<Membership, 'subscription'>): ReactElement {
+export function PremiumView({ membership }: { membership: Membership }): ReactElement {
+  const { subscription } = membership;
   const navigation = useAppNavigation();
   const { business } = useMember();
   return (
@@ -28,6 +30,7 @@ export function PremiumView({ subscription }: Pick<Membership, 'subscription'>):
         />
         {subscription && <SubscriptionDetails {...subscription} />}
         <PremiumBenefits />
+        <LegalLinks membership={membership} />
       </ScrollContent>
       <StickyFooter>
         <Button label="Open the dashboard" icon="chart-bar" onPress={() => navigation.popTo('Dashboard')} />

@@ -8,11 +8,13 @@ import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';
 import { ScrollContent } from '../shared/ScrollContent';
 import { StickyFooter } from '../shared/StickyFooter';
+import { LegalLinks } from './LegalLinks';
 import { PlanCard } from './PlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PurchaseNotice } from './PurchaseNotice';
 
-export function UpgradeView({ subscription }: Pick<Membership, 'subscription'>): ReactElement {
+export function UpgradeView({ membership }: { membership: Membership }): ReactElement {
+  const { subscription } = membership;
   const { business } = useMember();
   const isOffline = useIsOffline();
   const offerQuery = usePremiumOfferQuery();
@@ -39,6 +41,7 @@ export function UpgradeView({ subscription }: Pick<Membership, 'subscription'>):
             store at least 24 hours before a renewal.
           </AppText>
         )}
+        <LegalLinks membership={membership} />
       </ScrollContent>
       <StickyFooter>
         {!offer && !offerQuery.isFetching && !isOffline && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
-import { showToast } from '../../store/toast.store';
+import { StyleSheet, View } from 'react-native';
+import { openWebPage } from '../../services/core/openWebPage';
 import { spacing } from '../../theme/spacing';
 import type { Shipment } from '../../types/orders';
 import { formatDate, formatDateTime } from '../../utils/dates';
@@ -36,10 +36,6 @@ function describeProgress(shipment: Shipment): string {
   }
   const isAwaited = shipment.receipts.length === 0 && countOpenUnits(shipment) > 0;
   return isAwaited ? formatArrival(shipment.estimatedDeliveryDate) : `Shipped ${formatDate(shipment.createdAt)}`;
-}
-
-function openTrackingPage(url: string): void {
-  Linking.openURL(url).catch(() => showToast("The tracking page couldn't be opened.", { tone: 'error' }));
 }
 
 export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactElement {
@@ -95,7 +91,7 @@ export function ShipmentCard({ shipment }: { shipment: Shipment }): ReactElement
           size="medium"
           label={`Track with ${carrier}`}
           trailingIcon="open-in-new"
-          onPress={() => openTrackingPage(trackingUrl)}
+          onPress={() => openWebPage(trackingUrl)}
         />
       )}
     </Card>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildStandardPlanAdmin } from '../../../test/factories/finance';
 import { buildErrorReply, type ApiRoutes } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -67,4 +68,22 @@ test('Manage subscription opens the store', async () => {
   fireEvent.press(await screen.findByText('Manage subscription'));
 
   expect(device.billing.getOpenManagementCount()).toBe(1);
+});
+
+test.each([
+  ['standard', 'Terms of use', 'https://example.com/terms'],
+  ['premium', 'Privacy policy', 'https://example.com/privacy'],
+])('on the %s plan, "%s" opens %s', async (plan, label, expectedUrl) => {
+  const links = { termsUrl: 'https://example.com/terms', privacyUrl: 'https://example.com/privacy' };
+  await renderScreen(MembershipScreen, { routes: { 'GET /membership': { plan, subscription: null, ...links } } });
+
+  fireEvent.press(await screen.findByRole('button', { name: label }));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+test('a legal link without an address is not shown', async () => {
+  await renderUpgrade();
+
+  expect(screen.queryByText('Terms of use')).not.toBeOnTheScreen();
 });

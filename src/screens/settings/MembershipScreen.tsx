@@ -15,8 +15,8 @@ export function MembershipScreen(): ReactElement {
       <TopBar title="Membership" />
       <OfflineBanner />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} rowHeight={200} />}>
-        {({ plan, subscription }) =>
-          plan === 'premium' ? <PremiumView subscription={subscription} /> : <UpgradeView subscription={subscription} />
+        {membership =>
+          membership.plan === 'premium' ? <PremiumView membership={membership} /> : <UpgradeView membership={membership} />
         }
       </QueryView>
     </Screen>

@@ -15,6 +15,8 @@ export const membershipSchema = z
         isAutoRenewing: z.boolean(),
       })
       .nullable(),
+    termsUrl: z.string().nullable(),
+    privacyUrl: z.string().nullable(),
   })
   .meta({ id: 'Membership' });
 

@@ -5,7 +5,7 @@ import { PurchaseRefusedError } from '../../adapters/purchases/purchaseVerifier.
 import type { Role } from '../accounts/accounts.tables.js';
 import { checkDueSubscriptions } from './membership.jobs.js';
 
-const server = setUpTestServer();
+const server = setUpTestServer({ TERMS_URL: 'https://example.com/terms' });
 const { purchaseVerifier } = server.context;
 
 async function createCustomer(roles: Role[] = ['admin']) {
@@ -16,6 +16,7 @@ async function createCustomer(roles: Role[] = ['admin']) {
     token,
     submitPurchase: (purchaseToken = token) =>
       client.post('/membership/purchases').send({ store: 'google_play', purchaseToken }),
+    getMembership: async () => (await client.get('/membership')).body,
     getPlan: async () => (await client.get('/me')).body.business.plan,
   };
 }
@@ -31,6 +32,12 @@ test('grants premium for a verified purchase', async () => {
   const { body } = await customer.submitPurchase();
 
   expect(body).toMatchObject({ plan: 'premium', subscription: { state: 'active', isAutoRenewing: true } });
+});
+
+test('returns the legal links that are configured', async () => {
+  const customer = await createCustomer();
+
+  expect(await customer.getMembership()).toMatchObject({ termsUrl: 'https://example.com/terms', privacyUrl: null });
 });
 
 test('acknowledges a granted purchase with its store', async () => {

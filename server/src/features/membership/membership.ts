@@ -23,14 +23,14 @@ const REFUSALS: Record<PurchaseRefusedError['reason'], { status: number; message
   },
 };
 
-export async function getMembership({ database, business, clock }: MemberContext): Promise<Membership> {
+export async function getMembership({ database, business, clock, config }: MemberContext): Promise<Membership> {
   const [subscription] = await database
     .select()
     .from(subscriptions)
     .where(eq(subscriptions.businessId, business.id))
     .orderBy(sql`${subscriptions.entitledUntil} desc nulls last`, desc(subscriptions.expiresAt))
     .limit(1);
-  return { plan: getPlan(business, clock.now()), subscription: subscription ?? null };
+  return { plan: getPlan(business, clock.now()), subscription: subscription ?? null, termsUrl: config.TERMS_URL ?? null, privacyUrl: config.PRIVACY_URL ?? null };
 }
 
 async function verifyWithStore(context: MemberContext, purchase: StorePurchase): Promise<StoreSubscription> {
