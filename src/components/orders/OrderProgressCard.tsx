@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMember } from '../../hooks/core/useMember';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/spacing';
 import type { Order, OrderDetail } from '../../types/orders';
+import { hasRole } from '../../utils/roles';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { Notice } from '../shared/Notice';
@@ -30,9 +33,13 @@ export function OrderProgressCard({ detail }: { detail: OrderDetail }): ReactEle
 }
 
 function ApprovalNotices({ order }: { order: Order }): ReactElement {
+  const navigation = useAppNavigation();
+  const isAdmin = hasRole(useMember(), 'admin');
   const { status, approvalReasons, approvalNote, approverName, waitingForNames } = order;
   const isPending = status === 'pending_approval';
   const waitingTitle = waitingForNames.length > 0 ? `Waiting for ${waitingForNames.join(' or ')}` : 'No approver yet';
+  const canInviteApprover = isAdmin && isPending && waitingForNames.length === 0;
+  const inviteAction = { label: 'Invite an approver', onPress: () => navigation.navigate('InviteMember', { role: 'approver' }) };
   return (
     <>
       {!!approvalNote && (
@@ -49,6 +56,7 @@ function ApprovalNotices({ order }: { order: Order }): ReactElement {
           icon="shield-alert-outline"
           title={isPending ? waitingTitle : 'Why it needed approval'}
           message={approvalReasons.map(reason => reason.message).join('\n')}
+          action={canInviteApprover ? inviteAction : undefined}
         />
       )}
     </>

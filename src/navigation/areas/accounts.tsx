@@ -12,6 +12,7 @@ import { MenuScreen } from '../../screens/menu/MenuScreen';
 import { InviteMemberScreen } from '../../screens/team/InviteMemberScreen';
 import { TeamMemberScreen } from '../../screens/team/TeamMemberScreen';
 import { TeamScreen } from '../../screens/team/TeamScreen';
+import type { Role } from '../../types/member';
 import { Stack, Tab } from '../navigators';
 
 /** A link that a mail client cut short has no parameters. */
@@ -26,7 +27,7 @@ export type AccountsParamList = {
   Account: undefined;
   Team: undefined;
   TeamMember: { memberId: string };
-  InviteMember: undefined;
+  InviteMember: { role: Role } | undefined;
   BusinessProfile: undefined;
   NotificationSettings: undefined;
 };

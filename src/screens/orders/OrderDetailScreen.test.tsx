@@ -55,6 +55,16 @@ test("a rejected order shows the approver's note", async () => {
   expect(screen.getByText('Use the storeroom first.')).toBeOnTheScreen();
 });
 
+test('an admin can invite an approver for an order that nobody can approve', async () => {
+  const { navigationActions } = await renderDetail({
+    order: { status: 'pending_approval', approvalReasons: [{ code: 'over_limit', message: 'Over the limit' }], waitingForNames: [] },
+  });
+
+  pressButton('Invite an approver');
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'InviteMember', params: { role: 'approver' } } }]);
+});
+
 test.each(['rejected', 'cancelled'] as const)('a %s order goes back in the cart', async status => {
   const { navigationActions } = await renderDetail({
     order: { status },

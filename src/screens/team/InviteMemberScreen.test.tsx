@@ -44,3 +44,9 @@ test('an open invite can be resent from the refusal', async () => {
 
   expect(await screen.findByText(`Invite sent to ${invitedMember.email}`)).toBeOnTheScreen();
 });
+
+test('the role in the route is preselected', async () => {
+  await renderScreen(InviteMemberScreen, { params: { role: 'approver' } });
+
+  expect(screen.getByRole('checkbox', { name: /Approver/ })).toBeChecked();
+});

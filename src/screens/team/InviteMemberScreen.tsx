@@ -10,6 +10,7 @@ import { AccessFields } from '../../components/team/AccessFields';
 import { useGoBackWhenSaved } from '../../hooks/core/useGoBackWhenSaved';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useTeamMutation } from '../../hooks/team/useTeam';
+import type { AppScreenProps } from '../../navigation/routes';
 import { inviteMember, resendInvite } from '../../services/api/team.service';
 import { getErrorMessage, hasErrorCode } from '../../services/core/apiError';
 import { emailSchema, memberAccessSchema } from '../../utils/accountSchemas';
@@ -21,14 +22,14 @@ function getOpenInviteId(error: unknown): string | undefined {
   return hasErrorCode(error, 'already_invited') ? openInviteSchema.parse(error.details).memberId : undefined;
 }
 
-export function InviteMemberScreen(): ReactElement {
+export function InviteMemberScreen({ route }: AppScreenProps<'InviteMember'>): ReactElement {
   const invitation = useTeamMutation(inviteMember);
   const resend = useTeamMutation(resendInvite);
   const invitedMember = invitation.data ?? resend.data;
   useGoBackWhenSaved(invitedMember !== undefined, `Invite sent to ${invitedMember?.email}`);
   const form = useForm<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>({
     resolver: zodResolver(formSchema),
-    defaultValues: { email: '', roles: ['buyer'], approvalLimitCents: '' },
+    defaultValues: { email: '', roles: [route.params?.role ?? 'buyer'], approvalLimitCents: '' },
   });
   const email = useWatch({ control: form.control, name: 'email' });
   const openInviteId = invitation.variables?.email === email.trim() ? getOpenInviteId(invitation.error) : undefined;
