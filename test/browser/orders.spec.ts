@@ -3,7 +3,7 @@ import type { Database } from '../../server/src/database/database.js';
 import { createBusiness, createMember } from '../../server/test/factories/accounts.js';
 import { createOrder } from '../../server/test/factories/orders.js';
 import { createCostCentre } from '../../server/test/factories/policies.js';
-import { createShippedOrder } from '../../server/test/factories/shipments.js';
+import { createShippedOrder, shipOrder } from '../../server/test/factories/shipments.js';
 import { expect, test } from './support/fixtures.js';
 import { waitUntilCached } from './support/receivingSteps.js';
 
@@ -60,6 +60,18 @@ test('a listed order opens after a cold start offline', async ({ app, database, 
   await page.getByRole('button', { name: `Order ${shipment.orderNumber}, Shipped` }).click();
 
   await expect(page.getByText(shipment.trackingCode)).toBeVisible();
+});
+
+test('an order is refetched on return from another screen', async ({ app, database, page }) => {
+  const buyer = await createBuyer(database);
+  const order = await createOrder(database, buyer);
+  await app.signIn(buyer, `/app/orders/${order.id}`);
+  await page.getByRole('button', { name: /^Copy Paper/ }).click();
+  await shipOrder(database, buyer, order.id);
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Scan to mark received' })).toBeVisible();
 });
 
 test('cancelling a placed order adds its credit note', async ({ app, database, page }) => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type FetchQueryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getOrder, getOrderFulfilment } from '../../services/api/order.service';
 import type { OrderDetail } from '../../types/orders';
@@ -16,6 +17,6 @@ export function getOrderDetailOptions(orderId: string): FetchQueryOptions<OrderD
 }
 
 export function useOrderDetailQuery(orderId: string): UseQueryResult<OrderDetail> {
-  // The screen is often opened by a notification about a change.
-  return useQuery({ ...getOrderDetailOptions(orderId), staleTime: 0 });
+  // The screen is often opened by a notification about a change, and the order can change while another screen covers it.
+  return useQuery({ ...getOrderDetailOptions(orderId), staleTime: 0, subscribed: useIsFocused() });
 }
