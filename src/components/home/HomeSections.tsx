@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { useCanBuy } from '../../hooks/cart/useCanBuy';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Home } from '../../types/home';
 import { CategoryTiles } from '../catalog/CategoryTiles';
@@ -14,6 +15,7 @@ import { NearbyOffers } from './NearbyOffers';
 /** Memoized, because Home re-renders when its header collapses. */
 export const HomeSections = memo(function HomeSections({ home }: { home: Home }): ReactElement {
   const navigation = useAppNavigation();
+  const canBuy = useCanBuy();
   return (
     <>
       <AttentionList home={home} />
@@ -36,13 +38,14 @@ export const HomeSections = memo(function HomeSections({ home }: { home: Home })
           <ProductRail products={home.buyAgainProducts} />
         </HomeSection>
       )}
-      {home.recentOrders.length > 0 ? (
+      {home.recentOrders.length > 0 && (
         <HomeSection title="Recent orders" onSeeAll={() => navigation.navigate('Tabs', { screen: 'OrdersTab' })}>
           {home.recentOrders.map(order => (
             <OrderCard key={order.id} order={order} />
           ))}
         </HomeSection>
-      ) : (
+      )}
+      {home.recentOrders.length === 0 && canBuy && (
         <Card>
           <EmptyState
             isCompact

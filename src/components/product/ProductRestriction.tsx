@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useCanBuy } from '../../hooks/cart/useCanBuy';
 import { useCredentialTypesQuery } from '../../hooks/finance/useSubmissions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ProductSummary } from '../../types/catalog';
@@ -7,6 +8,7 @@ import { Notice } from '../shared/Notice';
 /** Why the product cannot be bought, or why buying it needs approval. */
 export function ProductRestriction({ product }: { product: ProductSummary }): ReactElement | null {
   const navigation = useAppNavigation();
+  const canBuy = useCanBuy();
   const { policyStatus, policyReason, requiresCredential, category, categoryId } = product;
   if (policyStatus === 'blocked') {
     return (
@@ -20,6 +22,9 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
   }
   if (!product.isActive) {
     return <Notice tone="neutral" title="No longer sold" message="This product has left the catalogue." />;
+  }
+  if (!canBuy) {
+    return <Notice tone="neutral" title="Only buyers can order" message="Share this with a buyer on your team, or add it to a shared list." />;
   }
   if (requiresCredential && product.isCredentialMissing) {
     return <CredentialNotice type={requiresCredential} />;

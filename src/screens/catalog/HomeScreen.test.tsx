@@ -102,3 +102,11 @@ test("offers to deliver to the nearest address when the cart's is in another reg
   await screen.findByText('Sparkling Water');
   expect(screen.getByRole('button', { name: 'Deliver to Head office' })).toBeOnTheScreen();
 });
+
+test('a member without the buyer role is not prompted to place a first order', async () => {
+  await renderScreen(HomeScreen, { member: buildMember({ roles: ['approver'] }), routes: { 'GET /home': buildHome() } });
+
+  await screen.findByRole('button', { name: 'Cleaning' });
+
+  expect(screen.queryByText('Your first order starts here')).not.toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildCart, buildCartLine } from '../../../test/factories/cart';
 import { buildProduct, buildProductSummary } from '../../../test/factories/catalog';
+import { buildMember } from '../../../test/factories/member';
 import { buildErrorReply } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { CART_QUERY_KEY } from '../../hooks/cart/useCartQuery';
@@ -97,4 +98,16 @@ test("a link to an unknown product shows the server's message", async () => {
   });
 
   expect(await screen.findByText("We can't find that product.")).toBeOnTheScreen();
+});
+
+test('a member without the buyer role is told why they cannot order', async () => {
+  const product = buildProduct();
+
+  await renderScreen(ProductDetailScreen, {
+    params: { productId: product.id },
+    member: buildMember({ roles: ['approver'] }),
+    routes: { [`GET /products/${product.id}`]: product },
+  });
+
+  expect(await screen.findByText('Only buyers can order')).toBeOnTheScreen();
 });
