@@ -3,6 +3,7 @@ import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/core/useMember';
+import { useQueuedScans } from '../../hooks/receiving/useQueuedScans';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { Home } from '../../types/home';
 import { hasRole } from '../../utils/roles';
@@ -24,7 +25,8 @@ function describeArrival({ shipmentStatus, estimatedDeliveryDate }: Home['arrivi
 export function AttentionList({ home }: { home: Home }): ReactElement | null {
   const navigation = useAppNavigation();
   const needsAddress = hasRole(useMember(), 'admin') && home.addresses.length === 0;
-  if (!needsAddress && home.pendingApprovalCount === 0 && home.arrivingOrders.length === 0) {
+  const openScanCount = useQueuedScans().filter(scan => scan.outcome?.kind === 'open').length;
+  if (!needsAddress && openScanCount === 0 && home.pendingApprovalCount === 0 && home.arrivingOrders.length === 0) {
     return null;
   }
   return (
@@ -59,6 +61,23 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
               variant="tinted"
               size="small"
               onPress={() => navigation.navigate('Approvals')}
+            />
+          }
+        />
+      )}
+      {openScanCount > 0 && (
+        <AttentionRow
+          icon="package-variant-closed"
+          iconTone="warning"
+          title={`${formatCount(openScanCount, 'scan')} to confirm`}
+          subtitle="Not counted as received yet"
+          trailing={
+            <Button
+              label="Review"
+              accessibilityLabel="Review scans to confirm"
+              variant="tinted"
+              size="small"
+              onPress={() => navigation.navigate('Tabs', { screen: 'OrdersTab' })}
             />
           }
         />

@@ -7,6 +7,7 @@ import { SAN_FRANCISCO } from '../../../test/fakes/fakeLocationSource';
 import { type ApiRoutes, buildErrorReply } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { HOME_QUERY_KEY } from '../../hooks/home/useHomeQuery';
+import { enqueueScan, saveScanOutcome } from '../../store/scanQueue.store';
 import type { Home } from '../../types/home';
 import { HomeScreen } from './HomeScreen';
 
@@ -109,4 +110,16 @@ test('a member without the buyer role is not prompted to place a first order', a
   await screen.findByRole('button', { name: 'Cleaning' });
 
   expect(screen.queryByText('Your first order starts here')).not.toBeOnTheScreen();
+});
+
+test('a matched offline scan is listed until it is confirmed', async () => {
+  const member = buildMember();
+  await renderHome({}, member);
+
+  act(() => {
+    enqueueScan(member.id, { value: 'label-1', scannedAt: '2027-01-10T08:00:00Z' });
+    saveScanOutcome(member.id, 'label-1', { kind: 'open', title: 'Order TC-1042' });
+  });
+
+  expect(await screen.findByText('1 scan to confirm')).toBeOnTheScreen();
 });
