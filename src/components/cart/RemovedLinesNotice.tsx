@@ -14,7 +14,7 @@ export function RemovedLinesNotice({ notices }: { notices: string[] }): ReactEle
       tone="error"
       icon="cancel"
       title="Your cart changed"
-      message={notices.join('\n')}
+      message={notices.join('\n\n')}
       onDismiss={() => dismissNotices.mutate(undefined, { onError: showErrorToast })}
     />
   );
