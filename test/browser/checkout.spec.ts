@@ -22,6 +22,16 @@ async function createBuyerWithCart(database: Database) {
   return { business, buyer, paper };
 }
 
+async function submitShopAddress(page: Page) {
+  await page.getByLabel('Name', { exact: true }).fill('Shop');
+  await page.getByLabel('Street address').fill('1 Palm Street');
+  await page.getByLabel('City').fill('Miami');
+  await page.getByLabel('Postal code').fill('33101');
+  await page.getByRole('button', { name: /^State or region/ }).click();
+  await page.getByRole('radio', { name: 'Florida' }).click();
+  await page.getByRole('button', { name: 'Save address' }).click();
+}
+
 function getTaxRow(page: Page) {
   return page.getByText(/^Tax \(/).locator('..');
 }
@@ -133,13 +143,7 @@ test('a new owner adds their first address from checkout', async ({ page, app, d
   await page.getByRole('button', { name: /^Go to checkout/ }).click();
   await page.getByRole('button', { name: 'Add an address' }).click();
 
-  await page.getByLabel('Name', { exact: true }).fill('Shop');
-  await page.getByLabel('Street address').fill('1 Palm Street');
-  await page.getByLabel('City').fill('Miami');
-  await page.getByLabel('Postal code').fill('33101');
-  await page.getByRole('button', { name: /^State or region/ }).click();
-  await page.getByRole('radio', { name: 'Florida' }).click();
-  await page.getByRole('button', { name: 'Save address' }).click();
+  await submitShopAddress(page);
 
   await expect(page.getByRole('button', { name: 'Place order, $10.60' })).toBeEnabled();
 });
@@ -158,4 +162,18 @@ test("the last order's address is listed first after a restart", async ({ page, 
   await page.getByRole('button', { name: /Deliver to/ }).click();
 
   await expect(page.getByRole('radio').first()).toContainText(/Used for your last order.*Warehouse/);
+});
+
+test('an address added from Deliver to becomes the delivery address', async ({ page, app, database }) => {
+  const { business, paper } = await createBuyerWithCart(database);
+  const admin = await createMember(database, business, { roles: ['buyer', 'admin'] });
+  await addToCart(database, admin, paper.id, 1);
+  await app.signIn(admin, '/app/cart');
+  await openCheckout(page);
+  await page.getByRole('button', { name: 'Change address' }).click();
+  await page.getByRole('button', { name: 'Add an address' }).click();
+
+  await submitShopAddress(page);
+
+  await expect(page.getByText('Shop, 1 Palm Street')).toBeVisible();
 });

@@ -93,7 +93,7 @@ function AddressOptions({ addresses, onDone }: { addresses: Address[]; onDone: (
           icon="plus"
           variant="secondary"
           isDisabled={isOffline}
-          onPress={() => navigation.navigate('AddressForm')}
+          onPress={() => navigation.navigate('AddressForm', { isForCart: true })}
         />
       )}
     </>

@@ -19,5 +19,11 @@ export function LegalLinks({ membership }: { membership: Membership }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xxl, paddingVertical: spacing.md },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.xxl,
+    paddingVertical: spacing.md,
+  },
 });

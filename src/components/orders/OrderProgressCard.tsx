@@ -39,7 +39,10 @@ function ApprovalNotices({ order }: { order: Order }): ReactElement {
   const isPending = status === 'pending_approval';
   const waitingTitle = waitingForNames.length > 0 ? `Waiting for ${waitingForNames.join(' or ')}` : 'No approver yet';
   const canInviteApprover = isAdmin && isPending && waitingForNames.length === 0;
-  const inviteAction = { label: 'Invite an approver', onPress: () => navigation.navigate('InviteMember', { role: 'approver' }) };
+  const inviteAction = {
+    label: 'Invite an approver',
+    onPress: () => navigation.navigate('InviteMember', { role: 'approver' }),
+  };
   return (
     <>
       {!!approvalNote && (

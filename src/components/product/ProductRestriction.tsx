@@ -24,7 +24,13 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
     return <Notice tone="neutral" title="No longer sold" message="This product has left the catalogue." />;
   }
   if (!canBuy) {
-    return <Notice tone="neutral" title="Only buyers can order" message="Share this with a buyer on your team, or add it to a shared list." />;
+    return (
+      <Notice
+        tone="neutral"
+        title="Only buyers can order"
+        message="Share this with a buyer on your team, or add it to a shared list."
+      />
+    );
   }
   if (requiresCredential && product.isCredentialMissing) {
     return <CredentialNotice type={requiresCredential} />;

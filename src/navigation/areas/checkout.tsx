@@ -12,7 +12,7 @@ export type CheckoutParamList = {
   Checkout: undefined;
   Confirmation: { orderId: string };
   Addresses: undefined;
-  AddressForm: { addressId?: string } | undefined;
+  AddressForm: { addressId?: string; isForCart?: boolean } | undefined;
 };
 
 export const CHECKOUT_LINK_PATHS: PathConfigMap<CheckoutParamList> = {

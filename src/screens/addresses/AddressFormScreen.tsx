@@ -14,14 +14,14 @@ import { radii, sizes, spacing } from '../../theme/spacing';
 const SKELETON_FIELD_COUNT = 5;
 
 export function AddressFormScreen({ route }: AppScreenProps<'AddressForm'>): ReactElement {
-  const addressId = route.params?.addressId;
+  const { addressId, isForCart = false } = route.params ?? {};
   const title = addressId ? 'Edit address' : 'New address';
   const regionsQuery = useRegionsQuery();
   const addressesQuery = useAddressesQuery();
   const address = addressesQuery.data?.find(({ id }) => id === addressId);
 
   if (regionsQuery.data && (address || !addressId)) {
-    return <AddressForm title={title} address={address} regions={regionsQuery.data} />;
+    return <AddressForm title={title} address={address} regions={regionsQuery.data} isForCart={isForCart} />;
   }
   return (
     <Screen>

@@ -105,7 +105,10 @@ test("offers to deliver to the nearest address when the cart's is in another reg
 });
 
 test('a member without the buyer role is not prompted to place a first order', async () => {
-  await renderScreen(HomeScreen, { member: buildMember({ roles: ['approver'] }), routes: { 'GET /home': buildHome() } });
+  await renderScreen(HomeScreen, {
+    member: buildMember({ roles: ['approver'] }),
+    routes: { 'GET /home': buildHome() },
+  });
 
   await screen.findByRole('button', { name: 'Cleaning' });
 

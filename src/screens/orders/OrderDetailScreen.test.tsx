@@ -57,7 +57,11 @@ test("a rejected order shows the approver's note", async () => {
 
 test('an admin can invite an approver for an order that nobody can approve', async () => {
   const { navigationActions } = await renderDetail({
-    order: { status: 'pending_approval', approvalReasons: [{ code: 'over_limit', message: 'Over the limit' }], waitingForNames: [] },
+    order: {
+      status: 'pending_approval',
+      approvalReasons: [{ code: 'over_limit', message: 'Over the limit' }],
+      waitingForNames: [],
+    },
   });
 
   pressButton('Invite an approver');

@@ -16,7 +16,11 @@ export function MembershipScreen(): ReactElement {
       <OfflineBanner />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} rowHeight={200} />}>
         {membership =>
-          membership.plan === 'premium' ? <PremiumView membership={membership} /> : <UpgradeView membership={membership} />
+          membership.plan === 'premium' ? (
+            <PremiumView membership={membership} />
+          ) : (
+            <UpgradeView membership={membership} />
+          )
         }
       </QueryView>
     </Screen>

@@ -30,7 +30,12 @@ export async function getMembership({ database, business, clock, config }: Membe
     .where(eq(subscriptions.businessId, business.id))
     .orderBy(sql`${subscriptions.entitledUntil} desc nulls last`, desc(subscriptions.expiresAt))
     .limit(1);
-  return { plan: getPlan(business, clock.now()), subscription: subscription ?? null, termsUrl: config.TERMS_URL ?? null, privacyUrl: config.PRIVACY_URL ?? null };
+  return {
+    plan: getPlan(business, clock.now()),
+    subscription: subscription ?? null,
+    termsUrl: config.TERMS_URL ?? null,
+    privacyUrl: config.PRIVACY_URL ?? null,
+  };
 }
 
 async function verifyWithStore(context: MemberContext, purchase: StorePurchase): Promise<StoreSubscription> {
