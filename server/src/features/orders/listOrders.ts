@@ -1,9 +1,10 @@
-import { and, desc, eq, inArray, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 import type { MemberContext } from '../../context.js';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.js';
+import type { Member } from '../accounts/accounts.tables.js';
 import { formatOrderNumber } from './formatOrderNumber.js';
-import { matchVisibleOrders } from './orderAccess.js';
+import { listVisibilityScopes } from './orderAccess.js';
 import type { OrderListQuery, OrderSummary } from './orders.schemas.js';
 import { orderLines, orders } from './orders.tables.js';
 
@@ -38,11 +39,10 @@ export function createOrderPage<Row extends { sequenceNumber: number }>(
 }
 
 function matchFilters(
-  { status, from, to, categoryId, buyerId, costCentreId }: OrderListQuery,
+  { from, to, categoryId, buyerId, costCentreId }: OrderListQuery,
   timeZone: string,
 ): SQL | undefined {
   const conditions: SQL[] = [];
-  if (status) conditions.push(inArray(orders.status, status));
   if (from) conditions.push(sql`${orders.placedAt} >= ${from}::timestamp at time zone ${timeZone}`);
   if (to) conditions.push(sql`${orders.placedAt} < (${to}::date + 1)::timestamp at time zone ${timeZone}`);
   if (buyerId) conditions.push(eq(orders.buyerId, buyerId));
@@ -57,17 +57,52 @@ function matchFilters(
   return and(...conditions);
 }
 
+/** Splits the member's orders into parts that one index each returns in order. No index does that for an OR. */
+function listParts(member: Member, { status: statuses }: OrderListQuery): SQL[] {
+  const scopes = listVisibilityScopes(member);
+  if (!statuses) return scopes;
+  const statusConditions = member.roles.includes('admin')
+    ? [...new Set(statuses)].map(status => eq(orders.status, status))
+    : [inArray(orders.status, statuses)];
+  return scopes.flatMap(scope => statusConditions.map(hasStatus => sql`${scope} and ${hasStatus}`));
+}
+
+/** A period is listed by `placedAt`, so that its index finds an old period without passing the later orders. */
+function getOrdering(businessId: string, query: OrderListQuery): { orderBy: SQL[]; isAfterCursor: SQL | undefined } {
+  if (!query.from && !query.to) {
+    return { orderBy: [desc(orders.sequenceNumber)], isAfterCursor: matchOrdersAfterCursor(query.cursor) };
+  }
+  const lastSequenceNumber = decodeCursor(query.cursor, z.int32());
+  const lastKey = sql`select placed_at, sequence_number from ${orders} as last_order
+    where last_order.business_id = ${businessId} and last_order.sequence_number = ${lastSequenceNumber}`;
+  return {
+    orderBy: [desc(orders.placedAt), desc(orders.sequenceNumber)],
+    isAfterCursor:
+      lastSequenceNumber === undefined ? undefined : sql`(${orders.placedAt}, ${orders.sequenceNumber}) < (${lastKey})`,
+  };
+}
+
 export async function listOrders(
   { database, member, business }: MemberContext,
   query: OrderListQuery,
 ): Promise<Page<OrderSummary>> {
+  const { orderBy, isAfterCursor } = getOrdering(business.id, query);
+  const rowLimit = query.limit + 1;
+  const parts = listParts(member, query).map(part => and(part, matchFilters(query, business.timeZone), isAfterCursor));
+  const selectFirstIds = (part: SQL | undefined): SQLWrapper =>
+    database
+      .select({ id: orders.id })
+      .from(orders)
+      .where(part)
+      .orderBy(...orderBy)
+      .limit(rowLimit);
   const rows = await database
     .select(orderSummaryColumns)
     .from(orders)
     .where(
-      and(matchVisibleOrders(member), matchFilters(query, business.timeZone), matchOrdersAfterCursor(query.cursor)),
+      parts.length === 1 ? parts[0] : sql`${orders.id} in (${sql.join(parts.map(selectFirstIds), sql` union all `)})`,
     )
-    .orderBy(desc(orders.sequenceNumber))
-    .limit(query.limit + 1);
+    .orderBy(...orderBy)
+    .limit(rowLimit);
   return createOrderPage(rows, query.limit);
 }

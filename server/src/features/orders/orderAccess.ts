@@ -1,4 +1,4 @@
-import { eq, or, sql, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Member } from '../accounts/accounts.tables.js';
 import { orders, type Order } from './orders.tables.js';
 import { canTransition } from './transitionOrder.js';
@@ -8,11 +8,16 @@ export function matchRoutedOrders(member: Member): SQL {
 }
 
 /** Buyers see their own orders, approvers also those routed to them, and admins all of the business's. */
-export function matchVisibleOrders(member: Member): SQL {
+export function listVisibilityScopes(member: Member): SQL[] {
   const isInBusiness = eq(orders.businessId, member.businessId);
-  if (member.roles.includes('admin')) return isInBusiness;
-  const isRouted = member.roles.includes('approver') ? matchRoutedOrders(member) : undefined;
-  return sql`${isInBusiness} and ${or(eq(orders.buyerId, member.id), isRouted)}`;
+  if (member.roles.includes('admin')) return [isInBusiness];
+  const scopes = [eq(orders.buyerId, member.id)];
+  if (member.roles.includes('approver')) scopes.push(matchRoutedOrders(member));
+  return scopes.map(scope => sql`(${isInBusiness} and ${scope})`);
+}
+
+export function matchVisibleOrders(member: Member): SQL {
+  return sql`(${sql.join(listVisibilityScopes(member), sql` or `)})`;
 }
 
 export function isOrderOwner(member: Member, order: Order): boolean {

@@ -123,9 +123,11 @@ export const orders = pgTable(
     index('orders_open_index')
       .on(table.sequenceNumber)
       .where(sql`${table.status} in ('placed', 'shipped', 'partially_received')`),
-    index()
-      .on(table.costCentreId, table.placedAt)
-      .where(sql`${table.costCentreId} is not null`),
+    index().on(table.businessId, table.costCentreId, table.placedAt),
+    // The first index serves an approver with many orders, and the second one with few.
+    index('orders_routed_index')
+      .on(table.businessId, table.sequenceNumber)
+      .where(sql`${table.routedApproverIds} is not null`),
     index()
       .using('gin', table.routedApproverIds)
       .where(sql`${table.routedApproverIds} is not null`),

@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { createMember } from '../../../test/factories/accounts.js';
@@ -61,6 +62,27 @@ test("filters by date in the business's time zone", async () => {
   await createOrder(database, shopper.member, { clock: server.clock });
 
   expect(await listOrderIds(shopper.client, { from: '2027-03-01', to: '2027-03-31' })).toEqual([marchOrder.id]);
+});
+
+test('pages a period by the time at which the orders were placed', async () => {
+  const { approverClient, order: approvedOrder, shopper } = await createPendingOrder(server);
+  const directOrder = await createOrder(database, shopper.member);
+  server.clock.setTime(addHours(new Date(), 1));
+  await approverClient.post(`/orders/${approvedOrder.id}/approve`).expect(200);
+  const query = { from: '2020-01-01', limit: 1 };
+
+  const firstPage = (await shopper.client.get('/orders').query(query)).body;
+
+  expect(firstPage.items.map(order => order.id)).toEqual([approvedOrder.id]);
+  expect(await listOrderIds(shopper.client, { ...query, cursor: firstPage.nextCursor })).toEqual([directOrder.id]);
+});
+
+test("lists an approver's own and routed orders together, newest first", async () => {
+  const { business, member, client } = await createShopper(server, { roles: ['buyer', 'approver'] });
+  const routedOrder = await createOrder(database, await createMember(database, business, { approvalLimitCents: 0 }));
+  const ownOrder = await createOrder(database, member);
+
+  expect(await listOrderIds(client)).toEqual([ownOrder.id, routedOrder.id]);
 });
 
 test('refunds a cancelled placed order and returns its stock', async () => {
