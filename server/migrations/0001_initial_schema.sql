@@ -20,6 +20,12 @@ CREATE TABLE "accounting_syncs" (
 	"last_error" text
 );
 --> statement-breakpoint
+CREATE TABLE "accounting_totals" (
+	"business_id" uuid PRIMARY KEY NOT NULL,
+	"synced_count" integer NOT NULL,
+	"last_synced_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "businesses" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -576,6 +582,7 @@ CREATE TABLE "rate_limits" (
 --> statement-breakpoint
 ALTER TABLE "accounting_connections" ADD CONSTRAINT "accounting_connections_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounting_syncs" ADD CONSTRAINT "accounting_syncs_order_id_fk" FOREIGN KEY ("business_id","order_id") REFERENCES "public"."orders"("business_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounting_totals" ADD CONSTRAINT "accounting_totals_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_business_id_businesses_id_fk" FOREIGN KEY ("business_id") REFERENCES "public"."businesses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -679,7 +686,8 @@ CREATE INDEX "orders_business_id_placed_at_index" ON "orders" USING btree ("busi
 CREATE INDEX "orders_buyer_id_sequence_number_index" ON "orders" USING btree ("buyer_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_pending_index" ON "orders" USING btree ("expires_at") WHERE "orders"."status" = 'pending_approval';--> statement-breakpoint
 CREATE INDEX "orders_open_index" ON "orders" USING btree ("sequence_number") WHERE "orders"."status" in ('placed', 'shipped', 'partially_received');--> statement-breakpoint
-CREATE INDEX "orders_cost_centre_id_placed_at_index" ON "orders" USING btree ("cost_centre_id","placed_at") WHERE "orders"."cost_centre_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_business_id_cost_centre_id_placed_at_index" ON "orders" USING btree ("business_id","cost_centre_id","placed_at");--> statement-breakpoint
+CREATE INDEX "orders_routed_index" ON "orders" USING btree ("business_id","sequence_number") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_business_id_id_index" ON "ledger_entries" USING btree ("business_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_business_id_payment_ref_kind_index" ON "ledger_entries" USING btree ("business_id","payment_ref","kind") WHERE "ledger_entries"."kind" <> 'refund';--> statement-breakpoint

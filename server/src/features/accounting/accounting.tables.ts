@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createTimeColumn } from '../../database/columns.js';
 import { createTenantForeignKey } from '../../database/createTenantForeignKey.js';
@@ -43,6 +43,18 @@ export const accountingSyncs = pgTable(
       .where(sql`${table.status} = 'pending'`),
   ],
 );
+
+/** Names the statuses, because an index cannot skip the synced rows for `<>`. */
+export const isUnsynced = inArray(accountingSyncs.status, ['pending', 'failed']);
+
+/** The number of synced events, which would otherwise be counted over the business's whole history. */
+export const accountingTotals = pgTable('accounting_totals', {
+  businessId: uuid()
+    .primaryKey()
+    .references(() => businesses.id),
+  syncedCount: integer().notNull(),
+  lastSyncedAt: createTimeColumn().notNull(),
+});
 
 export type AccountingConnection = typeof accountingConnections.$inferSelect;
 export type AccountingSync = typeof accountingSyncs.$inferSelect;

@@ -1,11 +1,11 @@
 import { addHours, addMinutes } from 'date-fns';
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction } from '../../database/database.js';
 import { lockBusiness } from '../accounts/businesses.js';
 import { notifyAdmins } from '../notifications/notifyAdmins.js';
 import { orders } from '../orders/orders.tables.js';
-import { accountingSyncs, type AccountingSync } from './accounting.tables.js';
+import { accountingSyncs, accountingTotals, isUnsynced, type AccountingSync } from './accounting.tables.js';
 import { buildEvent } from './buildEvent.js';
 import { findConnection } from './getAccountingStatus.js';
 import { getDeliveryError, sendEvent } from './sendEvent.js';
@@ -53,10 +53,19 @@ function recordSuccess({ database, clock }: ServerContext, sync: AccountingSync)
   return runTransaction(database, async transaction => {
     await lockBusiness(transaction, sync.businessId);
     // An upsert, because disconnecting during the attempt deletes the row.
-    await transaction
+    const { rowCount } = await transaction
       .insert(accountingSyncs)
       .values({ ...sync, ...outcome })
-      .onConflictDoUpdate({ target: accountingSyncs.id, set: outcome });
+      .onConflictDoUpdate({ target: accountingSyncs.id, set: outcome, setWhere: isUnsynced });
+    // Another worker took over the expired lease and has recorded the event.
+    if (rowCount === 0) return;
+    await transaction
+      .insert(accountingTotals)
+      .values({ businessId: sync.businessId, syncedCount: 1, lastSyncedAt: outcome.lastAttemptAt })
+      .onConflictDoUpdate({
+        target: accountingTotals.businessId,
+        set: { syncedCount: sql`${accountingTotals.syncedCount} + 1`, lastSyncedAt: outcome.lastAttemptAt },
+      });
     if (sync.eventType === 'order.placed') {
       await transaction.update(orders).set({ syncedToAccounting: true }).where(eq(orders.id, sync.orderId));
     }

@@ -1,11 +1,17 @@
-import { and, count, desc, eq, inArray, isNotNull, max } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Executor } from '../../database/database.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { formatOrderNumber } from '../orders/formatOrderNumber.js';
 import { orders } from '../orders/orders.tables.js';
 import type { AccountingStatus } from './accounting.schemas.js';
-import { accountingConnections, accountingSyncs, type AccountingConnection } from './accounting.tables.js';
+import {
+  accountingConnections,
+  accountingSyncs,
+  accountingTotals,
+  isUnsynced,
+  type AccountingConnection,
+} from './accounting.tables.js';
 
 const MAX_PROBLEM_COUNT = 10;
 
@@ -25,13 +31,7 @@ async function listProblems(executor: Executor, businessId: string): Promise<Acc
     .select({ sync: accountingSyncs, sequenceNumber: orders.sequenceNumber })
     .from(accountingSyncs)
     .innerJoin(orders, eq(orders.id, accountingSyncs.orderId))
-    .where(
-      and(
-        eq(accountingSyncs.businessId, businessId),
-        inArray(accountingSyncs.status, ['failed', 'pending']),
-        isNotNull(accountingSyncs.lastError),
-      ),
-    )
+    .where(and(eq(accountingSyncs.businessId, businessId), isUnsynced, isNotNull(accountingSyncs.lastError)))
     .orderBy(accountingSyncs.status, desc(accountingSyncs.lastAttemptAt))
     .limit(MAX_PROBLEM_COUNT);
   return rows.map(row => ({ ...row.sync, orderNumber: formatOrderNumber(row.sequenceNumber) }));
@@ -39,18 +39,19 @@ async function listProblems(executor: Executor, businessId: string): Promise<Acc
 
 export async function getAccountingStatus({ database, business }: MemberContext): Promise<AccountingStatus> {
   const connection = await findConnection(database, business.id);
+  const [totals] = await database.select().from(accountingTotals).where(eq(accountingTotals.businessId, business.id));
   const summaries = await database
-    .select({ status: accountingSyncs.status, eventCount: count(), lastAttemptAt: max(accountingSyncs.lastAttemptAt) })
+    .select({ status: accountingSyncs.status, eventCount: count() })
     .from(accountingSyncs)
-    .where(eq(accountingSyncs.businessId, business.id))
+    .where(and(eq(accountingSyncs.businessId, business.id), isUnsynced))
     .groupBy(accountingSyncs.status);
   const summariesByStatus = new Map(summaries.map(summary => [summary.status, summary]));
   return {
     connection: connection ? { ...connection, startDate: getLocalDate(connection.startsAt, business.timeZone) } : null,
-    syncedCount: summariesByStatus.get('synced')?.eventCount ?? 0,
+    syncedCount: totals?.syncedCount ?? 0,
     pendingCount: summariesByStatus.get('pending')?.eventCount ?? 0,
     failedCount: summariesByStatus.get('failed')?.eventCount ?? 0,
-    lastSyncedAt: summariesByStatus.get('synced')?.lastAttemptAt ?? null,
+    lastSyncedAt: totals?.lastSyncedAt ?? null,
     problems: await listProblems(database, business.id),
   };
 }

@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { DeliveryResult } from '../../adapters/accounting/accountingConnector.js';
 import type { MemberContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';
@@ -12,7 +12,7 @@ import { orders } from '../orders/orders.tables.js';
 import { getDayStart } from '../spend/period.js';
 import { deliverAccountingEvents } from './accounting.jobs.js';
 import type { AccountingStatus, ConnectionBody, ConnectionTest } from './accounting.schemas.js';
-import { accountingConnections, accountingSyncs, type AccountingConnection } from './accounting.tables.js';
+import { accountingConnections, accountingSyncs, isUnsynced, type AccountingConnection } from './accounting.tables.js';
 import { findConnection, getAccountingStatus } from './getAccountingStatus.js';
 import { FAILURE_MESSAGES, getDeliveryError, sendEvent } from './sendEvent.js';
 
@@ -30,9 +30,7 @@ async function sendTestEvent(
 }
 
 async function deleteUnsyncedEvents(transaction: Transaction, businessId: string): Promise<void> {
-  await transaction
-    .delete(accountingSyncs)
-    .where(and(eq(accountingSyncs.businessId, businessId), ne(accountingSyncs.status, 'synced')));
+  await transaction.delete(accountingSyncs).where(and(eq(accountingSyncs.businessId, businessId), isUnsynced));
 }
 
 /** Synced events still have their rows, so the conflict clause skips them. */
@@ -96,7 +94,7 @@ export async function retrySyncs(context: MemberContext): Promise<AccountingStat
     await transaction
       .update(accountingSyncs)
       .set({ status: 'pending', lastError: null, nextAttemptAt: accountingSyncs.occurredAt })
-      .where(and(eq(accountingSyncs.businessId, businessId), isNotNull(accountingSyncs.lastError)));
+      .where(and(eq(accountingSyncs.businessId, businessId), isUnsynced, isNotNull(accountingSyncs.lastError)));
     await enqueueJob(transaction, deliverAccountingEvents, { businessId });
   });
   return getAccountingStatus(context);
