@@ -1,9 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { addMonths, format, startOfMonth } from 'date-fns';
+import { endOfMonth, format, startOfMonth } from 'date-fns';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { definePreparedQuery, type Executor } from '../../database/database.js';
 import { orders } from '../orders/orders.tables.js';
+import { sumCents } from '../spend/getSpendTotal.js';
+import { dailySpend } from '../spend/spend.tables.js';
 import type { CostCentreView } from './costCentres.schemas.js';
 import { costCentres, type CostCentre } from './costCentres.tables.js';
 
@@ -22,6 +24,25 @@ export function listActiveCostCentres(executor: Executor, businessId: string): P
   return getCostCentresQuery(executor).execute({ businessId });
 }
 
+/** Placed spend comes from the daily totals, so that the cost does not grow with the month's orders. */
+const getCommittedQuery = definePreparedQuery(executor => {
+  const businessId = sql.placeholder('businessId');
+  return executor
+    .select({ id: sql<string>`id`, cents: sumCents(sql`cents`) })
+    .from(
+      sql`(
+        select key_id as id, total_cents as cents from ${dailySpend}
+        where business_id = ${businessId} and dimension = 'cost_centre'
+          and date between ${sql.placeholder('from')} and ${sql.placeholder('to')}
+        union all
+        select cost_centre_id, total_cents from ${orders} where business_id = ${businessId} and status = 'pending_approval'
+      ) as amounts`,
+    )
+    .where(sql`id = any(${sql.placeholder('costCentreIds')})`)
+    .groupBy(sql`id`)
+    .prepare('sum_committed_spend');
+});
+
 /** Adds the state of the current month's budget to each cost centre that has one. */
 export async function addBudgets(
   executor: Executor,
@@ -32,18 +53,12 @@ export async function addBudgets(
   if (budgetedIds.length === 0) return centres.map(centre => ({ ...centre, budget: null }));
 
   const monthStart = startOfMonth(new TZDate(clock.now(), business.timeZone));
-  const totals = await executor
-    .select({
-      id: orders.costCentreId,
-      cents: sql`sum(${orders.totalCents} - ${orders.refundedCents})`.mapWith(Number),
-    })
-    .from(orders)
-    .where(
-      sql`${orders.businessId} = ${business.id} and ${orders.costCentreId} in ${budgetedIds}
-        and (${orders.status} = 'pending_approval'
-          or (${orders.placedAt} >= ${new Date(monthStart)} and ${orders.placedAt} < ${new Date(addMonths(monthStart, 1))}))`,
-    )
-    .groupBy(orders.costCentreId);
+  const totals = await getCommittedQuery(executor).execute({
+    businessId: business.id,
+    costCentreIds: budgetedIds,
+    from: format(monthStart, 'yyyy-MM-dd'),
+    to: format(endOfMonth(monthStart), 'yyyy-MM-dd'),
+  });
 
   const month = format(monthStart, 'MMMM');
   return centres.map(centre => {
