@@ -8,13 +8,17 @@ import { categories, products, type Product } from './catalog.tables.js';
 import { refreshCategories } from './categories.js';
 import { lockCatalog } from './lockCatalog.js';
 
-/** Brings search and the product's category up to date with `product`. The caller holds `lockCatalog`. */
-export async function publishProduct(transaction: Transaction, product: Product): Promise<void> {
+async function indexProduct(transaction: Transaction, product: Product): Promise<void> {
   const category = getOnlyRow(await transaction.select().from(categories).where(eq(categories.id, product.categoryId)));
   const vocabularyChanges: Vocabulary = new Map();
   await indexProducts(transaction, [{ ...product, categoryName: category.name }], vocabularyChanges);
   await finishIndexing(transaction, vocabularyChanges);
-  await refreshCategories(transaction, category.id);
+}
+
+/** Brings search and the product's category up to date with `product`. The caller holds `lockCatalog`. */
+export async function publishProduct(transaction: Transaction, product: Product): Promise<void> {
+  await indexProduct(transaction, product);
+  await refreshCategories(transaction, product.categoryId);
 }
 
 async function assertGtinIsUnique(transaction: Transaction, { id, gtin }: Product): Promise<void> {
@@ -39,8 +43,11 @@ export function updateProduct(database: Database, sku: string, changes: ProductC
       'product',
     );
     if (changes.isActive) await assertGtinIsUnique(transaction, product);
-    if (changes.basePriceCents !== undefined || changes.isActive !== undefined) {
+    // Recounting a category reads all of its products, so a change of price leaves that out.
+    if (changes.isActive !== undefined) {
       await publishProduct(transaction, product);
+    } else if (changes.basePriceCents !== undefined) {
+      await indexProduct(transaction, product);
     }
     return product;
   });

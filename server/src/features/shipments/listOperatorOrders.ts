@@ -58,7 +58,8 @@ function buildStageFilter(executor: Executor, stage: OperatorOrderQuery['stage']
     .from(receipts)
     .innerJoin(receiptLines, eq(receiptLines.receiptId, receipts.id))
     .where(and(eq(receipts.shipmentId, shipments.id), eq(receiptLines.orderLineId, shipmentLines.orderLineId)));
-  return exists(
+  // As a value, the test stays a filter on the index of open orders, which is read only until the page is full.
+  const hasOpenPackage = exists(
     executor
       .select({ id: shipments.id })
       .from(shipments)
@@ -71,4 +72,5 @@ function buildStageFilter(executor: Executor, stage: OperatorOrderQuery['stage']
         ),
       ),
   );
+  return sql`(select ${hasOpenPackage})`;
 }
