@@ -40,6 +40,7 @@ function listMalformedRequests(operation: Operation, request: HttpRequest): Reco
       'oversized body': { body: JSON.stringify({ text: 'x'.repeat(200_000) }) },
       'deeply nested body': { body: '['.repeat(40_000) + ']'.repeat(40_000) },
       'not gzip': replaceHeader('content-encoding', 'gzip'),
+      'form body': replaceHeader('content-type', 'application/x-www-form-urlencoded'),
     }),
   };
 }
