@@ -3,6 +3,8 @@ import { App } from '../../App';
 import { createBrowserDevice } from '../fakes/browser/browserDevice';
 import { exposePreviewBridge } from '../panel/previewBridge';
 import { PreviewPage } from '../panel/PreviewPage';
+import { simulateFontScale } from './fontScale';
+import { listSmallTouchTargets } from './touchTargets';
 
 const MAX_PHONE_WIDTH = 480;
 
@@ -17,6 +19,10 @@ if (window.innerWidth > MAX_PHONE_WIDTH) {
 } else {
   const device = createBrowserDevice();
   exposePreviewBridge(device);
+  window.listSmallTouchTargets = listSmallTouchTargets;
+  if (window.simulatedFontScale) {
+    simulateFontScale(window.simulatedFontScale);
+  }
   // The Vite server proxies /api, so the API needs no CORS rule.
   root.render(<App apiBaseUrl={`${window.location.origin}/api`} device={device} />);
 }
