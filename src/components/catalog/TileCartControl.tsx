@@ -10,7 +10,7 @@ import { Button } from '../shared/Button';
 import { Icon } from '../shared/Icon';
 import { QuantityStepper } from '../shared/QuantityStepper';
 
-const CONTROL_HEIGHT = 38;
+const CONTROL_HEIGHT = 40;
 const UNAVAILABLE_STATES = {
   blocked: { icon: 'cancel', label: "Can't be added" },
   discontinued: { icon: 'archive-off-outline', label: 'Discontinued' },
@@ -62,13 +62,14 @@ export function TileCartControl({ product, quantity, onChangeQuantity }: TileCar
       value={quantity}
       onChange={onChangeQuantity}
       isRemovable
-      style={styles.control}
+      style={styles.stepper}
     />
   );
 }
 
 const styles = StyleSheet.create({
   control: { width: '100%', height: CONTROL_HEIGHT, borderRadius: radii.control },
+  stepper: { width: '100%' },
   unavailable: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { Icon } from '../shared/Icon';
 
 const ENTRANCE_SPRING = { ...motion.layoutSpring, damping: 11 };
 
-export function ConfirmationTick({ tone }: { tone: 'success' | 'brand' }): ReactElement {
+export function ConfirmationTick({ tone }: { tone: 'success' | 'info' }): ReactElement {
   const { haptics } = useDevice();
   const scale = useSharedValue(0.3);
   const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

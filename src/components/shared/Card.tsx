@@ -5,6 +5,8 @@ import { shadows } from '../../theme/shadows';
 import { radii, spacing } from '../../theme/spacing';
 import { AppPressable } from './AppPressable';
 
+export const CARD_PADDING = 14;
+
 interface CardProps {
   children: ReactNode;
   /** Makes the whole card one button, so it must not contain another control. */
@@ -24,5 +26,5 @@ export function Card({ children, onPress, accessibilityLabel, style }: CardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: 14, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.card },
+  card: { gap: spacing.md, padding: CARD_PADDING, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.card },
 });

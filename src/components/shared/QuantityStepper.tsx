@@ -10,9 +10,8 @@ import { Icon, type IconName } from './Icon';
 export const MAX_QUANTITY = 9999;
 const TYPING_PAUSE_MS = 700;
 const SIZES = {
-  small: { height: 36, buttonWidth: 28, inputWidth: 38, fontSize: 14, borderRadius: radii.control },
-  medium: { height: 40, buttonWidth: 36, inputWidth: 44, fontSize: 16, borderRadius: radii.notice },
-  large: { height: sizes.button, buttonWidth: 38, inputWidth: 44, fontSize: 16, borderRadius: radii.button },
+  medium: { height: 40, buttonWidth: 36, borderRadius: radii.control },
+  large: { height: sizes.button, buttonWidth: 38, borderRadius: radii.button },
 } as const;
 
 interface QuantityStepperProps {
@@ -44,7 +43,9 @@ export function QuantityStepper({
   style,
 }: QuantityStepperProps): ReactElement {
   const [draft, setDraft] = useState<string | null>(null);
-  const { height, buttonWidth, inputWidth, fontSize, borderRadius } = SIZES[size];
+  const { height, buttonWidth, borderRadius } = SIZES[size];
+  // The controls extend past a lower frame, so that each is a full touch target.
+  const overhang = Math.max(0, sizes.touchTarget - height) / 2;
   const currentValue = draft ? Number(draft) : value;
 
   function reportValue(nextValue: number): void {
@@ -84,11 +85,11 @@ export function QuantityStepper({
     <View
       style={[
         styles.stepper,
-        { height, borderRadius, width: inputWidth + 2 * buttonWidth },
-        isDisabled && styles.disabled,
+        { height: height + 2 * overhang, marginVertical: -overhang, width: sizes.touchTarget + 2 * buttonWidth },
         style,
       ]}
     >
+      <View style={[styles.frame, { top: overhang, height, borderRadius }, isDisabled && styles.disabled]} />
       <StepButton
         icon={isRemoval ? 'trash-can-outline' : 'minus'}
         label={isRemoval ? `Remove ${label}` : `Decrease quantity of ${label}`}
@@ -107,7 +108,7 @@ export function QuantityStepper({
         maxLength={String(MAX_QUANTITY).length}
         maxFontSizeMultiplier={1.1}
         selectTextOnFocus
-        style={[styles.input, { fontSize }]}
+        style={styles.input}
       />
       <StepButton
         icon="plus"
@@ -144,13 +145,16 @@ function StepButton({ icon, label, width, isDisabled, onPress }: StepButtonProps
 }
 
 const styles = StyleSheet.create({
-  stepper: {
-    flexDirection: 'row',
+  stepper: { flexDirection: 'row' },
+  frame: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
     borderWidth: 1.5,
     borderColor: colors.brand,
     backgroundColor: colors.brandTintLight,
   },
   disabled: { borderColor: colors.outlineLight, backgroundColor: colors.neutralTint },
   button: { alignItems: 'center', justifyContent: 'center' },
-  input: { marginHorizontal: -3, fontFamily: fonts.bold, fontVariant: ['tabular-nums'], textAlign: 'center' },
+  input: { position: 'relative', fontFamily: fonts.bold, fontVariant: ['tabular-nums'], textAlign: 'center' },
 });

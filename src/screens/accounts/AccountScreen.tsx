@@ -20,7 +20,7 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Your account" />
-      <OfflineBanner message="Changes to your account need a connection." />
+      <OfflineBanner message="Reconnect to make changes." />
       <ScrollContent>
         <ProfileCard name={member.displayName} subtitle={member.business.name}>
           <AccessBadges access={member} isCentered />

@@ -43,7 +43,7 @@ export function AssistantScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Assistant" actions={canBuy && <CartButton />} />
-      <OfflineBanner message="The assistant needs a connection." />
+      <OfflineBanner message="Reconnect to use the assistant." />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.body}>
         <ScrollView
           ref={scrollRef}

@@ -31,7 +31,7 @@ export function ProductDetailScreen({ route }: AppScreenProps<'ProductDetail'>):
         </AppText>
         {detailQuery.data && <ProductActions product={detailQuery.data} />}
       </View>
-      <OfflineBanner message="Adding to the cart needs a connection." />
+      <OfflineBanner message="Reconnect to add to your cart." />
       {product ? (
         <ProductContent
           key={product.id}

@@ -112,7 +112,7 @@ export function SearchScreen({ route }: AppScreenProps<'Search'>): ReactElement 
         onSubmit={submitQuery}
         onPressMic={canDictate && !dictation.isListening ? startVoiceSearch : undefined}
       />
-      <OfflineBanner message="Searching needs a connection." />
+      <OfflineBanner message="Reconnect to search." />
       {renderBody()}
     </Screen>
   );

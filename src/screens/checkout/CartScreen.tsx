@@ -17,7 +17,7 @@ export function CartScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Cart" actions={<SaveCartButton />} />
-      <OfflineBanner message="Checkout is available again when you reconnect." />
+      <OfflineBanner message="Reconnect to check out." />
       {useCanBuy() ? (
         <CartContent />
       ) : (

@@ -44,7 +44,7 @@ export function CheckoutScreen({ navigation }: AppScreenProps<'Checkout'>): Reac
   return (
     <Screen>
       <TopBar title="Checkout" />
-      <OfflineBanner message="You can place this order when you reconnect." />
+      <OfflineBanner message="Reconnect to place this order." />
       <QueryView query={optionsQuery} skeleton={<CheckoutSkeleton />}>
         {renderContent}
       </QueryView>

@@ -50,7 +50,7 @@ function OrderOutcome({ order }: { order: Order }): ReactElement {
   return (
     <>
       <View style={styles.summary}>
-        <ConfirmationTick tone={isPlaced ? 'success' : 'brand'} />
+        <ConfirmationTick tone={isPlaced ? 'success' : 'info'} />
         <View>
           <AppText role="heading" variant="largeTitle" align="center">
             {title}

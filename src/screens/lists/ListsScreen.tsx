@@ -19,7 +19,7 @@ export function ListsScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Lists" actions={<IconButton icon="plus" label="New list" onPress={() => setIsCreating(true)} />} />
-      <OfflineBanner message="Showing your saved lists. Reconnect to change them." />
+      <OfflineBanner message="Reconnect to change lists." />
       <PagedList
         query={listsQuery}
         keyExtractor={list => list.id}

@@ -27,7 +27,7 @@ export function PoliciesScreen(): ReactElement {
   return (
     <Screen>
       <TopBar title="Policies" />
-      <OfflineBanner message="Changes to policies need a connection." />
+      <OfflineBanner message="Reconnect to change policies." />
       <View style={styles.segments}>
         <SegmentedControl options={SECTIONS} value={section} onChange={setSection} />
       </View>

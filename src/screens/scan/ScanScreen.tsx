@@ -61,7 +61,7 @@ export function ScanScreen(): ReactElement {
     >
       {status === 'scanning' ? (
         <>
-          <OfflineBanner message="Finding a product needs a connection." style={styles.banner} />
+          <OfflineBanner message="Reconnect to find a product." style={styles.banner} />
           <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={setMode} />
         </>
       ) : (

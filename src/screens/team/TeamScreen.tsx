@@ -52,7 +52,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
         subtitle={firstPage && formatTeamSize(firstPage)}
         actions={teamSize > 1 && <Button label="Invite" size="medium" {...inviteAction} />}
       />
-      <OfflineBanner message="Changes to the team need a connection." />
+      <OfflineBanner message="Reconnect to change the team." />
       {(teamSize > MAX_TEAM_SIZE_WITHOUT_SEARCH || searchText !== '') && (
         <View style={styles.search}>
           <TextField
