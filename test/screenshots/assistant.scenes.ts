@@ -45,6 +45,6 @@ scene('states', async ({ page, app, capture }) => {
   await app.setOffline(true);
   await page.reload();
   await app.openLink('/app/assistant');
-  await page.getByText('The assistant needs a connection.').waitFor();
+  await page.getByText('Reconnect to use the assistant.').waitFor();
   await capture('offline-microphone-denied');
 });

@@ -29,7 +29,7 @@ scene('barcode', async ({ page, app, capture }) => {
 
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await app.setOffline(true);
-  await page.getByText('Finding a product needs a connection.').waitFor();
+  await page.getByText('Reconnect to find a product.').waitFor();
   await capture('offline');
 });
 

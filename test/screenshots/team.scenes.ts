@@ -17,7 +17,7 @@ scene('team list', async ({ page, app, capture }) => {
   await capture('list');
 
   await app.setOffline(true);
-  await page.getByText('need a connection').waitFor();
+  await page.getByText('Reconnect to change the team.').waitFor();
   await capture('offline');
   await app.setOffline(false);
 

@@ -51,7 +51,7 @@ export function ApprovalSummary({ approval }: { approval: Approval }): ReactElem
         <Notice
           tone="warning"
           icon="shield-alert-outline"
-          message={reasons.map(({ message }) => (reasons.length > 1 ? `• ${message}` : message)).join('\n')}
+          message={reasons.map(reason => reason.message)}
         />
       )}
       {!isWaiting && <Outcome approval={approval} />}

@@ -58,7 +58,7 @@ export function MessageComposer({ isSendingDisabled, onSend }: MessageComposerPr
       <View style={[styles.field, isFocused && styles.focused]}>
         <AppTextInput
           aria-label="Message"
-          placeholder="Ask or add something"
+          placeholder="Ask or add items"
           value={draft}
           onChangeText={setDraft}
           onSubmitEditing={sendDraft}

@@ -4,7 +4,7 @@ import { useCartQuantity } from '../../hooks/cart/useCartQuantity';
 import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { showToast } from '../../store/toast.store';
-import { spacing } from '../../theme/spacing';
+import { sizes, spacing } from '../../theme/spacing';
 import type { CartLine } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { NextTierHint } from '../catalog/NextTierHint';
@@ -15,6 +15,7 @@ import { IconButton } from '../shared/IconButton';
 import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
 import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { CartLinePrice } from './CartLinePrice';
 import { CartLineProblem } from './CartLineProblem';
 import { SwapSuggestion } from './SwapSuggestion';
@@ -24,7 +25,8 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
   const { setQuantity } = useCartQuantity(product);
   const openProduct = useOpenProduct();
   const isOffline = useIsOffline();
-  const imageSize = useIsNarrowLayout() ? 48 : 68;
+  const imageSize = useIsNarrowLayout() ? 48 : 60;
+  const isStacked = useIsStackedLayout();
 
   function changeQuantity(nextQuantity: number): void {
     setQuantity(nextQuantity);
@@ -53,10 +55,9 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
     <Card style={styles.card}>
       <View style={styles.row}>
         <ProductImage url={product.imageUrl} size={imageSize} />
-        <View style={styles.details}>
           <View style={styles.titleRow}>
             <AppPressable feedback="dim" role="link" onPress={() => openProduct(product)} style={styles.title}>
-              <AppText variant="label" numberOfLines={2}>
+              <AppText variant="label" numberOfLines={isStacked ? 3 : 2}>
                 {product.title}
               </AppText>
               <CartLinePrice line={line} />
@@ -72,7 +73,8 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
               />
             </View>
           </View>
-          <View style={styles.quantityRow}>
+      </View>
+          <View style={[styles.quantityRow, !isStacked && { marginLeft: imageSize + spacing.md }]}>
             {/* The key discards a typed draft when the list recycles this card. */}
             <QuantityStepper
               key={product.id}
@@ -85,19 +87,16 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
               {formatMoney(line.totalCents)}
             </AppText>
           </View>
-        </View>
-      </View>
       {renderAdvice()}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md, padding: spacing.md },
+  card: { gap: spacing.sm, marginBottom: spacing.md, padding: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
-  details: { flex: 1, gap: spacing.sm },
-  titleRow: { flexDirection: 'row' },
-  title: { flex: 1 },
+  titleRow: { flex: 1, flexDirection: 'row' },
+  title: { flex: 1, minHeight: sizes.touchTarget },
   remove: { marginTop: -spacing.md, marginRight: -spacing.md },
   quantityRow: {
     flexDirection: 'row',

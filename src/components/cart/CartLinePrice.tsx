@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { CartLine } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { AppText } from '../shared/AppText';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 // Keeps a remark on one line when the row wraps.
 const NO_BREAK_SPACE = '\u00A0';
@@ -19,12 +20,13 @@ function getRemark(line: CartLine): { text: string; color: 'warning' | 'success'
 
 export function CartLinePrice({ line }: { line: CartLine }): ReactElement {
   const remark = getRemark(line);
+  const isStacked = useIsStackedLayout();
   return (
     <AppText variant="footnote" color="textSecondary">
-      {formatMoney(line.unitPriceCents)} each{remark && ' · '}
+      {formatMoney(line.unitPriceCents)} each{remark && (isStacked ? '\n' : ' · ')}
       {remark && (
         <AppText variant="footnote" weight="semiBold" color={remark.color}>
-          {remark.text.replace(/ /g, NO_BREAK_SPACE)}
+          {isStacked ? remark.text : remark.text.replace(/ /g, NO_BREAK_SPACE)}
         </AppText>
       )}
     </AppText>

@@ -9,6 +9,7 @@ import { formatNumber } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { TextLink } from '../shared/TextLink';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 interface NextTierHintProps {
   product: Pick<ProductSummary, 'priceTiers' | 'stock'>;
@@ -17,6 +18,7 @@ interface NextTierHintProps {
 }
 
 export function NextTierHint({ product, quantity, onChangeQuantity }: NextTierHintProps): ReactElement | null {
+  const isStacked = useIsStackedLayout();
   const nextTier = getNextTier(product.priceTiers, quantity, product.stock);
   if (!nextTier) {
     return null;
@@ -26,7 +28,8 @@ export function NextTierHint({ product, quantity, onChangeQuantity }: NextTierHi
   return (
     <View style={styles.hint}>
       <Icon name="trending-down" size={18} color="success" />
-      <View style={styles.message}>
+<View style={isStacked ? styles.stackedBody : styles.body}>
+      <View style={!isStacked && styles.message}>
         <AppText variant="footnote" color="success">
           Add {formatNumber(nextTier.minQty - quantity)} more to pay {formatMoney(nextTier.unitPriceCents)} each
         </AppText>
@@ -41,6 +44,7 @@ export function NextTierHint({ product, quantity, onChangeQuantity }: NextTierHi
         color="success"
         onPress={() => onChangeQuantity(nextTier.minQty)}
       />
+</View>
     </View>
   );
 }
@@ -55,5 +59,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.notice,
     backgroundColor: colors.successTint,
   },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedBody: { flex: 1, gap: spacing.xs },
   message: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { getUnitPriceCents } from '../../utils/pricing';
 import { AppPressable, type AppPressableProps } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { ProductImage } from '../shared/ProductImage';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { PolicyBadge } from './PolicyBadge';
 
 interface ProductSummaryRowProps extends Pick<AppPressableProps, 'role' | 'aria-checked' | 'onPress'> {
@@ -22,11 +23,12 @@ export function ProductSummaryRow({
   trailing,
   ...pressProps
 }: ProductSummaryRowProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <AppPressable feedback="dim" {...pressProps} style={styles.row}>
-      <ProductImage url={product.imageUrl} size={60} />
+      <ProductImage url={product.imageUrl} size={isStacked ? 44 : 60} />
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isStacked ? 3 : 2}>
           {product.title}
         </AppText>
         <View style={styles.priceRow}>

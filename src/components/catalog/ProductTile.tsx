@@ -5,6 +5,7 @@ import { useOpenProduct } from '../../hooks/catalog/useOpenProduct';
 import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radii, spacing } from '../../theme/spacing';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import type { ProductSummary } from '../../types/catalog';
 import { getAvailability } from '../../utils/availability';
 import { formatMoney } from '../../utils/money';
@@ -14,17 +15,22 @@ import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { ProductImage } from '../shared/ProductImage';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { getTileHint } from './getTileHint';
 import { TileBadges } from './TileBadges';
 import { TileCartControl } from './TileCartControl';
 
 export const TILE_IMAGE_ASPECT_RATIO = 1.15;
+/** A longer price, $10,000.00 or more, fits the tile only at its default text size. */
+const MAX_SCALED_PRICE_LENGTH = 9;
 
 /** Fills its parent, so that the tiles of a row are equally tall and their controls line up. */
 export const ProductTile = memo(function ProductTile({ product }: { product: ProductSummary }): ReactElement {
   const openProduct = useOpenProduct();
   const { quantity, setQuantity } = useCartQuantity(product);
   const unitPriceCents = getUnitPriceCents(product.priceTiers, quantity);
+  const price = formatMoney(unitPriceCents);
+  const isStacked = useIsStackedLayout();
   const hint = getTileHint(product, quantity);
   const isAvailable = getAvailability(product) === 'available';
   return (
@@ -42,17 +48,18 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
             <>
               <Icon name="star" size={13} color="brand" />
               <AppText variant="caption" color="textSecondary">
-                {product.ratingAverage.toFixed(1)} ({formatNumber(product.ratingCount)})
+                {product.ratingAverage.toFixed(1)}
+{!isStacked && ` (${formatNumber(product.ratingCount)})`}
               </AppText>
             </>
           )}
         </View>
-        <AppText variant="footnote" weight="semiBold" numberOfLines={2} style={styles.title}>
+        <AppText variant="footnote" weight="semiBold" numberOfLines={isStacked ? 3 : 2} style={styles.title}>
           {product.title}
         </AppText>
         <View style={styles.priceRow}>
-          <AppText variant="subheading" isTabular>
-            {formatMoney(unitPriceCents)}
+          <AppText variant="subheading" isTabular maxFontSizeMultiplier={price.length > MAX_SCALED_PRICE_LENGTH ? 1 : MAX_FONT_SCALE}>
+            {price}
           </AppText>
           {unitPriceCents < product.basePriceCents && (
             <AppText variant="caption" color="textSecondary" isTabular style={styles.basePrice}>

@@ -39,7 +39,8 @@ export function TileCartControl({ product, quantity, onChangeQuantity }: TileCar
           variant="caption"
           weight="semiBold"
           color="textSecondary"
-          numberOfLines={1}
+          numberOfLines={2}
+maxFontSizeMultiplier={1.1}
           style={styles.unavailableLabel}
         >
           {label}

@@ -14,7 +14,6 @@ import { FieldError } from '../shared/FieldError';
 import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { StickyFooter } from '../shared/StickyFooter';
-import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 
 interface CheckoutFooterProps {
   quoteQuery: UseQueryResult<Quote>;
@@ -33,7 +32,6 @@ export function CheckoutFooter({
 }: CheckoutFooterProps): ReactElement {
   const navigation = useAppNavigation();
   const isOffline = useIsOffline();
-  const isNarrow = useIsNarrowLayout();
   const isCartSaving = useIsCartSaving();
   const [isReviewingPrices, setIsReviewingPrices] = useState(false);
   const quote = quoteQuery.data;
@@ -59,7 +57,7 @@ export function CheckoutFooter({
     return {
       label: quote.approvalReasons.length > 0 ? 'Submit for approval' : 'Place order',
       amountCents,
-      trailingIcon: isNarrow ? undefined : 'arrow-right',
+      trailingIcon: 'arrow-right',
       isDisabled: quote.paymentDeclineReason !== null,
       onPress: () => onSubmit(quote),
     };

@@ -25,12 +25,14 @@ export function SpendRow({ name, cents, detail, fraction, color, onPress, childr
         <AppText variant="label" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
+<View style={styles.amounts}>
         <AppText variant="label" isTabular>
           {formatMoney(cents)}
         </AppText>
         <AppText variant="caption" color="textSecondary" isTabular>
           {detail}
         </AppText>
+</View>
       </View>
       <ProgressBar fraction={fraction} color={color} />
       {children}
@@ -40,6 +42,7 @@ export function SpendRow({ name, cents, detail, fraction, color, onPress, childr
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: 6, paddingVertical: 6 },
-  texts: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
-  name: { flex: 1, marginRight: spacing.xs },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
+  amounts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

@@ -9,6 +9,7 @@ import { formatNumber } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Badge, type BadgeProps } from '../shared/Badge';
 import { Card } from '../shared/Card';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { MonthlyChart } from './MonthlyChart';
 import { getChangePercent } from './spendFormat';
 
@@ -25,15 +26,16 @@ function describeChange(percent: number): BadgeProps & { direction: string } {
 export function SpendSummary({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const navigation = useAppNavigation();
   const { totalCents, previousPeriod } = dashboard;
+  const isStacked = useIsStackedLayout();
   const changePercent = getChangePercent(totalCents, previousPeriod.totalCents);
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="footnote" color="textSecondary">
-          Total spend · {formatPeriod(dashboard)}
+          Total spend{isStacked ? '\n' : ' · '}{formatPeriod(dashboard)}
         </AppText>
         <View style={styles.total}>
-          <AppText variant="display" isTabular>
+          <AppText variant="display" isTabular maxFontSizeMultiplier={1}>
             {formatMoney(totalCents)}
           </AppText>
           {changePercent !== null && <ChangeBadge percent={changePercent} />}

@@ -15,6 +15,7 @@ import { Card } from '../shared/Card';
 import { IconButton } from '../shared/IconButton';
 import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 interface ListItemCardProps {
   item: ListItem;
@@ -25,6 +26,7 @@ interface ListItemCardProps {
 export function ListItemCard({ item, onChangeQuantity }: ListItemCardProps): ReactElement {
   const { product, quantity } = item;
   const openProduct = useOpenProduct();
+  const isStacked = useIsStackedLayout();
   const problem = findItemProblem(item);
   const unitPrice = formatMoney(getUnitPriceCents(product.priceTiers, quantity));
   const total = (
@@ -39,7 +41,7 @@ export function ListItemCard({ item, onChangeQuantity }: ListItemCardProps): Rea
         <AppPressable feedback="dim" role="link" onPress={() => openProduct(product)} style={styles.product}>
           <ProductImage url={product.imageUrl} size={60} />
           <View style={styles.texts}>
-            <AppText variant="label" numberOfLines={2}>
+            <AppText variant="label" numberOfLines={isStacked ? 3 : 2}>
               {product.title}
             </AppText>
             <View style={styles.amounts}>
@@ -64,7 +66,7 @@ export function ListItemCard({ item, onChangeQuantity }: ListItemCardProps): Rea
         )}
       </View>
       {onChangeQuantity && (
-        <View style={[styles.amounts, styles.controls]}>
+        <View style={[styles.amounts, !isStacked && styles.controls]}>
           {/* The key discards a typed draft when the list recycles this card. */}
           <QuantityStepper key={product.id} value={quantity} onChange={onChangeQuantity} label={product.title} />
           {total}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useMember } from '../../hooks/core/useMember';
 import { useHasSyncFailed } from '../../hooks/finance/useAccounting';
 import { useTeamQuery } from '../../hooks/team/useTeam';
@@ -6,12 +6,15 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatCount } from '../../utils/text';
 import { Badge } from '../shared/Badge';
 import { ListGroup } from '../shared/ListGroup';
-import { ListRow } from '../shared/ListRow';
+import { ListRow, type ListRowProps } from '../shared/ListRow';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 export function AdminRows(): ReactElement {
   const navigation = useAppNavigation();
   const isPremium = useMember().business.plan === 'premium';
   const hasSyncFailed = useHasSyncFailed();
+  const isStacked = useIsStackedLayout();
+  const placeBadge = (badge: ReactNode): Pick<ListRowProps, 'badge' | 'trailing'> => (isStacked ? { badge } : { trailing: badge });
   const memberCount = useTeamQuery().data?.pages[0]?.activeCount;
 
   return (
@@ -19,7 +22,7 @@ export function AdminRows(): ReactElement {
       <ListRow
         icon="chart-bar"
         title="Dashboard"
-        trailing={!isPremium && <Badge label="Premium" icon="crown" tone="brand" />}
+        {...placeBadge(!isPremium && <Badge label="Premium" icon="crown" tone="brand" />)}
         onPress={() => navigation.navigate('Dashboard')}
       />
       <ListRow
@@ -32,7 +35,7 @@ export function AdminRows(): ReactElement {
       <ListRow
         icon="cog-outline"
         title="Settings"
-        trailing={hasSyncFailed && <Badge label="Sync failed" icon="sync-alert" tone="error" />}
+        {...placeBadge(hasSyncFailed && <Badge label="Sync failed" icon="sync-alert" tone="error" />)}
         onPress={() => navigation.navigate('Settings')}
       />
     </ListGroup>

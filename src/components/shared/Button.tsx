@@ -7,6 +7,8 @@ import { formatMoney } from '../../utils/money';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 const VARIANT_COLORS = {
   primary: { content: 'textInverse', fill: 'brand', border: 'brand' },
@@ -51,6 +53,8 @@ export function Button({
   const textVariant = size === 'large' ? 'subheading' : 'label';
   const amount = amountCents === undefined ? undefined : formatMoney(amountCents);
   const minHeight = SIZE_HEIGHTS[size];
+  const isAmountStacked = useIsStackedLayout() && amount !== undefined;
+  const isTrailingIconHidden = useIsNarrowLayout() && amount !== undefined;
   return (
     <AppPressable
       onPress={onPress}
@@ -67,20 +71,20 @@ export function Button({
         style,
       ]}
     >
-      <View style={[styles.content, isLoading && styles.hidden]}>
+      <View style={[styles.content, isAmountStacked && styles.stacked, isLoading && styles.hidden]}>
         {icon && <Icon name={icon} size={size === 'large' ? 20 : 18} color={content} />}
         {amount && (
           <>
-            <AppText variant={textVariant} color={content} isTabular>
+            <AppText variant={isAmountStacked ? 'label' : textVariant} color={content} isTabular>
               {amount}
             </AppText>
-            <View style={[styles.separator, { backgroundColor: colors[content] }]} />
+            {!isAmountStacked && <View style={[styles.separator, { backgroundColor: colors[content] }]} />}
           </>
         )}
         <AppText variant={textVariant} color={content} align="center" style={styles.label}>
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} size={20} color={content} />}
+        {trailingIcon && !isTrailingIconHidden && <Icon name={trailingIcon} size={20} color={content} />}
       </View>
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} style={StyleSheet.absoluteFill} />}
     </AppPressable>
@@ -98,6 +102,7 @@ const styles = StyleSheet.create({
   },
   small: { borderRadius: radii.control },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
+  stacked: { flexDirection: 'column-reverse', gap: 0 },
   hidden: { opacity: 0 },
   label: { flexShrink: 1 },
   separator: { width: 1, height: 20, marginHorizontal: 6, opacity: 0.4 },

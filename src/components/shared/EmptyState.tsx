@@ -50,8 +50,8 @@ export function EmptyState({
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
-  fullSize: { flexGrow: 1, paddingBottom: 2 * spacing.xxxl },
+  state: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
+  fullSize: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxxl },
   texts: { gap: 6, width: '100%', maxWidth: 300 },
   actions: { gap: spacing.sm, minWidth: 220, maxWidth: '100%', marginTop: spacing.xs },
 });

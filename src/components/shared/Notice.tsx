@@ -18,7 +18,8 @@ const TONE_ICONS: Record<Tone, IconName> = {
 };
 
 interface NoticeProps {
-  message: string;
+  /** Several messages are shown as a bulleted list. */
+  message: string | string[];
   title?: string;
   tone?: Tone;
   icon?: IconName;
@@ -30,7 +31,8 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action, onDismiss, style }: NoticeProps): ReactElement {
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'error';
-  useAnnouncement(isAlert ? message : undefined);
+  const messages = [message].flat();
+  useAnnouncement(isAlert ? messages.join('. ') : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon ?? TONE_ICONS[tone]} size={19} color={foreground} />
@@ -41,9 +43,16 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
               {title}
             </AppText>
           )}
-          <AppText variant="footnote" color={foreground}>
-            {message}
-          </AppText>
+          {messages.map(text => (
+            <View key={text} style={styles.messageRow}>
+              {messages.length > 1 && (
+                <AppText variant="footnote" color={foreground}>•</AppText>
+              )}
+              <AppText variant="footnote" color={foreground} style={styles.message}>
+                {text}
+              </AppText>
+            </View>
+          ))}
         </View>
         {action && <TextLink {...action} color={foreground} />}
       </View>
@@ -65,5 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.notice,
   },
   body: { flex: 1, gap: 6, paddingTop: 1 },
+  messageRow: { flexDirection: 'row', gap: 6 },
+  message: { flex: 1 },
   dismiss: { margin: -spacing.md, marginLeft: -spacing.sm },
 });

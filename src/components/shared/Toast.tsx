@@ -42,7 +42,8 @@ export function Toast(): ReactElement | null {
     <View style={[styles.layer, { top: insets.top + sizes.touchTarget + spacing.lg }, !action && styles.passive]}>
       <Animated.View key={toast.id} entering={FadeInUp.duration(motion.shortDurationMs)} style={styles.toast}>
         <Icon size={20} {...TONE_ICONS[toast.tone]} />
-        <AppText role="status" variant="label" color="textInverse" style={styles.message}>
+        <View style={styles.body}>
+<AppText role="status" variant="label" color="textInverse" style={styles.message}>
           {toast.message}
         </AppText>
         {action && (
@@ -55,6 +56,7 @@ export function Toast(): ReactElement | null {
             }}
           />
         )}
+</View>
       </Animated.View>
     </View>
   );
@@ -72,5 +74,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceInverse,
     ...shadows.floating,
   },
-  message: { flex: 1 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 10 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -26,7 +26,7 @@ export function ProductDetailScreen({ route }: AppScreenProps<'ProductDetail'>):
     <Screen background="surface">
       <View style={[styles.bar, isPastHeading && styles.raisedBar]}>
         <BackButton />
-        <AppText aria-hidden variant="label" numberOfLines={2} style={styles.title}>
+        <AppText aria-hidden variant="label" numberOfLines={2} maxFontSizeMultiplier={1.1} style={styles.title}>
           {isPastHeading && product?.title}
         </AppText>
         {detailQuery.data && <ProductActions product={detailQuery.data} />}

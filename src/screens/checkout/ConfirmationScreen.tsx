@@ -72,6 +72,6 @@ function OrderOutcome({ order }: { order: Order }): ReactElement {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', paddingBottom: spacing.lg },
   summary: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm },
   action: { flexGrow: 1 },
 });
