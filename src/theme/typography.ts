@@ -29,3 +29,9 @@ export type TextVariant = keyof typeof typography;
 
 /** Text follows the system's size setting up to this factor. */
 export const MAX_FONT_SCALE = 1.6;
+
+/** The limit for text in bars and sheet headers, which leave it little room and do not scroll. */
+export const MAX_BAR_FONT_SCALE = 1.15;
+
+/** Text that is large already grows less than body text, as the system's own styles do. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = { display: 1, largeTitle: 1.2 };

@@ -1,4 +1,4 @@
-import { formatMoney, getCurrencySymbol, setDeploymentCurrency } from './money';
+import { formatCompactMoney, formatMoney, getCurrencySymbol, setDeploymentCurrency } from './money';
 
 afterEach(() => setDeploymentCurrency('USD'));
 
@@ -14,4 +14,14 @@ test('uses the deployment currency by default', () => {
   setDeploymentCurrency('EUR');
 
   expect([formatMoney(1050), getCurrencySymbol()]).toEqual(['€10.50', '€']);
+});
+
+test.each([
+  [0, '$0'],
+  [84_049, '$840'],
+  [520_000, '$5.2K'],
+  [99_999_900, '$1M'],
+  [123_456_789, '$1.2M'],
+])('formats %i cents as %s', (cents, expected) => {
+  expect(formatCompactMoney(cents)).toBe(expected);
 });

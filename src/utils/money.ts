@@ -31,6 +31,23 @@ export function formatWholeMoney(cents: number): string {
   return `${cents < 0 ? '−' : ''}${getFormatter(deploymentCurrency, 0).format(Math.abs(cents) / 100)}`;
 }
 
+const MAGNITUDES = [
+  { cents: 100_000_000_000, suffix: 'B' },
+  { cents: 100_000_000, suffix: 'M' },
+  { cents: 100_000, suffix: 'K' },
+];
+
+/** 520000 → "$5.2K". Hermes on iOS lacks Intl's compact notation. */
+export function formatCompactMoney(cents: number): string {
+  const roundedCents = Number(cents.toPrecision(3));
+  const magnitude = MAGNITUDES.find(candidate => roundedCents >= candidate.cents);
+  if (!magnitude) {
+    return formatWholeMoney(cents);
+  }
+  const value = roundedCents / magnitude.cents;
+  return `${getCurrencySymbol()}${Number(value.toFixed(value < 10 ? 1 : 0))}${magnitude.suffix}`;
+}
+
 export function getCurrencySymbol(): string {
   return formatWholeMoney(0).replace(/[\d\s]/g, '');
 }

@@ -33,7 +33,7 @@ test('a deleted policy leaves the list', async ({ page, app, database }) => {
   await page.getByRole('button', { name: /Ask Facilities/ }).click();
   await page.getByRole('button', { name: 'Delete policy' }).click();
 
-  await page.getByRole('button', { name: 'Yes, delete it' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText('No buying policies yet')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { DEV_PASSWORD } from '../../server/dev/devConfig.js';
 import { createBusiness, createMember, FAR_FUTURE } from '../../server/test/factories/accounts.js';
-import { createOrder } from '../../server/test/factories/orders.js';
 import { openMenuRow } from '../browser/support/accountSteps.js';
+import { createPaperOrder } from './support/checkoutData.js';
 import { scene } from './support/scene.js';
 
 scene('menu', async ({ page, app, capture }) => {
@@ -28,7 +28,7 @@ scene('account', async ({ page, app, database, capture }) => {
   const business = await createBusiness(database, { name: 'The Greater Northgate Community Health Foundation', premiumUntil: FAR_FUTURE });
   const displayName = 'Alexandria Featherstonehaugh-Cholmondeley';
   const admin = await createMember(database, business, { displayName, roles: ['buyer', 'admin'], approvalLimitCents: 125_000_000 });
-  await createOrder(database, admin);
+  await createPaperOrder(database, admin);
   const closeSheet = () => page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await app.signIn(admin);

@@ -1,6 +1,6 @@
 import { createBusiness, createMember } from '../../server/test/factories/accounts.js';
-import { createOrder } from '../../server/test/factories/orders.js';
 import { submitInvite } from '../browser/support/accountSteps.js';
+import { createPaperOrder } from './support/checkoutData.js';
 import { scene } from './support/scene.js';
 
 scene('team list', async ({ page, app, capture }) => {
@@ -38,7 +38,7 @@ scene('team changes', async ({ page, app, database, connectApi, capture }) => {
   const buyer = await createMember(database, business, { displayName: 'Sam Ortiz', approvalLimitCents: 0 });
   const displayName = 'Alexandria Featherstonehaugh-Cholmondeley';
   await createMember(database, business, { displayName, roles: ['buyer', 'approver'], approvalLimitCents: 125_000_000 });
-  await createOrder(database, buyer);
+  await createPaperOrder(database, buyer);
   const api = await connectApi(admin);
   for (const name of ['riley', 'jordan']) {
     await api.post('/team/invites', { data: { email: `${name}@example.com`, roles: ['buyer'] } });
@@ -78,7 +78,7 @@ scene('team changes', async ({ page, app, database, connectApi, capture }) => {
   await capture('last-admin');
 
   await page.goto('/app/team');
-  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await page.getByRole('button', { name: 'Invite a colleague' }).click();
   await page.getByText('Their work e-mail').waitFor();
   await capture('invite');
 

@@ -48,11 +48,7 @@ export function ApprovalSummary({ approval }: { approval: Approval }): ReactElem
         )}
       </View>
       {isWaiting && (
-        <Notice
-          tone="warning"
-          icon="shield-alert-outline"
-          message={reasons.map(reason => reason.message)}
-        />
+        <Notice tone="warning" icon="shield-alert-outline" message={reasons.map(reason => reason.message)} />
       )}
       {!isWaiting && <Outcome approval={approval} />}
       {budget && (

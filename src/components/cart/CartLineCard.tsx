@@ -55,38 +55,38 @@ export function CartLineCard({ line }: { line: CartLine }): ReactElement {
     <Card style={styles.card}>
       <View style={styles.row}>
         <ProductImage url={product.imageUrl} size={imageSize} />
-          <View style={styles.titleRow}>
-            <AppPressable feedback="dim" role="link" onPress={() => openProduct(product)} style={styles.title}>
-              <AppText variant="label" numberOfLines={isStacked ? 3 : 2}>
-                {product.title}
-              </AppText>
-              <CartLinePrice line={line} />
-            </AppPressable>
-            <View style={styles.remove}>
-              <IconButton
-                variant="plain"
-                icon="close"
-                color="textSecondary"
-                label={`Remove ${product.title} from cart`}
-                isDisabled={isOffline}
-                onPress={() => changeQuantity(0)}
-              />
-            </View>
-          </View>
-      </View>
-          <View style={[styles.quantityRow, !isStacked && { marginLeft: imageSize + spacing.md }]}>
-            {/* The key discards a typed draft when the list recycles this card. */}
-            <QuantityStepper
-              key={product.id}
-              value={quantity}
-              onChange={changeQuantity}
-              label={product.title}
-              isDisabled={isOffline}
-            />
-            <AppText variant="subheading" isTabular>
-              {formatMoney(line.totalCents)}
+        <View style={styles.titleRow}>
+          <AppPressable feedback="dim" role="link" onPress={() => openProduct(product)} style={styles.title}>
+            <AppText variant="label" numberOfLines={isStacked ? 3 : 2}>
+              {product.title}
             </AppText>
+            <CartLinePrice line={line} />
+          </AppPressable>
+          <View style={styles.remove}>
+            <IconButton
+              variant="plain"
+              icon="close"
+              color="textSecondary"
+              label={`Remove ${product.title} from cart`}
+              isDisabled={isOffline}
+              onPress={() => changeQuantity(0)}
+            />
           </View>
+        </View>
+      </View>
+      <View style={[styles.quantityRow, !isStacked && { marginLeft: imageSize + spacing.md }]}>
+        {/* The key discards a typed draft when the list recycles this card. */}
+        <QuantityStepper
+          key={product.id}
+          value={quantity}
+          onChange={changeQuantity}
+          label={product.title}
+          isDisabled={isOffline}
+        />
+        <AppText variant="subheading" isTabular>
+          {formatMoney(line.totalCents)}
+        </AppText>
+      </View>
       {renderAdvice()}
     </Card>
   );

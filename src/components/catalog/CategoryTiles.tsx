@@ -12,16 +12,17 @@ const MIN_CELL_WIDTH = 70;
 
 interface CategoryTilesProps {
   categories: Category[];
+  maxRowCount?: number;
   onSelect: (category: Category) => void;
 }
 
 /** Four tiles a row, or three when large text would break a name in the middle of a word. */
-export function CategoryTiles({ categories, onSelect }: CategoryTilesProps): ReactElement {
+export function CategoryTiles({ categories, maxRowCount = Infinity, onSelect }: CategoryTilesProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = (width - 2 * spacing.gutter) / 4 >= MIN_CELL_WIDTH * fontScale ? 4 : 3;
   return (
     <View style={styles.grid}>
-      {categories.map(category => (
+      {categories.slice(0, maxRowCount * columnCount).map(category => (
         <AppPressable
           key={category.id}
           onPress={() => onSelect(category)}

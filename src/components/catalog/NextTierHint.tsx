@@ -28,23 +28,23 @@ export function NextTierHint({ product, quantity, onChangeQuantity }: NextTierHi
   return (
     <View style={styles.hint}>
       <Icon name="trending-down" size={18} color="success" />
-<View style={isStacked ? styles.stackedBody : styles.body}>
-      <View style={!isStacked && styles.message}>
-        <AppText variant="footnote" color="success">
-          Add {formatNumber(nextTier.minQty - quantity)} more to pay {formatMoney(nextTier.unitPriceCents)} each
-        </AppText>
-        {totalSavingCents > 0 && (
-          <AppText variant="footnote" weight="bold" color="success">
-            {formatMoney(totalSavingCents)} less in total
+      <View style={isStacked ? styles.stackedBody : styles.body}>
+        <View style={!isStacked && styles.message}>
+          <AppText variant="footnote" color="success">
+            Add {formatNumber(nextTier.minQty - quantity)} more to pay {formatMoney(nextTier.unitPriceCents)} each
           </AppText>
-        )}
+          {totalSavingCents > 0 && (
+            <AppText variant="footnote" weight="bold" color="success">
+              {formatMoney(totalSavingCents)} less in total
+            </AppText>
+          )}
+        </View>
+        <TextLink
+          label={`Make it ${formatNumber(nextTier.minQty)}`}
+          color="success"
+          onPress={() => onChangeQuantity(nextTier.minQty)}
+        />
       </View>
-      <TextLink
-        label={`Make it ${formatNumber(nextTier.minQty)}`}
-        color="success"
-        onPress={() => onChangeQuantity(nextTier.minQty)}
-      />
-</View>
     </View>
   );
 }

@@ -49,7 +49,7 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
               <Icon name="star" size={13} color="brand" />
               <AppText variant="caption" color="textSecondary">
                 {product.ratingAverage.toFixed(1)}
-{!isStacked && ` (${formatNumber(product.ratingCount)})`}
+                {!isStacked && ` (${formatNumber(product.ratingCount)})`}
               </AppText>
             </>
           )}
@@ -58,7 +58,11 @@ export const ProductTile = memo(function ProductTile({ product }: { product: Pro
           {product.title}
         </AppText>
         <View style={styles.priceRow}>
-          <AppText variant="subheading" isTabular maxFontSizeMultiplier={price.length > MAX_SCALED_PRICE_LENGTH ? 1 : MAX_FONT_SCALE}>
+          <AppText
+            variant="subheading"
+            isTabular
+            maxFontSizeMultiplier={price.length > MAX_SCALED_PRICE_LENGTH ? 1 : MAX_FONT_SCALE}
+          >
             {price}
           </AppText>
           {unitPriceCents < product.basePriceCents && (

@@ -40,7 +40,7 @@ export function TileCartControl({ product, quantity, onChangeQuantity }: TileCar
           weight="semiBold"
           color="textSecondary"
           numberOfLines={2}
-maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1.1}
           style={styles.unavailableLabel}
         >
           {label}

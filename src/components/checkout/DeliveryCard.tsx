@@ -18,6 +18,7 @@ import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { Skeleton } from '../shared/Skeleton';
 import { TextLink } from '../shared/TextLink';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 interface DeliveryCardProps {
   address: Address;
@@ -34,6 +35,7 @@ export function DeliveryCard({
 }: DeliveryCardProps): ReactElement {
   const [isChoosingAddress, setIsChoosingAddress] = useState(false);
   const nearestAddress = findNearestAddress(useAddressesQuery().data ?? [], useCoordinates());
+  const isStacked = useIsStackedLayout();
   const isNearest = nearestAddress?.id === address.id;
 
   return (
@@ -50,13 +52,17 @@ export function DeliveryCard({
         />
         {nearestAddress && !isNearest ? <NearestAddressSuggestion address={nearestAddress} /> : <Divider />}
       </View>
-      <View role="radiogroup" aria-label="Delivery preference" style={styles.choices}>
+      <View
+        role="radiogroup"
+        aria-label="Delivery preference"
+        style={[styles.choices, isStacked && styles.stackedChoices]}
+      >
         {DELIVERY_PREFS.map(pref => (
           <ChoiceCard
             key={pref}
             isChecked={pref === deliveryPref}
             onPress={() => onChangeDeliveryPref(pref)}
-            style={styles.choice}
+            style={isStacked ? styles.stackedChoice : styles.choice}
           >
             <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
               {DELIVERY_PREF_LABELS[pref]}
@@ -66,7 +72,7 @@ export function DeliveryCard({
                 {formatWeekdayDate(estimatedDates[pref])}
               </AppText>
             ) : (
-              <Skeleton width="80%" height={16} />
+              <Skeleton width={64} height={16} />
             )}
           </ChoiceCard>
         ))}
@@ -94,4 +100,12 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
   choices: { flexDirection: 'row', gap: 6 },
   choice: { alignItems: 'center', paddingHorizontal: 2 },
+  stackedChoices: { flexDirection: 'column' },
+  stackedChoice: {
+    flex: 0,
+    flexBasis: 'auto',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });

@@ -6,10 +6,9 @@ import Svg, { Rect } from 'react-native-svg';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/spacing';
 import type { Dashboard } from '../../types/finance';
-import { formatMoney } from '../../utils/money';
+import { formatCompactMoney, formatMoney } from '../../utils/money';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
-import { formatCompactMoney } from './spendFormat';
 
 const MAX_BAR_HEIGHT = 112;
 const MIN_BAR_HEIGHT = 4;

@@ -25,14 +25,14 @@ export function SpendRow({ name, cents, detail, fraction, color, onPress, childr
         <AppText variant="label" numberOfLines={2} style={styles.name}>
           {name}
         </AppText>
-<View style={styles.amounts}>
-        <AppText variant="label" isTabular>
-          {formatMoney(cents)}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" isTabular>
-          {detail}
-        </AppText>
-</View>
+        <View style={styles.amounts}>
+          <AppText variant="label" isTabular>
+            {formatMoney(cents)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" isTabular>
+            {detail}
+          </AppText>
+        </View>
       </View>
       <ProgressBar fraction={fraction} color={color} />
       {children}

@@ -32,10 +32,11 @@ export function SpendSummary({ dashboard }: { dashboard: Dashboard }): ReactElem
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="footnote" color="textSecondary">
-          Total spend{isStacked ? '\n' : ' · '}{formatPeriod(dashboard)}
+          Total spend{isStacked ? '\n' : ' · '}
+          {formatPeriod(dashboard)}
         </AppText>
         <View style={styles.total}>
-          <AppText variant="display" isTabular maxFontSizeMultiplier={1}>
+          <AppText variant="display" isTabular>
             {formatMoney(totalCents)}
           </AppText>
           {changePercent !== null && <ChangeBadge percent={changePercent} />}

@@ -98,7 +98,7 @@ function DocumentSources({ onPick }: { onPick: (document: LocalFile) => void }):
           variant="secondary"
           size="medium"
           icon="image-outline"
-          label="Photos"
+          label="Library"
           onPress={() => pickFrom(choosePhoto)}
           style={styles.source}
         />

@@ -14,6 +14,7 @@ import { ConfirmSheet } from '../shared/ConfirmSheet';
 import { Divider } from '../shared/Divider';
 import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 const STATUS_BADGES: Record<Submission['status'], BadgeProps> = {
   pending: { label: 'In review', tone: 'warning', icon: 'clock-outline' },
@@ -52,11 +53,12 @@ function describeValidity({ status, expiresAt }: Submission): string {
 
 export function SubmissionCard({ resource, submission, title, ownerName, removal }: SubmissionCardProps): ReactElement {
   const isOffline = useIsOffline();
+  const isStacked = useIsStackedLayout();
   const sharing = useShareSubmission(resource);
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedHeader : styles.header}>
+        <View style={[styles.texts, !isStacked && styles.fill]}>
           <AppText role="heading" variant="subheading">
             {title}
           </AppText>
@@ -69,8 +71,8 @@ export function SubmissionCard({ resource, submission, title, ownerName, removal
       </View>
       {!!submission.rejectionReason && <Notice tone="error" message={submission.rejectionReason} />}
       <Divider />
-      <View style={styles.actions}>
-        <View style={styles.texts}>
+      <View style={isStacked ? styles.stackedActions : styles.actions}>
+        <View style={!isStacked && styles.fill}>
           <ListRow
             icon={submission.contentType === 'application/pdf' ? 'file-pdf-box' : 'file-image-outline'}
             title={submission.fileName}
@@ -126,6 +128,9 @@ function RemovalButton({
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.xs },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  texts: { flex: 1, gap: 2 },
+  stackedHeader: { gap: spacing.sm },
+  texts: { gap: 2 },
+  fill: { flex: 1 },
+  stackedActions: { marginTop: -spacing.sm, marginBottom: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
 });

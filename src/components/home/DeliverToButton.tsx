@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCartSelector } from '../../hooks/cart/useCartQuery';
 import { sizes, spacing } from '../../theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { DeliverToSheet } from '../addresses/DeliverToSheet';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
@@ -14,7 +15,7 @@ export function DeliverToButton(): ReactElement {
     <>
       <AppPressable feedback="dim" onPress={() => setIsOpen(true)} style={styles.button}>
         <Icon name="map-marker" size={16} color="textInverse" />
-        <AppText color="textInverse" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
+        <AppText color="textInverse" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.label}>
           {address ? `Deliver to ${address.label}` : 'Delivery address'}
         </AppText>
         <Icon name="chevron-down" size={18} color="textInverse" />

@@ -14,6 +14,7 @@ import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Illustration } from '../shared/illustrations/Illustration';
 import { QueryView } from '../shared/QueryView';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { HomeSection } from './HomeSection';
 import { ProductRailSkeleton } from './HomeSkeleton';
 
@@ -78,6 +79,7 @@ function RegionOffers({
 }
 
 function LocationInvitation({ onAccept }: { onAccept: () => void }): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <HomeSection isHighlighted title={TITLE}>
       <View style={styles.invitation}>
@@ -87,7 +89,7 @@ function LocationInvitation({ onAccept }: { onAccept: () => void }): ReactElemen
           </AppText>
           <Button label="Use my location" icon="crosshairs-gps" size="medium" onPress={onAccept} />
         </View>
-        <Illustration name="addresses" width={112} />
+        {!isStacked && <Illustration name="addresses" width={112} />}
       </View>
     </HomeSection>
   );

@@ -8,6 +8,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radii, sizes, spacing } from '../../theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { hasRole } from '../../utils/roles';
 import { SEARCH_PLACEHOLDER, SearchPill } from '../search/SearchPill';
 import { AppPressable } from '../shared/AppPressable';
@@ -15,6 +16,7 @@ import { AppText } from '../shared/AppText';
 import { Icon } from '../shared/Icon';
 import { IconButton } from '../shared/IconButton';
 import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { DeliverToButton } from './DeliverToButton';
 
 export const HEADER_COLLAPSE_DISTANCE = 100;
@@ -37,7 +39,8 @@ export function StorefrontHeader({
   const navigation = useAppNavigation();
   const member = useMember();
   const insets = useSafeAreaInsets();
-  const isNarrow = useIsNarrowLayout();
+  const narrowPlaceholder = useIsStackedLayout() ? 'Search' : 'Search products';
+  const placeholder = useIsNarrowLayout() ? narrowPlaceholder : SEARCH_PLACEHOLDER;
   const canDictate = useCanDictate();
 
   const headerStyle = useAnimatedStyle(() => {
@@ -55,7 +58,13 @@ export function StorefrontHeader({
     <Animated.View style={[styles.header, { height: insets.top + HEADER_HEIGHT, paddingTop: insets.top }, headerStyle]}>
       <Animated.View aria-hidden={isCollapsed} style={[styles.topRow, isCollapsed && styles.inactive, topRowStyle]}>
         <View style={styles.titles}>
-          <AppText role="heading" variant="title" color="textInverse" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant="title"
+            color="textInverse"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {member.business.name}
           </AppText>
           {hasRole(member, 'buyer') && <DeliverToButton />}
@@ -82,10 +91,10 @@ export function StorefrontHeader({
             variant="bodyLarge"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             style={styles.titles}
           >
-            {isNarrow ? 'Search products' : SEARCH_PLACEHOLDER}
+            {placeholder}
           </AppText>
         </AppPressable>
       </SearchPill>

@@ -14,7 +14,8 @@ export function AdminRows(): ReactElement {
   const isPremium = useMember().business.plan === 'premium';
   const hasSyncFailed = useHasSyncFailed();
   const isStacked = useIsStackedLayout();
-  const placeBadge = (badge: ReactNode): Pick<ListRowProps, 'badge' | 'trailing'> => (isStacked ? { badge } : { trailing: badge });
+  const placeBadge = (badge: ReactNode): Pick<ListRowProps, 'badge' | 'trailing'> =>
+    isStacked ? { badge } : { trailing: badge };
   const memberCount = useTeamQuery().data?.pages[0]?.activeCount;
 
   return (

@@ -9,7 +9,7 @@ import { colors } from '../../theme/colors';
 import { motion } from '../../theme/motion';
 import { shadows } from '../../theme/shadows';
 import { radii, spacing } from '../../theme/spacing';
-import { formatMoney, formatWholeMoney } from '../../utils/money';
+import { formatCompactMoney, formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
@@ -17,7 +17,7 @@ import { Icon } from '../shared/Icon';
 
 const PILL_HEIGHT = 56;
 const MAX_SUMMARY_WIDTH = 160;
-// Larger amounts drop their cents, so that three tabs still fit beside the pill at 320 pt.
+// Larger amounts are abbreviated, so that three tabs still fit beside the pill at 320 pt.
 const MAX_EXACT_AMOUNT_CENTS = 999_999;
 
 /** The pill docked to the right edge: an icon while the cart is empty, which springs open with the first product. */
@@ -49,7 +49,7 @@ export function CartShortcut(): ReactElement | null {
         <View style={styles.measuringFrame}>
           <View style={styles.summary} onLayout={event => setSummaryWidth(event.nativeEvent.layout.width)}>
             <AppText variant="label" weight="bold" color="textInverse" isTabular maxFontSizeMultiplier={1.1}>
-              {subtotalCents > MAX_EXACT_AMOUNT_CENTS ? formatWholeMoney(subtotalCents) : formatMoney(subtotalCents)}
+              {subtotalCents > MAX_EXACT_AMOUNT_CENTS ? formatCompactMoney(subtotalCents) : formatMoney(subtotalCents)}
             </AppText>
             <AppText variant="caption" color="textInverse" maxFontSizeMultiplier={1.1}>
               {productCount}

@@ -50,7 +50,7 @@ export function PolicyFormFrame<Values extends FieldValues, Output>(
           onClose={() => setIsDeleteOpen(false)}
           title={`Delete this ${noun}?`}
           message={props.deletionConsequence}
-          confirmLabel="Yes, delete it"
+          confirmLabel="Delete"
           mutation={deletion}
           isConfirmDisabled={isOffline}
           onConfirm={() => deletion.mutate(id)}

@@ -15,6 +15,7 @@ import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
 import { TextLink } from '../shared/TextLink';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { DiscrepancySheet } from './DiscrepancySheet';
 import { EarlierReceipts } from './EarlierReceipts';
 
@@ -87,19 +88,29 @@ function describeCount({ line, missingQty, damagedQty, extraQty }: LineCount): s
 
 function CountRow({ count, onChange }: { count: LineCount; onChange: (qty: number) => void }): ReactElement {
   const { line, qty, damagedQty, extraQty } = count;
+  const isStacked = useIsStackedLayout();
   const isExact = qty === line.openQty && extraQty === 0;
   return (
-    <View style={styles.row}>
-      <ProductImage url={line.imageUrl} size={48} />
-      <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={3}>
-          {line.title}
-        </AppText>
-        <AppText variant="caption" weight="semiBold" color={isExact ? 'success' : 'warning'}>
-          {describeCount(count)}
-        </AppText>
+    <View style={isStacked ? styles.stackedRow : styles.row}>
+      <View style={[styles.row, !isStacked && styles.fill]}>
+        <ProductImage url={line.imageUrl} size={48} />
+        <View style={styles.texts}>
+          <AppText variant="label" numberOfLines={3}>
+            {line.title}
+          </AppText>
+          <AppText variant="caption" weight="semiBold" color={isExact ? 'success' : 'warning'}>
+            {describeCount(count)}
+          </AppText>
+        </View>
       </View>
-      <QuantityStepper isLive label={line.title} value={qty} max={line.openQty - damagedQty} onChange={onChange} />
+      <QuantityStepper
+        style={isStacked && styles.stackedStepper}
+        isLive
+        label={line.title}
+        value={qty}
+        max={line.openQty - damagedQty}
+        onChange={onChange}
+      />
     </View>
   );
 }
@@ -118,6 +129,9 @@ function OpenUnitsNotice({ counts }: { counts: LineCount[] }): ReactElement | nu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  stackedRow: { gap: spacing.sm },
+  stackedStepper: { width: '100%' },
+  fill: { flex: 1 },
   texts: { flex: 1, gap: 2 },
   link: { alignItems: 'flex-start', paddingVertical: spacing.sm },
 });

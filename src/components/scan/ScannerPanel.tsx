@@ -8,7 +8,7 @@ import { radii, spacing } from '../../theme/spacing';
 interface ScannerPanelProps {
   children?: ReactNode;
   footer?: ReactNode;
-  /** Fills the screen below the top bar, for when there is no camera preview. */
+  /** Fills the screen below the top bar, in place of the viewfinder. */
   isExpanded: boolean;
 }
 
@@ -30,7 +30,6 @@ export function ScannerPanel({ children, footer, isExpanded }: ScannerPanelProps
 
 const styles = StyleSheet.create({
   panel: {
-    flexShrink: 1,
     paddingTop: spacing.xl,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

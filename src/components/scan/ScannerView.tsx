@@ -14,6 +14,7 @@ import { IconButton } from '../shared/IconButton';
 import { Screen } from '../shared/Screen';
 import { ScrollContent } from '../shared/ScrollContent';
 import { TopBar } from '../shared/TopBar';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { CameraAccessState } from './CameraAccessState';
 import { ManualCodeSheet } from './ManualCodeSheet';
 import { ScannerPanel } from './ScannerPanel';
@@ -57,6 +58,8 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
 
   const hasCamera = access.status === 'granted';
   const isDark = hasCamera || access.status === 'checking';
+  // With large text a result needs the viewfinder's room.
+  const isPanelExpanded = (useIsStackedLayout() && status === 'matched') || (!isDark && !isScanning);
   const typeAction: StateAction = { label: 'Enter a code', icon: 'keyboard-outline', onPress: () => setIsTyping(true) };
   const panelFooter = (
     <>
@@ -90,7 +93,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
         />
       </View>
       <KeyboardAvoidingView behavior="padding" enabled={!isTyping} style={styles.body}>
-        {isDark && (
+        {isDark && !isPanelExpanded && (
           <Viewfinder
             shape={photoMode ? 'cover' : 'barcode'}
             status={status}
@@ -104,7 +107,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
           </ScrollContent>
         )}
         {(hasCamera || !isScanning || !!children || !!footer) && (
-          <ScannerPanel isExpanded={!isDark && !isScanning} footer={panelFooter}>
+          <ScannerPanel isExpanded={isPanelExpanded} footer={panelFooter}>
             {children}
           </ScannerPanel>
         )}

@@ -8,7 +8,7 @@ export function AdminOnlyView({ title, message }: { title: string; message: stri
   return (
     <Screen>
       <TopBar title={title} />
-      <EmptyState illustration="password" title="You don't have access" message={message} />
+      <EmptyState illustration="restricted" title="You don't have access" message={message} />
     </Screen>
   );
 }

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type ColorName, colors } from '../../theme/colors';
-import { fonts, type FontWeight, MAX_FONT_SCALE, type TextVariant, typography } from '../../theme/typography';
+import {
+  fonts,
+  type FontWeight,
+  MAX_FONT_SCALE,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from '../../theme/typography';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -23,7 +30,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

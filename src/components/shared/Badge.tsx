@@ -26,7 +26,7 @@ export function Badge({ label, tone = 'neutral', icon, variant = 'solid', style 
     <View style={[styles.container, style]}>
       <View style={[styles.badge, toneStyle, variant === 'dashed' && styles.dashed]}>
         {icon && <Icon name={icon} size={14} color={contentColor} />}
-        <AppText variant="caption" weight="semiBold" color={contentColor} numberOfLines={1} style={styles.label}>
+        <AppText variant="caption" weight="semiBold" color={contentColor} numberOfLines={2} style={styles.label}>
           {label}
         </AppText>
       </View>

@@ -26,5 +26,11 @@ export function Card({ children, onPress, accessibilityLabel, style }: CardProps
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: CARD_PADDING, borderRadius: radii.card, backgroundColor: colors.surface, ...shadows.card },
+  card: {
+    gap: spacing.md,
+    padding: CARD_PADDING,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
 });

@@ -4,6 +4,7 @@ import { spacing } from '../../theme/spacing';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Illustration, type IllustrationName } from './illustrations/Illustration';
+import { useIsStackedLayout } from './useIsStackedLayout';
 
 export type StateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'isLoading' | 'isDisabled'>;
 
@@ -27,9 +28,10 @@ export function EmptyState({
   isCompact = false,
   children,
 }: EmptyStateProps): ReactElement {
+  const isPictureSmall = useIsStackedLayout() || isCompact;
   return (
     <View style={[styles.state, !isCompact && styles.fullSize]}>
-      <Illustration name={illustration} width={isCompact ? 140 : 210} />
+      <Illustration name={illustration} width={isPictureSmall ? 140 : 210} />
       <View style={styles.texts}>
         <AppText role="heading" variant={isCompact ? 'subheading' : 'title'} align="center">
           {title}

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { ApiError, getErrorMessage } from '../../services/core/apiError';
 import { EmptyState } from './EmptyState';
 
-const REFUSAL_STATES: Partial<Record<number, { illustration: 'password' | 'search'; title: string }>> = {
-  403: { illustration: 'password', title: "You don't have access" },
+const REFUSAL_STATES: Partial<Record<number, { illustration: 'restricted' | 'search'; title: string }>> = {
+  403: { illustration: 'restricted', title: "You don't have access" },
   404: { illustration: 'search', title: 'Nothing here' },
 };
 

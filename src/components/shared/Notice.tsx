@@ -46,7 +46,9 @@ export function Notice({ message, title, tone = 'info', icon, action, onDismiss,
           {messages.map(text => (
             <View key={text} style={styles.messageRow}>
               {messages.length > 1 && (
-                <AppText variant="footnote" color={foreground}>•</AppText>
+                <AppText variant="footnote" color={foreground}>
+                  •
+                </AppText>
               )}
               <AppText variant="footnote" color={foreground} style={styles.message}>
                 {text}

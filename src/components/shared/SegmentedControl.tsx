@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { shadows } from '../../theme/shadows';
 import { radii, sizes, spacing } from '../../theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 
@@ -36,6 +37,7 @@ export function SegmentedControl<Value extends string>({
                 align="center"
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {option.label}
               </AppText>

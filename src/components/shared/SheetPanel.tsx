@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../theme/colors';
 import { motion } from '../../theme/motion';
 import { radii, spacing } from '../../theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -101,14 +102,16 @@ export function SheetPanel({
               }}
             >
               <View style={styles.header}>
-                <View style={styles.titles}>
-                  <AppText role="heading" variant="title">
-                    {title}
-                  </AppText>
-                  {!!subtitle && <AppText color="textSecondary">{subtitle}</AppText>}
-                </View>
+                <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.title}>
+                  {title}
+                </AppText>
                 <IconButton variant="plain" icon="close" label="Close" color="textSecondary" onPress={onClose} />
               </View>
+              {!!subtitle && (
+                <AppText color="textSecondary" style={styles.subtitle}>
+                  {subtitle}
+                </AppText>
+              )}
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
@@ -145,7 +148,8 @@ const styles = StyleSheet.create({
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handleBar: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.outlineLight },
   header: { flexDirection: 'row', paddingLeft: spacing.xl, paddingRight: spacing.sm },
-  titles: { flex: 1, gap: 2, paddingTop: 9, paddingBottom: spacing.xs },
+  title: { flex: 1, paddingVertical: 9 },
+  subtitle: { marginTop: -7, paddingHorizontal: spacing.xl, paddingBottom: spacing.xs },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 });

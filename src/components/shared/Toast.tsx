@@ -43,20 +43,20 @@ export function Toast(): ReactElement | null {
       <Animated.View key={toast.id} entering={FadeInUp.duration(motion.shortDurationMs)} style={styles.toast}>
         <Icon size={20} {...TONE_ICONS[toast.tone]} />
         <View style={styles.body}>
-<AppText role="status" variant="label" color="textInverse" style={styles.message}>
-          {toast.message}
-        </AppText>
-        {action && (
-          <TextLink
-            label={action.label}
-            color="brandTintStrong"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          />
-        )}
-</View>
+          <AppText role="status" variant="label" color="textInverse" style={styles.message}>
+            {toast.message}
+          </AppText>
+          {action && (
+            <TextLink
+              label={action.label}
+              color="brandTintStrong"
+              onPress={() => {
+                dismissToast();
+                action.onPress();
+              }}
+            />
+          )}
+        </View>
       </Animated.View>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/spacing';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 
@@ -21,11 +22,22 @@ export function TopBar({ title, subtitle, isLarge = false, leading, actions, tit
     <View style={styles.bar}>
       {leading ?? (!isLarge && <BackButton />)}
       <View style={styles.titles}>
-        <AppText role="heading" variant={isLarge ? 'largeTitle' : 'heading'} color={titleColor} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={isLarge ? 'largeTitle' : 'heading'}
+          color={titleColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="footnote" color={titleColor ?? 'textSecondary'} numberOfLines={1}>
+          <AppText
+            variant="footnote"
+            color={titleColor ?? 'textSecondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

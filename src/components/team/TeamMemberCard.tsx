@@ -8,17 +8,19 @@ import { AppText } from '../shared/AppText';
 import { Avatar } from '../shared/Avatar';
 import { Card } from '../shared/Card';
 import { Icon } from '../shared/Icon';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { AccessBadges } from './AccessBadges';
 import { InviteBadge } from './InviteBadge';
 
 export function TeamMemberCard({ member, isSelf }: { member: TeamMember; isSelf: boolean }): ReactElement {
   const navigation = useAppNavigation();
+  const isStacked = useIsStackedLayout();
   const { invite, email, displayName } = member;
   return (
     <Card onPress={() => navigation.navigate('TeamMember', { memberId: member.id })} style={styles.card}>
-      <Avatar name={displayName} background={invite ? 'neutralTint' : 'brandTint'} />
+      {!isStacked && <Avatar name={displayName} background={invite ? 'neutralTint' : 'brandTint'} />}
       <View style={styles.texts}>
-        <AppText variant="bodyLarge" weight="semiBold" numberOfLines={1}>
+        <AppText variant="bodyLarge" weight="semiBold" numberOfLines={2}>
           {invite ? email : displayName}
           {isSelf && <AppText color="textSecondary"> (you)</AppText>}
         </AppText>

@@ -22,7 +22,7 @@ export function CartScreen(): ReactElement {
         <CartContent />
       ) : (
         <EmptyState
-          illustration="password"
+          illustration="restricted"
           title="Only buyers have a cart"
           message="Ask an admin to give you the buyer role."
         />

@@ -46,7 +46,7 @@ test('the empty list links to search', async () => {
   const routes = { 'GET /orders': { items: [], nextCursor: null } };
   const { navigationActions } = await renderScreen(OrdersScreen, { routes });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Search products' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Find products' }));
 
   expect(navigationActions).toMatchObject([{ payload: { name: 'Search' } }]);
 });

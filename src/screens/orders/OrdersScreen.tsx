@@ -83,7 +83,7 @@ export function OrdersScreen(): ReactElement {
               illustration="orders"
               title="No orders yet"
               message="Track deliveries, download invoices and reorder here."
-              action={{ label: 'Search products', icon: 'magnify', onPress: () => navigation.navigate('Search') }}
+              action={{ label: 'Find products', icon: 'magnify', onPress: () => navigation.navigate('Search') }}
             />
           ) : (
             <EmptyState

@@ -22,7 +22,7 @@ export function ExemptionsScreen({ navigation }: AppScreenProps<'Exemptions'>): 
   } as const;
   return (
     <Screen>
-      <TopBar title="Tax exemptions" subtitle="Applied at checkout, by region" />
+      <TopBar title="Tax exemptions" subtitle="Applied at checkout" />
       <OfflineBanner message="Reconnect to add or withdraw a certificate." />
       <PagedList
         query={query}

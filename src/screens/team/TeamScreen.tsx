@@ -8,6 +8,7 @@ import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { PagedList } from '../../components/shared/PagedList';
 import { Screen } from '../../components/shared/Screen';
 import { ScrollContent } from '../../components/shared/ScrollContent';
+import { StickyFooter } from '../../components/shared/StickyFooter';
 import { TextField } from '../../components/shared/TextField';
 import { TopBar } from '../../components/shared/TopBar';
 import { TeamMemberCard } from '../../components/team/TeamMemberCard';
@@ -36,6 +37,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
   const firstPage = teamQuery.data?.pages[0];
   const teamSize = firstPage ? firstPage.activeCount + firstPage.invitedCount : 0;
   const inviteAction = {
+    label: 'Invite a colleague',
     icon: 'account-plus-outline',
     isDisabled: isOffline,
     onPress: () => navigation.navigate('InviteMember'),
@@ -47,11 +49,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
 
   return (
     <Screen>
-      <TopBar
-        title="Team"
-        subtitle={firstPage && formatTeamSize(firstPage)}
-        actions={teamSize > 1 && <Button label="Invite" size="medium" {...inviteAction} />}
-      />
+      <TopBar title="Team" subtitle={firstPage && formatTeamSize(firstPage)} />
       <OfflineBanner message="Reconnect to change the team." />
       {(teamSize > MAX_TEAM_SIZE_WITHOUT_SEARCH || searchText !== '') && (
         <View style={styles.search}>
@@ -74,7 +72,7 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
             illustration="team"
             title="It's just you so far"
             message="Invite colleagues to buy, approve and receive, each with their own roles and limit."
-            action={{ label: 'Invite a colleague', ...inviteAction }}
+            action={inviteAction}
           />
         </ScrollContent>
       ) : (
@@ -92,6 +90,11 @@ export function TeamScreen({ navigation }: AppScreenProps<'Team'>): ReactElement
             />
           }
         />
+      )}
+      {teamSize > 1 && (
+        <StickyFooter>
+          <Button {...inviteAction} />
+        </StickyFooter>
       )}
     </Screen>
   );

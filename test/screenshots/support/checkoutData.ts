@@ -5,6 +5,7 @@ import { policies } from '../../../server/src/features/policies/policies.tables.
 import { createBusiness, createMember, FAR_FUTURE } from '../../../server/test/factories/accounts.js';
 import { createAddress } from '../../../server/test/factories/addresses.js';
 import { createExemption } from '../../../server/test/factories/documents.js';
+import { createOrder } from '../../../server/test/factories/orders.js';
 import { addToCart } from '../../browser/support/cartSteps.js';
 
 export async function findProduct(database: Database, sku: string): Promise<{ id: string; categoryId: string }> {
@@ -16,6 +17,12 @@ export async function fillCart(database: Database, buyer: Member, quantitiesBySk
   for (const [sku, quantity] of Object.entries(quantitiesBySku)) {
     await addToCart(database, buyer, (await findProduct(database, sku)).id, quantity);
   }
+}
+
+/** Orders a seeded product. The factory's default would add a product to the catalogue that other scenes show. */
+export async function createPaperOrder(database: Database, buyer: Member) {
+  const paper = await findProduct(database, 'PAP-101');
+  return createOrder(database, buyer, { lines: [{ productId: paper.id, quantity: 1 }] });
 }
 
 /** A business of the scene's own, so that its cart and orders affect no other scene. */

@@ -19,6 +19,7 @@ import {
   NotificationsScene,
   OfflineScene,
   PasswordScene,
+  RestrictedScene,
 } from './systemScenes';
 
 const SCENES = {
@@ -38,6 +39,7 @@ const SCENES = {
   error: ErrorScene,
   mail: MailScene,
   password: PasswordScene,
+  restricted: RestrictedScene,
   expired: ExpiredScene,
   notifications: NotificationsScene,
 };

@@ -88,6 +88,18 @@ export function PasswordScene(): ReactElement {
   );
 }
 
+export function RestrictedScene(): ReactElement {
+  return (
+    <>
+      <Parcel x={42} y={56} width={92} height={82} />
+      <Path d="M119 92V78a17 17 0 0 1 34 0v14" strokeWidth={6} />
+      <Rect x={107} y={90} width={58} height={48} rx={11} fill={illustrationColors.gold} />
+      <Circle cx={136} cy={109} r={4.5} fill={colors.text} />
+      <Path d="M136 112v11" strokeWidth={4} />
+    </>
+  );
+}
+
 export function ExpiredScene(): ReactElement {
   return (
     <>
