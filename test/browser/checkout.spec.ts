@@ -177,3 +177,14 @@ test('an address added from Deliver to becomes the delivery address', async ({ p
 
   await expect(page.getByText('Shop, 1 Palm Street')).toBeVisible();
 });
+
+test('Empty cart removes every product after a confirmation', async ({ page, app, database }) => {
+  const { buyer } = await createBuyerWithCart(database);
+  await addToCart(database, buyer, (await createProduct(database)).id, 1);
+  await app.signIn(buyer, '/app/cart');
+
+  await page.getByRole('button', { name: 'Empty cart' }).click();
+  await page.getByRole('button', { name: 'Remove 2 products' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Your cart is empty' })).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { ListScrollView } from '../shared/ListScrollView';
 import { useRefreshControl } from '../shared/useRefreshControl';
 import { ApprovalNotice } from './ApprovalNotice';
 import { CartLineCard } from './CartLineCard';
+import { ClearCartButton } from './ClearCartButton';
 import { RemovedLinesNotice } from './RemovedLinesNotice';
 
 interface CartLineListProps {
@@ -27,6 +28,7 @@ export function CartLineList({ cart, onRefresh }: CartLineListProps): ReactEleme
           <ApprovalNotice reasons={cart.approvalReasons} />
         </View>
       }
+      ListFooterComponent={cart.lines.length > 1 ? <ClearCartButton lineCount={cart.lines.length} /> : null}
       refreshControl={useRefreshControl(onRefresh)}
       // A notice that appears must come into view, not stay above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}

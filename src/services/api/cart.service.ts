@@ -37,6 +37,11 @@ export async function confirmCartPrices(body: ApiBody<'confirmCartPrices'>): Pro
   return data;
 }
 
+export async function clearCart(): Promise<Cart> {
+  const { data } = await apiClient.delete<Cart>('/cart');
+  return data;
+}
+
 export async function dismissCartNotices(): Promise<Cart> {
   const { data } = await apiClient.delete<Cart>('/cart/notices');
   return data;

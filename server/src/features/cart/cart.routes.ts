@@ -3,7 +3,7 @@ import { defineMemberRoute } from '../../http/defineRoute.js';
 import { centsSchema, idSchema } from '../../http/schemas.js';
 import { cartSchema, MAX_CART_LINE_COUNT, quantitySchema } from './cart.schemas.js';
 import { confirmCartPrices, dismissCartNotices, setCartAddress } from './changeCart.js';
-import { addCartLine, removeCartLine, setCartLineQuantity, swapCartLine } from './changeCartLines.js';
+import { addCartLine, clearCart, removeCartLine, setCartLineQuantity, swapCartLine } from './changeCartLines.js';
 import { readCart } from './readCart.js';
 
 const lineParamsSchema = z.object({ productId: idSchema });
@@ -48,6 +48,15 @@ export const cartRoutes = [
     params: lineParamsSchema,
     response: cartSchema,
     handle: (context, { params }) => removeCartLine(context, params.productId),
+  }),
+  defineMemberRoute({
+    operationId: 'clearCart',
+    method: 'delete',
+    path: '/cart',
+    summary: 'Removes every product',
+    roles: ['buyer'],
+    response: cartSchema,
+    handle: clearCart,
   }),
   defineMemberRoute({
     operationId: 'swapCartLine',

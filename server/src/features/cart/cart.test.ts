@@ -36,6 +36,22 @@ test("returns to the base price without confirmation when the buyer's quantity d
   ]);
 });
 
+test('removes every line at once', async () => {
+  const shopper = await createShopper(server);
+  await shopper.addToCart(await createPaper(), 1);
+  await shopper.addToCart(await createPaper(), 2);
+
+  const response = await shopper.client.delete('/cart');
+
+  expect(response.body.lines).toEqual([]);
+});
+
+test('accepts clearing a cart that is already empty', async () => {
+  const shopper = await createShopper(server);
+
+  expect((await shopper.client.delete('/cart')).status).toBe(200);
+});
+
 test('loses none of several concurrent additions', async () => {
   const shopper = await createShopper(server);
   const paper = await createPaper();

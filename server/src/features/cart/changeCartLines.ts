@@ -71,6 +71,13 @@ export async function removeCartLine(context: MemberContext, productId: string):
   return readCart(context);
 }
 
+export async function clearCart(context: MemberContext): Promise<Cart> {
+  await editCart(context, (transaction, quantities) =>
+    deleteLines(transaction, context.member, [...quantities.keys()]),
+  );
+  return readCart(context);
+}
+
 /** Moves a line's quantity to another product. */
 export async function swapCartLine(context: MemberContext, productId: string, replacementId: string): Promise<Cart> {
   await editCart(context, async (transaction, quantities) => {

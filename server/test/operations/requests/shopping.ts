@@ -71,6 +71,7 @@ export const SHOPPING_REQUESTS: RequestTable = {
   confirmCartPrices: withCart(({ cartProducts }) => ({
     body: { lines: cartProducts.map(product => ({ productId: product.id, unitPriceCents: product.basePriceCents })) },
   })),
+  clearCart: withCart(buildEmptyRequest),
   dismissCartNotices: withCart(buildEmptyRequest),
   quoteCheckout: withCart(async tenant => ({ body: await buildTenantCheckout(tenant) })),
   submitOrder: withCart(async tenant => {
