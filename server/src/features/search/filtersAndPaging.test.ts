@@ -97,8 +97,8 @@ describe.each([
     expect(response.body).toMatchObject({ totalCount: 1000, isTotalCountCapped: true });
   });
 
-  test('sorts by price over all matches, not only the first 1,000', async () => {
-    await importPapers(1100);
+  test.each([1100, 5500])('sorts by price over all %i matches, not only the first 1,000', async matchCount => {
+    await importPapers(matchCount);
     await createProduct(database, { sku: 'DEAREST', basePriceCents: 9900 });
     const { client } = await createBuyer();
 
