@@ -396,6 +396,7 @@ CREATE TABLE "orders" (
 	"approval_note" text,
 	"expires_at" timestamp (3) with time zone,
 	"reminder_count" integer DEFAULT 0 NOT NULL,
+	"fulfilment_stages" text[] DEFAULT '{"to_ship"}' NOT NULL,
 	"synced_to_accounting" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"placed_at" timestamp (3) with time zone,
@@ -685,7 +686,9 @@ CREATE INDEX "orders_business_id_status_sequence_number_index" ON "orders" USING
 CREATE INDEX "orders_business_id_placed_at_index" ON "orders" USING btree ("business_id","placed_at");--> statement-breakpoint
 CREATE INDEX "orders_buyer_id_sequence_number_index" ON "orders" USING btree ("buyer_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "orders_pending_index" ON "orders" USING btree ("expires_at") WHERE "orders"."status" = 'pending_approval';--> statement-breakpoint
-CREATE INDEX "orders_open_index" ON "orders" USING btree ("sequence_number") WHERE "orders"."status" in ('placed', 'shipped', 'partially_received');--> statement-breakpoint
+CREATE INDEX "orders_to_ship_index" ON "orders" USING btree ("sequence_number") WHERE status in ('placed', 'shipped', 'partially_received') and fulfilment_stages @> '{to_ship}';--> statement-breakpoint
+CREATE INDEX "orders_in_transit_index" ON "orders" USING btree ("sequence_number") WHERE status in ('placed', 'shipped', 'partially_received') and fulfilment_stages @> '{in_transit}';--> statement-breakpoint
+CREATE INDEX "orders_short_index" ON "orders" USING btree ("sequence_number") WHERE status in ('placed', 'shipped', 'partially_received') and fulfilment_stages @> '{short}';--> statement-breakpoint
 CREATE INDEX "orders_business_id_cost_centre_id_placed_at_index" ON "orders" USING btree ("business_id","cost_centre_id","placed_at");--> statement-breakpoint
 CREATE INDEX "orders_routed_index" ON "orders" USING btree ("business_id","sequence_number") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint
 CREATE INDEX "orders_routed_approver_ids_index" ON "orders" USING gin ("routed_approver_ids") WHERE "orders"."routed_approver_ids" is not null;--> statement-breakpoint

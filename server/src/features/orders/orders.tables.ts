@@ -48,6 +48,7 @@ export const ORDER_EVENT_KINDS = [
   'credited',
 ] as const;
 
+export const FULFILMENT_STAGES = ['to_ship', 'in_transit', 'short'] as const;
 export const DELIVERY_PREFS = ['standard', 'fastest', 'consolidated_weekly'] as const;
 export const APPROVAL_REASON_CODES = ['over_limit', 'over_threshold', 'non_preferred', 'over_budget'] as const;
 
@@ -100,6 +101,8 @@ export const orders = pgTable(
     approvalNote: text(),
     expiresAt: createTimeColumn(),
     reminderCount: integer().notNull().default(0),
+    /** The operator's queues that hold the order while it is open. `refreshStages` derives them. */
+    fulfilmentStages: text({ enum: FULFILMENT_STAGES }).array().notNull().default(['to_ship']),
     syncedToAccounting: boolean().notNull().default(false),
     createdAt: createTimeColumn().notNull(),
     placedAt: createTimeColumn(),
@@ -120,9 +123,11 @@ export const orders = pgTable(
     index('orders_pending_index')
       .on(table.expiresAt)
       .where(sql`${table.status} = 'pending_approval'`),
-    index('orders_open_index')
-      .on(table.sequenceNumber)
-      .where(sql`${table.status} in ('placed', 'shipped', 'partially_received')`),
+    ...FULFILMENT_STAGES.map(stage =>
+      index(`orders_${stage}_index`)
+        .on(table.sequenceNumber)
+        .where(sql.raw(`status in ('placed', 'shipped', 'partially_received') and fulfilment_stages @> '{${stage}}'`)),
+    ),
     index().on(table.businessId, table.costCentreId, table.placedAt),
     // The first index serves an approver with many orders, and the second one with few.
     index('orders_routed_index')

@@ -14,6 +14,7 @@ import {
   loadShipment,
   type Fulfilment,
 } from '../shipments/loadFulfilments.js';
+import { refreshStages } from '../shipments/refreshStages.js';
 import type { ReceiptDetail, ShipmentDetail } from '../shipments/shipments.schemas.js';
 import { shipments } from '../shipments/shipments.tables.js';
 import { countReceiptLines } from './countReceiptLines.js';
@@ -38,6 +39,7 @@ export function recordReceipt(
     const isWholePackage = await checkScannedCode(transaction, shipment, request);
     const lines = countReceiptLines(shipment.lines, request.lines, isWholePackage);
     const receipt = await insertReceipt(transaction, context, { ...request, lines, idempotencyKey });
+    await refreshStages(transaction, order.id);
     const orderStatus = (await advanceOrder(transaction, context, fulfilment, lines)).status;
     return { ...receipt, orderStatus, shipment: await loadShipment(transaction, order, shipment.id) };
   });

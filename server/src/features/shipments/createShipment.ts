@@ -9,6 +9,7 @@ import { assertOrderIsOpen, lockFulfilment } from './lockFulfilment.js';
 import { matchLines } from './matchLines.js';
 import type { LineQuantity, NewShipment } from './operator.schemas.js';
 import { recordShipmentEvent } from './recordShipmentEvent.js';
+import { refreshStages } from './refreshStages.js';
 import type { MatchLine, ShipmentDetail } from './shipments.schemas.js';
 import { labelSerialNumbers, shipmentLines, shipments } from './shipments.tables.js';
 
@@ -49,6 +50,7 @@ export function createShipment(
     await transaction
       .insert(shipmentLines)
       .values(lines.map(line => ({ ...line, businessId: business.id, shipmentId: shipment.id })));
+    await refreshStages(transaction, orderId);
 
     const shipmentDetail = await loadShipment(transaction, order, shipment.id);
     await recordShipmentEvent(transaction, context, order, shipmentDetail, 'shipped');

@@ -15,6 +15,7 @@ import { countOpenUnits, type Fulfilment } from './loadFulfilments.js';
 import { assertOrderIsOpen, lockFulfilment } from './lockFulfilment.js';
 import { matchLines } from './matchLines.js';
 import type { ShortageCredit } from './operator.schemas.js';
+import { refreshStages } from './refreshStages.js';
 
 /** Refunds units that will not arrive, and closes the order if no unit stays open. Stock is not restored. */
 export function creditShortage(
@@ -40,6 +41,7 @@ export function creditShortage(
       quantities: new Map(request.lines.map(line => [line.orderLineId, line.quantity])),
       idempotencyKey,
     });
+    await refreshStages(transaction, orderId);
     await refundPayment(transaction, order, creditNote.totalCents, creditNote.issuedAt);
     await announceCredit(transaction, context, fulfilment, creditNote);
 

@@ -4,6 +4,7 @@ import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
 import { addressSnapshotSchema } from '../addresses/addresses.schemas.js';
 import { quantitySchema } from '../cart/cart.schemas.js';
 import { deliveryPrefSchema, orderStatusSchema } from '../orders/orders.schemas.js';
+import { FULFILMENT_STAGES } from '../orders/orders.tables.js';
 import { createLineListSchema, matchLineSchema, shipmentSchema } from './shipments.schemas.js';
 import { SHIPMENT_STATUSES } from './shipments.tables.js';
 
@@ -36,7 +37,7 @@ export const shortageCreditSchema = z.strictObject({
 });
 
 export const operatorOrderQuerySchema = pageQuerySchema.extend({
-  stage: z.enum(['to_ship', 'in_transit', 'short']).default('to_ship'),
+  stage: z.enum(FULFILMENT_STAGES).default('to_ship'),
   number: z
     .string()
     .regex(/^(TC-)?\d{1,9}$/i, 'Enter an order number, such as TC-1042.')

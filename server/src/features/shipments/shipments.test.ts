@@ -189,6 +189,19 @@ test('a reported shortage moves the order from in_transit to short', async () =>
   expect(await listOrderIds('short')).toContain(shipment.orderId);
 });
 
+test('crediting the unshipped units takes the order out of the queue to ship', async () => {
+  const { order, orderLineId, postShipment } = await createPlacedOrder();
+  await postShipment({ lines: [{ orderLineId, quantity: 4 }] });
+
+  await operator
+    .post(`/operator/orders/${order.id}/credit-notes`)
+    .set('Idempotency-Key', 'key')
+    .send({ reason: 'Out of stock', lines: [{ orderLineId, quantity: 6 }] })
+    .expect(201);
+
+  expect(await listOrderIds('to_ship')).not.toContain(order.id);
+});
+
 test('finds an order by its number', async () => {
   const { orderId, orderNumber } = await createShippedOrder(database, (await createBuyer()).buyer);
 
