@@ -3,12 +3,14 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { startConnectivityMonitor } from '../../services/core/connectivity';
 import { setRuntime, type Runtime } from '../../services/core/runtime';
-import { restoreSession } from '../../services/core/session';
+import { restoreSession, revokeEndedSession } from '../../services/core/session';
 import { usePreferencesStore } from '../../store/preferences.store';
+import { useIsOffline } from './useIsOffline';
 
 /** Connects the services to the device. Returns true once the stored session and preferences are loaded. */
 export function useAppStartup({ apiBaseUrl, device }: Runtime): boolean {
   const [isReady, setIsReady] = useState(false);
+  const isOffline = useIsOffline();
 
   useEffect(() => {
     setRuntime({ apiBaseUrl, device });
@@ -27,6 +29,12 @@ export function useAppStartup({ apiBaseUrl, device }: Runtime): boolean {
       void device.splashScreen.hide();
     }
   }, [isReady, device]);
+
+  useEffect(() => {
+    if (isReady && !isOffline) {
+      void revokeEndedSession();
+    }
+  }, [isReady, isOffline]);
 
   return isReady;
 }

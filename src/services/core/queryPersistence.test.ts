@@ -76,3 +76,23 @@ test('a write that is due after sign-out stores nothing', async () => {
 
   expect(await restoreOrders(member.id)).toBeUndefined();
 });
+
+test('a query too large to store is left out, and the others are kept', async () => {
+  const queryClient = await createCacheWithOrders();
+  await queryClient.fetchQuery({
+    queryKey: ['large'],
+    queryFn: () => 'x'.repeat(700_000),
+    meta: { isPersisted: true },
+  });
+  await saveCache(queryClient);
+
+  const restoredClient = createCache();
+  await persistQueryClientRestore({ queryClient: restoredClient, ...createPersistOptions(member.id) });
+
+  expect(
+    restoredClient
+      .getQueryCache()
+      .findAll()
+      .map(query => query.queryKey),
+  ).toEqual([['orders']]);
+});

@@ -12,8 +12,10 @@ const STORAGE_KEY = 'queryCache';
 const CACHE_VERSION = 1;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_QUERY_COUNT = 150;
+/** Android reads no stored value over 2 MB, and a character takes up to 3 bytes. */
+const MAX_CACHE_LENGTH = 650_000;
 
-/** Keeps the newest queries. Each is stored as a stale success, because a failed refetch leaves its data readable. */
+/** Keeps the newest queries that fit. Each is stored as a stale success, because a failed refetch leaves its data readable. */
 function serializeCache(cache: PersistedClient): string {
   const queries = [...cache.clientState.queries]
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
@@ -22,7 +24,14 @@ function serializeCache(cache: PersistedClient): string {
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null, isInvalidated: true },
     }));
-  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+  let remainingLength = MAX_CACHE_LENGTH;
+  const fittingQueries = queries.filter(query => {
+    const { length } = JSON.stringify(query);
+    const isFitting = length <= remainingLength;
+    remainingLength -= isFitting ? length : 0;
+    return isFitting;
+  });
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries: fittingQueries } });
 }
 
 export function createPersistOptions(memberId: string): Omit<PersistQueryClientOptions, 'queryClient'> {

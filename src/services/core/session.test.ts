@@ -5,7 +5,7 @@ import { addPendingChange, usePendingQuantitiesStore } from '../../store/pending
 import { usePreferencesStore } from '../../store/preferences.store';
 import { useSessionStore } from '../../store/session.store';
 import { showToast, useCurrentToastStore } from '../../store/toast.store';
-import { restoreSession, signOut } from './session';
+import { restoreSession, revokeEndedSession, signOut } from './session';
 
 test('a stored session is restored without a network', async () => {
   const member = buildMember();
@@ -26,13 +26,32 @@ test('tokens that outlived an uninstall are not a session', async () => {
   expect(useSessionStore.getState().session).toBeNull();
 });
 
-test('sign-out clears the keychain even without a network', async () => {
+test('a sign-out without a network survives a restart', async () => {
   const { device } = await startServices();
   device.network.setConnected(false);
-
   await signOut();
 
+  await restoreSession();
+
+  expect(useSessionStore.getState().session).toBeNull();
+});
+
+test('a sign-out that did not reach the server is completed later', async () => {
+  const { api, device } = await startServices({ member: null, routes: { 'POST /auth/logout': {} } });
+  await device.tokenStorage.saveTokens({ accessToken: 'access-1', refreshToken: 'refresh-1' });
+
+  await revokeEndedSession();
+
+  expect(api.getRequests('POST /auth/logout')).toMatchObject([{ body: { refreshToken: 'refresh-1' } }]);
   expect(await device.tokenStorage.getTokens()).toBeNull();
+});
+
+test('the current session is never revoked as an ended one', async () => {
+  const { api } = await startServices({ routes: { 'POST /auth/logout': {} } });
+
+  await revokeEndedSession();
+
+  expect(api.getRequests('POST /auth/logout')).toEqual([]);
 });
 
 test("sign-out deletes the member's downloaded files", async () => {

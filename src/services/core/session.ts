@@ -23,7 +23,7 @@ export async function restoreSession(): Promise<void> {
     getRuntime().device.tokenStorage.getTokens(),
     deviceStorage.getItem(MEMBER_STORAGE_KEY),
   ]);
-  // The iOS keychain outlives an uninstall, so tokens without a member are not a session.
+  // Tokens without a member are not a session: they outlived an uninstall, or wait for `revokeEndedSession`.
   if (tokens && memberJson) {
     publishSession({ ...tokens, member: JSON.parse(memberJson) });
   }
@@ -47,39 +47,57 @@ export async function saveMember(member: Member): Promise<void> {
   }
 }
 
+/**
+ * Ends on the server a session that has ended on the device, which also stops its pushes. Its tokens stay in the
+ * keychain until that succeeds, so a sign-out without a network is completed by a later call.
+ */
+export async function revokeEndedSession(): Promise<void> {
+  const { tokenStorage } = getRuntime().device;
+  const isSignedOut = (): boolean => useSessionStore.getState().session === null;
+  try {
+    const tokens = await tokenStorage.getTokens();
+    if (!tokens || !isSignedOut()) {
+      return;
+    }
+    await publicClient.post('/auth/logout', { refreshToken: tokens.refreshToken });
+    if (isSignedOut()) {
+      await tokenStorage.clearTokens();
+    }
+  } catch {
+    // The next start or reconnect tries again.
+  }
+}
+
 /** Removes the session, the member's cache and their downloaded invoices from the device. */
 export async function endSession(signOutReason: SignOutReason): Promise<void> {
   const { session } = useSessionStore.getState();
   if (!session) {
     return;
   }
-  const { files, tokenStorage } = getRuntime().device;
+  const { files } = getRuntime().device;
   useSessionStore.setState({ session: null, signOutReason });
   usePreferencesStore.getState().clearMemberPreferences();
   clearPendingChanges();
   // A toast can name an order, and its Undo would act as the next member.
   dismissToast();
   await Promise.all([
-    tokenStorage.clearTokens(),
     deviceStorage.removeItem(MEMBER_STORAGE_KEY),
     clearPersistedQueries(),
     files.clearFiles(session.member.id),
   ]);
+  void revokeEndedSession();
 }
 
-/** Signs out at once, also offline. Revoking the refresh token on the server is best effort. */
-export async function signOut(): Promise<void> {
-  const refreshToken = useSessionStore.getState().session?.refreshToken;
-  if (refreshToken) {
-    publicClient.post('/auth/logout', { refreshToken }).catch(() => undefined);
-  }
-  await endSession('requested');
+/** Signs out at once, also offline. */
+export function signOut(): Promise<void> {
+  return endSession('requested');
 }
 
 /** Signs in with the reply of a login, a verification or an accepted invite. Another member is signed out first. */
 export async function startSession(session: Session): Promise<void> {
   if (useSessionStore.getState().session?.member.id !== session.member.id) {
     await signOut();
+    await revokeEndedSession();
   }
   await saveSession(session);
 }

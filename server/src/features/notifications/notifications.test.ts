@@ -6,7 +6,8 @@ import { runTransaction } from '../../database/database.js';
 import type { Member } from '../accounts/accounts.tables.js';
 import { enqueueNotification, type Notification } from './enqueueNotification.js';
 
-const server = setUpTestServer();
+// One test makes a job fail, which is logged as an error.
+const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 const { mailer, pushSender } = server.context;
 
 const NOTIFICATION: Notification = {
