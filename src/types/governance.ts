@@ -10,3 +10,5 @@ export type ApprovalRule = ApiSchema<'ApprovalRule'>;
 export type ApprovalRuleInput = ApiSchema<'ApprovalRuleInput'>;
 export type Approver = ApiSchema<'Approver'>;
 export type CostCentreInput = ApiSchema<'CostCentreInput'>;
+
+export type PoliciesSection = 'buying' | 'approval' | 'costCentres';

@@ -2,11 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/spacing';
+import type { ApiSchema } from '../../types/api';
+import type { PoliciesSection } from '../../types/governance';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { ListRow } from '../shared/ListRow';
 
-export function MissingApproverCard({ hasAdminLinks }: { hasAdminLinks: boolean }): ReactElement {
+type ApprovalReason = ApiSchema<'ApprovalReason'>;
+
+const SECTIONS_BY_REASON: Record<ApprovalReason['code'], PoliciesSection> = {
+  over_limit: 'approval',
+  over_threshold: 'approval',
+  non_preferred: 'buying',
+  over_budget: 'costCentres',
+};
+
+interface MissingApproverCardProps {
+  /** Decides which section of Policies opens. */
+  reason: ApprovalReason;
+  hasAdminLinks: boolean;
+}
+
+export function MissingApproverCard({ reason, hasAdminLinks }: MissingApproverCardProps): ReactElement {
   const navigation = useAppNavigation();
   return (
     <Card style={styles.card}>
@@ -29,7 +46,7 @@ export function MissingApproverCard({ hasAdminLinks }: { hasAdminLinks: boolean 
             label="Open Policies"
             variant="secondary"
             size="medium"
-            onPress={() => navigation.navigate('Policies')}
+            onPress={() => navigation.navigate('Policies', { section: SECTIONS_BY_REASON[reason.code] })}
             style={styles.link}
           />
         </View>

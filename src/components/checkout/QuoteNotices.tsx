@@ -21,7 +21,8 @@ export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }:
   const problems = quote.lines.flatMap(({ product, problem }) =>
     problem ? `${product.title}: ${problem.message}` : [],
   );
-  const isApproverMissing = quote.approvalReasons.length > 0 && quote.approverNames.length === 0;
+  const [firstReason] = quote.approvalReasons;
+  const isApproverMissing = firstReason !== undefined && quote.approverNames.length === 0;
 
   return (
     <>
@@ -41,7 +42,7 @@ export function QuoteNotices({ quote, removedLineNotices, isCreditUnderReview }:
       {(isApproverMissing || quote.approvalReasons.some(reason => reason.code === 'over_budget')) && (
         <ApprovalNotice reasons={quote.approvalReasons} />
       )}
-      {isApproverMissing && <MissingApproverCard hasAdminLinks={isAdmin} />}
+      {isApproverMissing && <MissingApproverCard reason={firstReason} hasAdminLinks={isAdmin} />}
     </>
   );
 }

@@ -7,13 +7,13 @@ import { CostCentreFormScreen } from '../../screens/policies/CostCentreFormScree
 import { PoliciesScreen } from '../../screens/policies/PoliciesScreen';
 import { PolicyFormScreen } from '../../screens/policies/PolicyFormScreen';
 import type { CostCentre } from '../../types/checkout';
-import type { ApprovalRule, Policy } from '../../types/governance';
+import type { ApprovalRule, PoliciesSection, Policy } from '../../types/governance';
 import { Stack } from '../navigators';
 
 export type GovernanceParamList = {
   Approvals: undefined;
   ApprovalDetail: { orderId: string };
-  Policies: undefined;
+  Policies: { section: PoliciesSection } | undefined;
   PolicyForm: { policy: Policy } | undefined;
   ApprovalRuleForm: { rule: ApprovalRule } | undefined;
   CostCentreForm: { costCentre: CostCentre } | undefined;

@@ -108,6 +108,15 @@ test('an order that nobody can approve is flagged but can still be submitted', a
   expect(screen.getByRole('button', { name: /^Submit for approval/ })).toBeEnabled();
 });
 
+test('Open Policies opens the section of the broken rule', async () => {
+  const approvalReasons = [{ code: 'over_budget' as const, message: 'Over the Studio budget for January' }];
+  const { navigationActions } = await renderCheckout({ 'POST /checkout/quote': buildQuote(cart, { approvalReasons }) });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Open Policies' }));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Policies', params: { section: 'costCentres' } } }]);
+});
+
 test('a nearer saved address is suggested', async () => {
   const device = createFakeDevice();
   device.permissions.setStatus('location', 'granted');

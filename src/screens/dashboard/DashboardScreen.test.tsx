@@ -31,6 +31,14 @@ test("a bar opens its month's orders within the period", async () => {
   ]);
 });
 
+test('Edit budgets opens the cost centres', async () => {
+  const { navigationActions } = await renderDashboard();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Edit budgets' }));
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Policies', params: { section: 'costCentres' } } }]);
+});
+
 test('spend without a cost centre opens the orders that have none', async () => {
   const { navigationActions } = await renderDashboard();
 

@@ -16,3 +16,12 @@ test('a member who is not an admin has no access', async () => {
 
   expect(screen.getByText("You don't have access")).toBeOnTheScreen();
 });
+
+test.each([
+  ['costCentres', 'Cost centres'],
+  ['unknown', 'Buying'],
+])('the section "%s" in the route selects %s', async (section, expectedTab) => {
+  await renderScreen(PoliciesScreen, { params: { section } });
+
+  expect(screen.getByRole('tab', { name: expectedTab })).toBeSelected();
+});

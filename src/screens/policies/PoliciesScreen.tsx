@@ -9,7 +9,9 @@ import { Screen } from '../../components/shared/Screen';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
 import { TopBar } from '../../components/shared/TopBar';
 import { useMember } from '../../hooks/core/useMember';
+import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/spacing';
+import type { PoliciesSection } from '../../types/governance';
 import { hasRole } from '../../utils/roles';
 
 const SECTIONS = [
@@ -18,8 +20,10 @@ const SECTIONS = [
   { value: 'costCentres', label: 'Cost centres' },
 ] as const;
 
-export function PoliciesScreen(): ReactElement {
-  const [section, setSection] = useState<(typeof SECTIONS)[number]['value']>('buying');
+export function PoliciesScreen({ route }: AppScreenProps<'Policies'>): ReactElement {
+  // A link's query can hold any value.
+  const initialSection = SECTIONS.find(({ value }) => value === route.params?.section) ?? SECTIONS[0];
+  const [section, setSection] = useState<PoliciesSection>(initialSection.value);
   if (!hasRole(useMember(), 'admin')) {
     return <AdminOnlyView title="Policies" message="Only admins can see and change the policies." />;
   }
