@@ -22,6 +22,7 @@ export const HomeSections = memo(function HomeSections({ home }: { home: Home })
       {home.categories.length > 0 && (
         <HomeSection title="Shop by category" onSeeAll={() => navigation.navigate('Categories')}>
           <CategoryTiles
+            maxRowCount={2}
             categories={home.categories}
             onSelect={({ id, name }) => navigation.navigate('Search', { categoryId: id, categoryName: name })}
           />
