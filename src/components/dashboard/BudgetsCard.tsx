@@ -22,7 +22,11 @@ export function BudgetsCard(): ReactElement {
         isSmall
         title="Budgets this month"
         subtitle="Placed and pending orders"
-        action={{ label: 'Edit', accessibilityLabel: 'Edit budgets', onPress: () => navigation.navigate('Policies', { section: 'costCentres' }) }}
+        action={{
+          label: 'Edit',
+          accessibilityLabel: 'Edit budgets',
+          onPress: () => navigation.navigate('Policies', { section: 'costCentres' }),
+        }}
       />
       <QueryView query={query} isCompact skeleton={<ListSkeleton rowCount={1} hasGutter={false} />}>
         {costCentres =>

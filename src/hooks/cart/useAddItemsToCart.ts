@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { AddedItems } from '../../types/orders';
 import { CART_MUTATION_OPTIONS, storeCart } from './useCartMutation';
+import { CART_QUERY_KEY } from './useCartQuery';
 
 export interface AddItemsToCart {
   addItems: () => void;
@@ -20,7 +20,11 @@ export function useAddItemsToCart(request: () => Promise<AddedItems>): AddItemsT
     ...CART_MUTATION_OPTIONS,
     mutationFn: request,
     onSuccess: ({ cart }) => storeCart(queryClient, cart),
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: error => {
+      showErrorToast(error);
+      // After a lost reply the items may be in the cart, and adding them again would double them.
+      void queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });
+    },
   });
 
   function openCartIfComplete({ skippedItems }: AddedItems): void {

@@ -6,8 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import * as accountingService from '../../services/api/accounting.service';
-import { getErrorMessage } from '../../services/core/apiError';
-import { showToast } from '../../store/toast.store';
+import { showErrorToast } from '../../store/toast.store';
 import type { ApiBody } from '../../types/api';
 import type { AccountingStatus } from '../../types/finance';
 import { hasRole } from '../../utils/roles';
@@ -47,7 +46,7 @@ export function useRetrySyncs(): UseMutationResult<AccountingStatus, Error, void
   return useMutation({
     mutationFn: accountingService.retryAccountingSyncs,
     onSuccess: status => queryClient.setQueryData(ACCOUNTING_QUERY_KEY, status),
-    onError: error => showToast(getErrorMessage(error), { tone: 'error' }),
+    onError: showErrorToast,
   });
 }
 

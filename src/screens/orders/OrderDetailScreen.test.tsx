@@ -5,6 +5,7 @@ import { buildOrder } from '../../../test/factories/order';
 import { buildFulfilment, buildMatchLine, buildShipment } from '../../../test/factories/shipment';
 import { type ApiRequest, type ApiRoutes, buildErrorReply } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { CART_QUERY_KEY } from '../../hooks/cart/useCartQuery';
 import { useSessionStore } from '../../store/session.store';
 import type { Order, OrderFulfilment } from '../../types/orders';
 import { OrderDetailScreen } from './OrderDetailScreen';
@@ -78,6 +79,17 @@ test.each(['rejected', 'cancelled'] as const)('a %s order goes back in the cart'
   pressButton('Put back in cart');
 
   await waitFor(() => expect(navigationActions).toMatchObject([{ payload: { name: 'Cart' } }]));
+});
+
+test('a failed reorder invalidates the cached cart', async () => {
+  const { queryClient } = await renderDetail({
+    routes: { 'POST /orders/order-1/reorder': buildErrorReply(504, 'gateway_timeout', 'Try again.') },
+  });
+  queryClient.setQueryData(CART_QUERY_KEY, buildCart([]));
+
+  pressButton('Reorder');
+
+  await waitFor(() => expect(queryClient.getQueryState(CART_QUERY_KEY)?.isInvalidated).toBe(true));
 });
 
 test('Reorder lists each skipped product with its reason', async () => {
