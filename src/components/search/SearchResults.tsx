@@ -7,6 +7,7 @@ import { ProductGrid } from '../catalog/ProductGrid';
 import { AppText } from '../shared/AppText';
 import { EmptyState } from '../shared/EmptyState';
 import { Notice } from '../shared/Notice';
+import { useAnnouncement } from '../shared/useAnnouncement';
 import { describeMatch } from './describeMatch';
 import { countFilters, type SearchFilters } from './searchFilters';
 
@@ -64,10 +65,11 @@ function ResultSummary({ query, page }: { query: string; page: ProductPage }): R
   const resultCount = page.isTotalCountCapped
     ? `${formatNumber(page.totalCount)}+ results`
     : formatCount(page.totalCount, 'result');
+  useAnnouncement(resultCount);
   return (
     <>
       {matchDescription && <Notice tone="info" icon="auto-fix" message={matchDescription} />}
-      <AppText variant="footnote" color="textSecondary" aria-live="polite">
+      <AppText variant="footnote" color="textSecondary">
         {resultCount} · business prices
       </AppText>
     </>

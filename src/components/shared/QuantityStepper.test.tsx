@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { QuantityStepper } from './QuantityStepper';
 
@@ -52,4 +53,12 @@ test('a step continues from the typed quantity', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Increase quantity of paper' }));
 
   expect(onChange).toHaveBeenCalledWith(41);
+});
+
+test('a step announces the new quantity', async () => {
+  await renderStepper();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Increase quantity of paper' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Quantity 6');
 });

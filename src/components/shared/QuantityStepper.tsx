@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, sizes } from '../../theme/spacing';
 import { fonts } from '../../theme/typography';
@@ -60,6 +60,12 @@ export function QuantityStepper({
     reportValue(nextValue);
   }
 
+  // A screen reader's focus stays on the button, so it would not read the new value.
+  function stepValue(step: number): void {
+    commitValue(currentValue + step);
+    AccessibilityInfo.announceForAccessibility(`Quantity ${currentValue + step}`);
+  }
+
   function changeDraft(text: string): void {
     // Dropping other characters would turn "1.5" into 15.
     if (/^\d*$/.test(text)) {
@@ -95,7 +101,7 @@ export function QuantityStepper({
         label={isRemoval ? `Remove ${label}` : `Decrease quantity of ${label}`}
         width={buttonWidth}
         isDisabled={isDisabled || currentValue <= min}
-        onPress={() => commitValue(currentValue - 1)}
+        onPress={() => stepValue(-1)}
       />
       <AppTextInput
         aria-label={`Quantity of ${label}`}
@@ -115,7 +121,7 @@ export function QuantityStepper({
         label={`Increase quantity of ${label}`}
         width={buttonWidth}
         isDisabled={isDisabled || currentValue >= max}
-        onPress={() => commitValue(currentValue + 1)}
+        onPress={() => stepValue(1)}
       />
     </View>
   );
