@@ -100,3 +100,12 @@ scene('from the locked dashboard to premium', async ({ page, app, database, capt
   await page.getByText('Premium is active').waitFor();
   await capture('membership-premium');
 });
+
+scene('calendar', async ({ page, app, capture }) => {
+  await app.signIn('admin@example.com', PATH);
+  await page.getByRole('button', { name: /^Period/ }).click();
+  await page.getByRole('radio', { name: 'Custom range' }).click();
+  await page.getByRole('button', { name: /^From, / }).click();
+  await page.getByRole('button', { name: 'Next month' }).waitFor();
+  await capture('calendar');
+});

@@ -13,12 +13,12 @@ for (const { name, linkPath, requests } of DETAIL_SCREENS) {
     await capture(`${name}-not-found`);
 
     await Promise.all(requests.map(request => app.failRequests(request)));
-    await page.reload();
+    await app.signIn('approver@example.com', linkPath);
     await page.getByRole('button', { name: 'Retry' }).waitFor();
     await capture(`${name}-failed`);
 
     await Promise.all(requests.map(request => app.holdRequests(request)));
-    await page.reload();
+    await app.signIn('approver@example.com', linkPath);
     await page.getByRole('progressbar', { name: 'Loading' }).waitFor();
     await capture(`${name}-loading`);
   });

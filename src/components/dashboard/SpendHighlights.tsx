@@ -35,5 +35,5 @@ export function SpendHighlights({ dashboard }: { dashboard: Dashboard }): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  card: { flexGrow: 1, minWidth: '45%', gap: 2 },
+  card: { flexGrow: 1, minWidth: '48%', gap: 2 },
 });

@@ -6,6 +6,7 @@ import { formatMoney } from '../../utils/money';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
 import { ProgressBar } from '../shared/ProgressBar';
+import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 
 interface SpendRowProps {
   name: string;
@@ -19,10 +20,11 @@ interface SpendRowProps {
 }
 
 export function SpendRow({ name, cents, detail, fraction, color, onPress, children }: SpendRowProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <AppPressable feedback="dim" onPress={onPress} style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2} style={styles.name}>
+        <AppText variant="label" numberOfLines={2} style={isStacked ? styles.wrappingName : styles.name}>
           {name}
         </AppText>
         <View style={styles.amounts}>
@@ -43,6 +45,7 @@ export function SpendRow({ name, cents, detail, fraction, color, onPress, childr
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, justifyContent: 'center', gap: 6, paddingVertical: 6 },
   texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
+  wrappingName: { flexShrink: 1 },
   amounts: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
 });

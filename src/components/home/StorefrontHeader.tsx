@@ -46,7 +46,8 @@ export function StorefrontHeader({
   const headerStyle = useAnimatedStyle(() => {
     const progress = clamp(scrollOffset.get() / HEADER_COLLAPSE_DISTANCE, 0, 1);
     return {
-      backgroundColor: interpolateColor(progress, [0, 1], [colors.brand, colors.surface]),
+      // The default gamma of 2.2 passes through pink instead of the brand's tints.
+      backgroundColor: interpolateColor(progress, [0, 1], [colors.brand, colors.surface], 'RGB', { gamma: 1 }),
       transform: [{ translateY: -progress * TOP_ROW_HEIGHT }],
     };
   });

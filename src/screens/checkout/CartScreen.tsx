@@ -43,7 +43,7 @@ function CartContent(): ReactElement {
   );
 
   return (
-    <QueryView query={cartQuery} skeleton={<ListSkeleton rowCount={3} rowHeight={112} />}>
+    <QueryView query={cartQuery} skeleton={<ListSkeleton rowCount={3} rowHeight={132} />}>
       {cart =>
         cart.lines.length === 0 ? (
           <EmptyCart notices={cart.notices} onRefresh={refetch} />

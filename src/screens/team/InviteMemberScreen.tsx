@@ -46,7 +46,7 @@ export function InviteMemberScreen({ route }: AppScreenProps<'InviteMember'>): R
         control={form.control}
         name="email"
         label="Their work e-mail"
-        placeholder="colleague@company.com"
+        placeholder="name@company.com"
         autoComplete="off"
         hint="We'll e-mail a link that works for 14 days."
         enterKeyHint="done"
