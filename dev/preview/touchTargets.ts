@@ -3,7 +3,8 @@ import { readNativeProp } from './nativeProps';
 
 declare global {
   interface Window {
-    listSmallTouchTargets: typeof listSmallTouchTargets;
+    /** Undefined on pages that the server renders. */
+    listSmallTouchTargets?: typeof listSmallTouchTargets;
   }
 }
 

@@ -113,7 +113,7 @@ scene('credentials', async ({ page, app, database, capture }) => {
 
   await app.holdRequests('POST /credentials');
   await page.getByRole('button', { name: 'Send for review' }).click();
-  await page.getByLabel('Upload progress').waitFor();
+  await page.getByRole('progressbar', { name: 'Uploading' }).waitFor();
   await capture('credential-form-uploading');
 });
 

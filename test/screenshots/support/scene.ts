@@ -37,7 +37,7 @@ async function expectNoSeriousViolations(page: Page, name: string): Promise<void
 }
 
 async function expectNoSmallTouchTargets(page: Page, name: string): Promise<void> {
-  const smallTargets = await page.evaluate(() => window.listSmallTouchTargets());
+  const smallTargets = await page.evaluate(() => window.listSmallTouchTargets?.() ?? []);
   expect.soft(smallTargets, `touch targets under 44 pt in ${name}`).toEqual([]);
 }
 
