@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { enqueueNotification } from '../../server/src/features/notifications/enqueueNotification.js';
+import { formatOrderNumber } from '../../server/src/features/orders/formatOrderNumber.js';
 import { createBusiness, createMember } from '../../server/test/factories/accounts.js';
 import { createExemption } from '../../server/test/factories/documents.js';
 import { createOrder } from '../../server/test/factories/orders.js';
@@ -68,17 +69,18 @@ test('a test login in the panel signs in', async ({ page, database }) => {
 test('an order shipped from the panel has a label that the app matches', async ({ page, app, database }) => {
   const buyer = await createMember(database, await createBusiness(database));
   const order = await createOrder(database, buyer);
+  const orderNumber = formatOrderNumber(order.sequenceNumber);
   await app.signIn(buyer, `/app/orders/${order.id}`);
   await page.getByRole('radiogroup', { name: 'camera' }).getByLabel('granted').check();
-  await getPanelItem(page, 'Orders to ship', order.number).getByRole('button', { name: 'Ship' }).click();
-  await getPanelItem(page, 'Packages to receive', order.number).getByRole('button', { name: 'Deliver' }).click();
+  await getPanelItem(page, 'Orders to ship', orderNumber).getByRole('button', { name: 'Ship' }).click();
+  await getPanelItem(page, 'Packages to receive', orderNumber).getByRole('button', { name: 'Deliver' }).click();
   await page.reload();
   await getPhone(page)
     .getByRole('button', { name: /receiv/i })
     .click();
   await getPhone(page).getByTestId('fake-camera').waitFor();
 
-  await getPanelItem(page, 'Packages to receive', order.number).getByRole('button', { name: 'Scan label' }).click();
+  await getPanelItem(page, 'Packages to receive', orderNumber).getByRole('button', { name: 'Scan label' }).click();
 
   await expect(getPhone(page).getByText('Package matched')).toBeVisible();
 });

@@ -23,7 +23,7 @@ test('acceptance 12: Starting empty', async ({ app, database, page }) => {
 
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(page.getByRole('heading', { name: 'No orders yet' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Search products' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find products' })).toBeVisible();
 
   await openMenuRow(page, /^Lists/);
   await expect(page.getByRole('heading', { name: 'No lists yet' })).toBeVisible();

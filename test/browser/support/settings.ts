@@ -2,7 +2,8 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it has no browser interface to render for each test.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** A run uses this port for the preview and the next one for the API. Concurrent runs need different values. */
 export const PREVIEW_PORT = Number(process.env.BROWSER_TEST_PORT ?? 4180);
