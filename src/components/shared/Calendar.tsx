@@ -31,7 +31,7 @@ export function Calendar(props: CalendarProps): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(props.value ? parseISO(props.value) : new Date()));
   const shiftMonth = (monthCount: number): void => setMonth(addMonths(month, monthCount));
   return (
-    <View>
+    <View style={styles.calendar}>
       <View style={styles.row}>
         <IconButton variant="plain" icon="chevron-double-left" label="Previous year" onPress={() => shiftMonth(-12)} />
         <IconButton variant="plain" icon="chevron-left" label="Previous month" onPress={() => shiftMonth(-1)} />
@@ -85,6 +85,8 @@ function CalendarDay({ day, value, onChange, minDate, maxDate }: CalendarProps &
 }
 
 const styles = StyleSheet.create({
+  // Extends into the sheet's padding, so that seven days are 44 pt wide each at 320 pt.
+  calendar: { marginHorizontal: -14 },
   row: { flexDirection: 'row', alignItems: 'center' },
   weekdays: { paddingVertical: spacing.sm },
   cell: { flex: 1 },
