@@ -56,7 +56,7 @@ export function simulateFontScale(fontScale: number): void {
   new MutationObserver(records => {
     const texts = listChangedTexts(records);
     texts.forEach(text => text.removeAttribute(SCALED_ATTRIBUTE));
-    const fonts = texts.map(text => buildScaledFont(text, fontScale));
-    fonts.forEach((font, index) => font && applyFont(texts[index], font));
+    const scaledTexts = texts.map(text => ({ text, font: buildScaledFont(text, fontScale) }));
+    scaledTexts.forEach(({ text, font }) => font && applyFont(text, font));
   }).observe(document.body, { subtree: true, childList: true, attributeFilter: ['style', 'class'] });
 }
