@@ -13,6 +13,7 @@ export function StickyFooter({ children }: { children: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   footer: {
+    marginTop: 'auto',
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: 14,
