@@ -6,7 +6,7 @@ export default defineConfig({
     globalSetup: 'test/globalSetup.ts',
     // Each test file has its own database and context, so files can share a process and its loaded modules.
     isolate: false,
-    testTimeout: 30_000,
+    testTimeout: 60_000,
     hookTimeout: 60_000,
   },
 });

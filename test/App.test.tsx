@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { createFakeDevice } from '../dev/fakes/fakeDevice';
@@ -9,14 +8,6 @@ import { startServices, type ServiceOptions } from './support/startServices';
 import { fillField, pressButton } from './support/userActions';
 
 const NOTE_LABEL = 'Note with your approval (optional)';
-
-// The app's garbage collection timers last for days, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
 
 async function launchApp({ routes, ...options }: ServiceOptions = {}) {
   const { api, device } = await startServices({

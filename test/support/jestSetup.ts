@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -8,6 +9,14 @@ jest.mock(
 );
 
 setUpTests();
+
+// The app's garbage collection timers last for days, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 // The default of 1 s is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });

@@ -19,11 +19,7 @@ interface RenderScreenOptions extends ServiceOptions {
 function createTestQueryClient(queryData: [QueryKey, unknown][]) {
   const queryClient = createQueryClient();
   const { queries, mutations } = queryClient.getDefaultOptions();
-  // An infinite gcTime schedules no timer, which would keep Jest from exiting.
-  queryClient.setDefaultOptions({
-    queries: { ...queries, retry: false, gcTime: Infinity },
-    mutations: { ...mutations, gcTime: Infinity },
-  });
+  queryClient.setDefaultOptions({ queries: { ...queries, retry: false }, mutations });
   queryData.forEach(([queryKey, data]) => queryClient.setQueryData(queryKey, data));
   return queryClient;
 }

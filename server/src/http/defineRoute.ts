@@ -10,7 +10,7 @@ import { sendFile, type FileReply, type FileResponseSpec } from './sendFile.js';
 
 /** A JSON schema, a file, or null for 204. */
 type ResponseSpec = z.ZodType | FileResponseSpec | null;
-type Reply<Spec> = Spec extends z.ZodType ? z.input<Spec> : Spec extends FileResponseSpec ? FileReply : void;
+type Reply<Spec> = Spec extends z.ZodType ? z.input<Spec> : Spec extends FileResponseSpec ? FileReply : unknown;
 
 interface RouteDescription {
   operationId: string;
