@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../context.js';

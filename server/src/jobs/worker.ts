@@ -6,6 +6,8 @@ import type { Job } from './defineJob.js';
 import { jobs } from './jobs.js';
 
 const CONCURRENCY = 4;
+// graphile-worker's info level has a line for every job.
+const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
 
 function createTask(context: ServerContext, job: Job): Task {
   return async payload => {
@@ -23,7 +25,7 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
     noHandleSignals: true,
     taskList: Object.fromEntries(jobs.map(job => [job.name, createTask(context, job)])),
     logger: new Logger(() => (level, message) => {
-      context.logger[level === 'error' ? 'error' : 'debug'](message);
+      context.logger[LOG_LEVELS[level]](message);
     }),
   };
 }
@@ -31,12 +33,8 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
 /** Starts the worker, and returns a function that waits for the running jobs and stops it. */
 export async function startWorker(context: ServerContext): Promise<() => Promise<void>> {
   const pgPool = createPool(context.config.DATABASE_URL, context.logger, CONCURRENCY);
-  const runner = await run({
-    ...createRunnerOptions(context),
-    pgPool,
-    concurrency: CONCURRENCY,
-    parsedCronItems: parseCronItems(jobs.flatMap(job => (job.schedule ? { task: job.name, match: job.schedule } : []))),
-  });
+  const parsedCronItems = parseCronItems(jobs.flatMap(job => (job.schedule ? { task: job.name, match: job.schedule } : [])));
+  const runner = await run({ ...createRunnerOptions(context), pgPool, parsedCronItems, concurrency: CONCURRENCY });
   return async () => {
     await runner.stop();
     await pgPool.end();
