@@ -5,6 +5,7 @@ import { routes } from '../routes.js';
 import { ApiError } from './apiError.js';
 import { createErrorHandler } from './handleError.js';
 import { createRequestLogger } from './logRequests.js';
+import { mountRoutes } from './mountRoutes.js';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
@@ -17,16 +18,7 @@ export function createApp(context: ServerContext): Express {
     express.json({ limit: '100kb' }),
   );
 
-  // Express matches in order, so `/products/suggestions` must precede `/products/{id}`.
-  const getSortKey = (path: string): string => path.replaceAll('{', '\uffff');
-  const sortedRoutes = routes.toSorted((left, right) => (getSortKey(left.path) < getSortKey(right.path) ? -1 : 1));
-  for (const route of sortedRoutes) {
-    app[route.method](route.path.replace(/\{(\w+)\}/g, ':$1'), (request, response) => {
-      response.setHeader('Cache-Control', 'no-store');
-      return route.serve(context, request, response);
-    });
-  }
-
+  mountRoutes(app, context, routes);
   app.use(request => {
     throw new ApiError(404, 'route_not_found', `No route matches ${request.method} ${request.path}.`);
   });

@@ -33,7 +33,9 @@ function createRunnerOptions(context: ServerContext): RunnerOptions {
 /** Starts the worker, and returns a function that waits for the running jobs and stops it. */
 export async function startWorker(context: ServerContext): Promise<() => Promise<void>> {
   const pgPool = createPool(context.config.DATABASE_URL, context.logger, CONCURRENCY);
-  const parsedCronItems = parseCronItems(jobs.flatMap(job => (job.schedule ? { task: job.name, match: job.schedule } : [])));
+  const parsedCronItems = parseCronItems(
+    jobs.flatMap(job => (job.schedule ? { task: job.name, match: job.schedule } : [])),
+  );
   const runner = await run({ ...createRunnerOptions(context), pgPool, parsedCronItems, concurrency: CONCURRENCY });
   return async () => {
     await runner.stop();

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { and, eq, gt } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { getOnlyRow, runTransaction, type Executor } from '../../database/database.js';

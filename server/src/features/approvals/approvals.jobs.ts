@@ -1,4 +1,5 @@
-import { addHours, differenceInHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { and, eq, lte, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { ServerContext } from '../../context.js';

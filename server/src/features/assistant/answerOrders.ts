@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { and, eq, ne } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { formatMoney } from '../../utils/money.js';

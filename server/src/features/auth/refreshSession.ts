@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import type { ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';

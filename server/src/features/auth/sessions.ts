@@ -1,4 +1,6 @@
-import { addDays, addMinutes, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { MemberContext, ServerContext } from '../../context.js';
 import { definePreparedQuery, getOnlyRow, type Executor, type Transaction } from '../../database/database.js';

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 import { definePreparedQuery, getOnlyRow, type Executor } from '../../database/database.js';
-import { selectJsonRows } from '../../database/selectJsonRows.js';
+import { selectJsonRows } from '../../database/jsonSelections.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { members } from '../accounts/accounts.tables.js';
 import { addresses, type Address } from '../addresses/addresses.tables.js';

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { definePreparedQuery, type Executor } from '../../database/database.js';
+import { selectJsonObject } from '../../database/jsonSelections.js';
 import { getLocalDate } from '../../utils/dates.js';
 import { addresses } from '../addresses/addresses.tables.js';
 import { cartAddressId } from '../cart/cartAddress.js';
@@ -35,26 +36,28 @@ const isCredentialMissing = sql<boolean>`${products.requiresCredential} is not n
 const getSummaryQuery = definePreparedQuery(executor =>
   executor
     .select({
-      id: products.id,
-      sku: products.sku,
-      title: products.title,
-      brand: products.brand,
-      categoryId: products.categoryId,
-      category: categories.name,
-      unitLabel: products.unitLabel,
-      imageId: sql<string | null>`${products.imageIds}[1]`,
-      basePriceCents: products.basePriceCents,
-      priceTiers: products.priceTiers,
-      stock: products.stock,
-      isActive: products.isActive,
-      taxExemptEligible: products.taxExemptEligible,
-      ratingCount: products.ratingCount,
-      ratingStarSum: products.ratingStarSum,
-      requiresCredential: products.requiresCredential,
-      policyReason: policies.reason,
-      policyStatus,
-      discountPct,
-      isCredentialMissing,
+      product: selectJsonObject({
+        id: products.id,
+        sku: products.sku,
+        title: products.title,
+        brand: products.brand,
+        categoryId: products.categoryId,
+        category: categories.name,
+        unitLabel: products.unitLabel,
+        imageId: sql<string | null>`${products.imageIds}[1]`,
+        basePriceCents: products.basePriceCents,
+        priceTiers: products.priceTiers,
+        stock: products.stock,
+        isActive: products.isActive,
+        taxExemptEligible: products.taxExemptEligible,
+        ratingCount: products.ratingCount,
+        ratingStarSum: products.ratingStarSum,
+        requiresCredential: products.requiresCredential,
+        policyReason: policies.reason,
+        policyStatus,
+        discountPct,
+        isCredentialMissing,
+      }),
     })
     .from(products)
     .innerJoin(categories, eq(categories.id, products.categoryId))
@@ -81,13 +84,16 @@ export async function listProductSummaries(
     now,
     today: getLocalDate(now, business.timeZone),
   });
-  const rowsById = new Map(rows.map(row => [row.id, row]));
-  return productIds
-    .flatMap(productId => rowsById.get(productId) ?? [])
-    .map(row => ({
-      ...row,
-      imageUrl: row.imageId && getImageUrl(row.imageId, 'tile'),
-      priceTiers: getEffectiveTiers(row, row.discountPct ?? 0),
-      ratingAverage: getRatingAverage(row.ratingStarSum, row.ratingCount),
-    }));
+  const summariesById = new Map(
+    rows.map(({ product }) => [
+      product.id,
+      // Extended in place: copying 20 fields of every product is a measurable share of a search.
+      Object.assign(product, {
+        imageUrl: product.imageId && getImageUrl(product.imageId, 'tile'),
+        priceTiers: getEffectiveTiers(product, product.discountPct ?? 0),
+        ratingAverage: getRatingAverage(product.ratingStarSum, product.ratingCount),
+      }),
+    ]),
+  );
+  return productIds.map(productId => summariesById.get(productId)).filter(summary => summary !== undefined);
 }

@@ -1,4 +1,8 @@
-import { addBusinessDays, addDays, getISODay, lightFormat, parseISO } from 'date-fns';
+import { addBusinessDays } from 'date-fns/addBusinessDays';
+import { addDays } from 'date-fns/addDays';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { getLocalDate } from '../../utils/dates.js';
 import { WEEKDAYS, type Address } from '../addresses/addresses.tables.js';
 import type { DeliveryPref } from '../orders/orders.tables.js';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { MemberContext } from '../../context.js';
 import { getOnlyRow, type Transaction } from '../../database/database.js';
 import { addressSnapshotSchema } from '../addresses/addresses.schemas.js';

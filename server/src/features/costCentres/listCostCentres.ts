@@ -1,5 +1,7 @@
 import { TZDate } from '@date-fns/tz';
-import { endOfMonth, format, startOfMonth } from 'date-fns';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { definePreparedQuery, type Executor } from '../../database/database.js';

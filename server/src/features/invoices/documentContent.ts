@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { formatMoney } from '../../utils/money.js';
 import { formatAddressLines } from '../orders/formatAddressLines.js';
 import { formatOrderNumber } from '../orders/formatOrderNumber.js';

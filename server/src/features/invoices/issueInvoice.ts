@@ -1,4 +1,6 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { sql } from 'drizzle-orm';
 import { definePreparedQuery, getOnlyRow, type Transaction } from '../../database/database.js';
 import type { Order } from '../orders/orders.tables.js';

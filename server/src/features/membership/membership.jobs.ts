@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { eq, lte } from 'drizzle-orm';
 import { z } from 'zod';
 import { PurchaseRefusedError, type StoreSubscription } from '../../adapters/purchases/purchaseVerifier.js';

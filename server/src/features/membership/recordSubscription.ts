@@ -1,4 +1,6 @@
-import { addDays, addHours, min } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
 import { eq, max, sql } from 'drizzle-orm';
 import type { StoreSubscription } from '../../adapters/purchases/purchaseVerifier.js';
 import type { ServerContext } from '../../context.js';

@@ -34,7 +34,7 @@ export function createOrderPage<Row extends { sequenceNumber: number }>(
   rows: Row[],
   limit: number,
 ): Page<Row & { number: string }> {
-  const numberedRows = rows.map(row => ({ ...row, number: formatOrderNumber(row.sequenceNumber) }));
+  const numberedRows = rows.map(row => Object.assign(row, { number: formatOrderNumber(row.sequenceNumber) }));
   return createPage(numberedRows, limit, row => row.sequenceNumber);
 }
 

@@ -1,7 +1,8 @@
 import type { Executor } from '../../database/database.js';
+import { sumBy } from '../../utils/money.js';
 import type { QueryTerm } from './analyzeQuery.js';
 import { fetchCandidates, WINDOW_SIZE } from './fetchCandidates.js';
-import { rankCandidates, type RankedProduct } from './rankCandidates.js';
+import { rankCandidates, type CandidateGroup, type RankedProduct } from './rankCandidates.js';
 import { listRelaxedStages, listStrictStages } from './retrievalStages.js';
 import type { SearchFilters } from './searchFilters.js';
 
@@ -25,6 +26,10 @@ const MIN_RELAXED_CANDIDATE_COUNT = 10;
 /** A partial match is shown only if it has this share of the best score. */
 const MIN_RELAXED_SCORE_SHARE = 0.35;
 
+function countCandidates(groups: CandidateGroup[]): number {
+  return sumBy(groups, group => group.productIds.length);
+}
+
 export async function findMatches(
   executor: Executor,
   terms: QueryTerm[],
@@ -35,8 +40,7 @@ export async function findMatches(
     return { ranking: [], fullMatchCount: 0, hasNextWindow: false };
   }
   const fullMatches = await fetchCandidates(executor, terms, listStrictStages(terms), filters, windowIndex);
-  const fullMatchIds = fullMatches.flatMap(group => group.productIds);
-  const fullMatchCount = fullMatchIds.length;
+  const fullMatchCount = countCandidates(fullMatches);
   if (fullMatchCount >= minFullMatchCount || terms.length === 1 || windowIndex > 0) {
     const ranking = rankCandidates(fullMatches, terms, filters.preferences);
     return { ranking, fullMatchCount, hasNextWindow: fullMatchCount === WINDOW_SIZE };
@@ -44,10 +48,11 @@ export async function findMatches(
 
   let candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, false), filters);
   // Matching a common term alone is the costliest stage, so it runs only when the others found too little.
-  if (candidates.flatMap(group => group.productIds).length < MIN_RELAXED_CANDIDATE_COUNT) {
+  if (countCandidates(candidates) < MIN_RELAXED_CANDIDATE_COUNT) {
     candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, true), filters);
   }
   const ranking = rankCandidates(candidates, terms, filters.preferences);
+  const fullMatchIds = fullMatches.flatMap(group => group.productIds);
   const minScore = (ranking[0]?.score ?? 0) * MIN_RELAXED_SCORE_SHARE;
   return {
     ranking: ranking.filter(({ productId, score }) => score >= minScore || fullMatchIds.includes(productId)),

@@ -57,11 +57,13 @@ function compareScores(first: { score: number }, second: { score: number }): num
 
 /** Pseudo-relevance feedback: the categories of the best text matches are probably what the query is about. */
 function computeCategoryShares(textRanking: ScoredGroup[]): Map<string, number> {
-  const votes = textRanking
-    .slice(0, FEEDBACK_PRODUCT_COUNT)
-    .flatMap(entry => entry.group.productIds.slice(0, FEEDBACK_PRODUCT_COUNT).map(() => entry))
-    .slice(0, FEEDBACK_PRODUCT_COUNT)
-    .map(({ group, score }, index) => ({ categoryId: group.categoryId, weight: score / (index + 2) }));
+  const votes: { categoryId: string; weight: number }[] = [];
+  for (const { group, score } of textRanking) {
+    const voteCount = Math.min(votes.length + group.productIds.length, FEEDBACK_PRODUCT_COUNT);
+    while (votes.length < voteCount) {
+      votes.push({ categoryId: group.categoryId, weight: score / (votes.length + 2) });
+    }
+  }
   const totalWeight = votes.reduce((sum, vote) => sum + vote.weight, 0);
   const shares = new Map<string, number>();
   for (const { categoryId, weight } of votes) {
@@ -78,13 +80,15 @@ export function rankCandidates(
 ): RankedProduct[] {
   const textRanking = groups.map(group => ({ group, score: scoreText(group, terms) })).sort(compareScores);
   const categoryShares = computeCategoryShares(textRanking);
+  // A lookup hashes the id even in an empty set, which costs more than the rest of the loop.
+  const hasListedProducts = preferences.productIds.size > 0;
   const ranking: RankedProduct[] = [];
   for (const { group, score } of textRanking) {
     const { categoryId } = group;
     const relevance = score + FEEDBACK_WEIGHT * (categoryShares.get(categoryId) ?? 0);
     const isCategoryPreferred = preferences.categoryIds.has(categoryId);
     for (const productId of group.productIds) {
-      const isPreferred = isCategoryPreferred || preferences.productIds.has(productId);
+      const isPreferred = isCategoryPreferred || (hasListedProducts && preferences.productIds.has(productId));
       ranking.push({ productId, categoryId, score: isPreferred ? relevance * PREFERRED_FACTOR : relevance });
     }
   }

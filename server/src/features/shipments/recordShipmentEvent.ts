@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ServerContext } from '../../context.js';
 import type { Transaction } from '../../database/database.js';
 import { enqueueNotification } from '../notifications/enqueueNotification.js';

@@ -1,16 +1,14 @@
 import { tz } from '@date-fns/tz';
-import {
-  addDays,
-  differenceInCalendarDays,
-  differenceInCalendarMonths,
-  eachMonthOfInterval,
-  format,
-  isFirstDayOfMonth,
-  parseISO,
-  startOfMonth,
-  subDays,
-  subMonths,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
+import { format } from 'date-fns/format';
+import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subDays } from 'date-fns/subDays';
+import { subMonths } from 'date-fns/subMonths';
 import { createFieldError } from '../../http/apiError.js';
 
 /** Calendar dates as YYYY-MM-DD, both inclusive. */

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { eq } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { getOnlyRow, runTransaction, type Transaction } from '../../database/database.js';
