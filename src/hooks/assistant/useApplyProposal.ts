@@ -55,8 +55,8 @@ export function useApplyProposal(): (proposal: AssistantProposal) => Promise<Ass
     try {
       return (await mutateAsync(proposal)).reply;
     } catch (error) {
-      // After a lost reply the change may have happened, so proposing it again could add it twice.
-      return isRefusal(error)
+      // After a lost reply the change may have happened, and only a reorder carries an idempotency key.
+      return isRefusal(error) || proposal.kind === 'reorder'
         ? { text: getErrorMessage(error), proposal }
         : { text: "I couldn't confirm that it was added. Check your cart before you try again.", link: CART_LINK };
     }

@@ -22,7 +22,7 @@ export function useAddItemsToCart(request: () => Promise<AddedItems>): AddItemsT
     onSuccess: ({ cart }) => storeCart(queryClient, cart),
     onError: error => {
       showErrorToast(error);
-      // After a lost reply the items may be in the cart, and adding them again would double them.
+      // After a lost reply the items may be in the cart.
       void queryClient.invalidateQueries({ queryKey: CART_QUERY_KEY });
     },
   });

@@ -79,6 +79,16 @@ test('an addition whose reply is lost is not offered again', async () => {
   expect(screen.queryByRole('button', { name: 'Add to cart' })).toBeNull();
 });
 
+test('a reorder whose reply is lost is offered again', async () => {
+  const order = buildOrderSummary();
+  await renderWithReply({ proposal: { kind: 'reorder', order } }, { [`POST /orders/${order.id}/reorder`]: LOST_REPLY });
+
+  pressAddToCart();
+
+  await screen.findByText(/We can't reach Tallycrate/);
+  expect(screen.getByRole('button', { name: 'Add to cart' })).toBeOnTheScreen();
+});
+
 test('a reorder lists each skipped product with its reason', async () => {
   const order = buildOrderSummary();
   const skippedItems = [{ productId: 'chair', title: 'Chair', reason: 'This product is out of stock.' }];

@@ -2,6 +2,7 @@ import type { ApiQuery, Page } from '../../types/api';
 import type { ItemList, ItemListSummary, ListChanges, ListItem, MemberItemList, NewList } from '../../types/lists';
 import type { AddedItems } from '../../types/orders';
 import { apiClient } from '../core/apiClient';
+import { submitIdempotently } from '../core/idempotency';
 
 export async function listMemberLists(
   params: ApiQuery<'listMemberLists'>,
@@ -45,6 +46,8 @@ export async function setListItem(listId: string, { product, quantity }: ListIte
 }
 
 export async function addListToCart(listId: string): Promise<AddedItems> {
-  const { data } = await apiClient.post<AddedItems>(`/lists/${listId}/add-to-cart`);
+  const { data } = await submitIdempotently(`addList:${listId}`, key =>
+    apiClient.post<AddedItems>(`/lists/${listId}/add-to-cart`, undefined, { headers: { 'Idempotency-Key': key } }),
+  );
   return data;
 }

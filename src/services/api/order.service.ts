@@ -1,6 +1,7 @@
 import type { Page } from '../../types/api';
 import type { AddedItems, Order, OrderFilters, OrderFulfilment, OrderSummary } from '../../types/orders';
 import { apiClient } from '../core/apiClient';
+import { submitIdempotently } from '../core/idempotency';
 
 export async function listOrders(
   params: OrderFilters & { cursor?: string },
@@ -28,6 +29,8 @@ export async function cancelOrder(orderId: string): Promise<Order> {
 }
 
 export async function addOrderToCart(orderId: string): Promise<AddedItems> {
-  const { data } = await apiClient.post<AddedItems>(`/orders/${orderId}/reorder`);
+  const { data } = await submitIdempotently(`reorder:${orderId}`, key =>
+    apiClient.post<AddedItems>(`/orders/${orderId}/reorder`, undefined, { headers: { 'Idempotency-Key': key } }),
+  );
   return data;
 }

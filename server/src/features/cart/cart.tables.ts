@@ -1,4 +1,4 @@
-import { bigserial, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigserial, foreignKey, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { createCentsColumn } from '../../database/columns.js';
 import { createTenantForeignKey } from '../../database/createTenantForeignKey.js';
 import { members } from '../accounts/accounts.tables.js';
@@ -35,4 +35,27 @@ export const cartLines = pgTable(
     position: bigserial({ mode: 'number' }),
   },
   table => [primaryKey({ columns: [table.memberId, table.productId] })],
+);
+
+/**
+ * The idempotency keys of the requests that added to a cart line. A row is deleted with its line, so a key that a
+ * device still holds after a checkout does not suppress a later reorder.
+ */
+export const cartAdditions = pgTable(
+  'cart_additions',
+  {
+    memberId: uuid().notNull(),
+    productId: uuid().notNull(),
+    idempotencyKey: text().notNull(),
+    /** The id of the order or list. */
+    sourceId: uuid().notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.memberId, table.productId, table.idempotencyKey] }),
+    foreignKey({
+      name: 'cart_additions_cart_line_fk',
+      columns: [table.memberId, table.productId],
+      foreignColumns: [cartLines.memberId, cartLines.productId],
+    }).onDelete('cascade'),
+  ],
 );

@@ -5,6 +5,7 @@ import { getUnitPriceCents } from '../catalog/pricing.js';
 import { listProductSummaries } from '../catalog/productSummaries.js';
 import type { ProductSummary } from '../catalog/productSummary.schemas.js';
 import { MAX_CART_LINE_COUNT, type AddedItems, type Cart, type PurchaseProblem } from './cart.schemas.js';
+import { findEarlierAdditions, recordAdditions, type AdditionRequest } from './cartAdditions.js';
 import { deleteLines, listStoredLines, lockCart, saveLines, type StoredLine } from './cartRows.js';
 import { findPurchaseProblem } from './purchaseProblems.js';
 import { readCart } from './readCart.js';
@@ -92,12 +93,18 @@ export async function swapCartLine(context: MemberContext, productId: string, re
 }
 
 /** Adds what is allowed at today's prices, and reports the rest. Each product appears in `items` once. */
-export async function addItemsToCart(context: MemberContext, items: CartItem[]): Promise<AddedItems> {
+export async function addItemsToCart(
+  context: MemberContext,
+  items: CartItem[],
+  request?: AdditionRequest,
+): Promise<AddedItems> {
   const outcome = await editCart(context, async (transaction, quantities) => {
+    const earlierProductIds = await findEarlierAdditions(transaction, context.member, request);
     const addedQuantities = new Map(items.map(item => [item.productId, item.quantity]));
     const lines: StoredLine[] = [];
     const skippedItems: AddedItems['skippedItems'] = [];
     for (const product of await listProductSummaries(transaction, context, [...addedQuantities.keys()])) {
+      if (earlierProductIds.has(product.id)) continue;
       const quantity = (quantities.get(product.id) ?? 0) + (addedQuantities.get(product.id) ?? 0);
       const problem = findLineProblem(quantities, product, quantity);
       if (problem) {
@@ -108,7 +115,8 @@ export async function addItemsToCart(context: MemberContext, items: CartItem[]):
       }
     }
     await saveLines(transaction, context.member, lines);
-    return { addedCount: lines.length, skippedItems };
+    await recordAdditions(transaction, context.member, lines, request);
+    return { addedCount: earlierProductIds.size + lines.length, skippedItems };
   });
   return { ...outcome, cart: await readCart(context) };
 }

@@ -52,7 +52,11 @@ export function removeListItem(context: MemberContext, listId: string, productId
   );
 }
 
-export async function addListToCart(context: MemberContext, listId: string): Promise<AddedItems> {
-  const { items } = await getVisibleList(context, listId);
-  return addItemsToCart(context, items);
+export async function addListToCart(
+  context: MemberContext,
+  listId: string,
+  idempotencyKey?: string,
+): Promise<AddedItems> {
+  const { id, items } = await getVisibleList(context, listId);
+  return addItemsToCart(context, items, { sourceId: id, idempotencyKey });
 }

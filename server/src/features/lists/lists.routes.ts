@@ -1,6 +1,6 @@
 import { defineMemberRoute, defineOperatorRoute } from '../../http/defineRoute.js';
 import { createPageSchema, createSinglePage } from '../../http/pagination.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
 import { ALL_ROLES } from '../accounts/accounts.tables.js';
 import { addedItemsSchema } from '../cart/cart.schemas.js';
 import { createCuratedList, deleteCuratedList, listOperatorLists, replaceCuratedList } from './curatedLists.js';
@@ -110,8 +110,9 @@ export const listRoutes = [
     summary: "Adds what is allowed to the cart at today's prices, and reports each skipped item",
     roles: ['buyer'],
     params: idParamsSchema,
+    headers: idempotencyHeadersSchema.partial(),
     response: addedItemsSchema,
-    handle: (context, { params }) => addListToCart(context, params.id),
+    handle: (context, { params, headers }) => addListToCart(context, params.id, headers['idempotency-key']),
   }),
   defineOperatorRoute({
     operationId: 'listOperatorLists',

@@ -1,6 +1,6 @@
 import { defineMemberRoute } from '../../http/defineRoute.js';
 import { createPageSchema } from '../../http/pagination.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { idempotencyHeadersSchema, idParamsSchema } from '../../http/schemas.js';
 import { ALL_ROLES } from '../accounts/accounts.tables.js';
 import { addedItemsSchema } from '../cart/cart.schemas.js';
 import { addOrderToCart } from './addOrderToCart.js';
@@ -50,7 +50,8 @@ export const orderRoutes = [
     summary: "Adds an order's lines to the cart at today's prices, and lists those that it skipped",
     roles: ['buyer'],
     params: idParamsSchema,
+    headers: idempotencyHeadersSchema.partial(),
     response: addedItemsSchema,
-    handle: (context, { params }) => addOrderToCart(context, params.id),
+    handle: (context, { params, headers }) => addOrderToCart(context, params.id, headers['idempotency-key']),
   }),
 ];
