@@ -22,6 +22,19 @@ test('an account without a business is refused', async ({ page, database }) => {
   await expect(page.getByRole('alert')).toContainText("isn't part of a business");
 });
 
+test('a user without a business deletes their account from Sign-in', async ({ page, database }) => {
+  const user = await createUser(database);
+  await page.goto('/');
+  await submitCredentials(page, user.email);
+
+  await page.getByRole('button', { name: 'Delete this account' }).click();
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByText('Your account was deleted').waitFor();
+
+  await submitCredentials(page, user.email);
+  await expect(page.getByText("That e-mail and password don't match.")).toBeVisible();
+});
+
 test('a member whose session was revoked returns to Sign-in with an explanation', async ({ page, app, database }) => {
   const member = await createMember(database, await createBusiness(database));
   await app.signIn(member);

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useSignInMutation } from '../../hooks/auth/useSignInMutation';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getErrorMessage } from '../../services/core/apiError';
+import { getErrorMessage, hasErrorCode } from '../../services/core/apiError';
 import { useSessionStore } from '../../store/session.store';
 import { spacing } from '../../theme/spacing';
 import { currentPasswordSchema, emailSchema } from '../../utils/accountSchemas';
@@ -14,6 +14,7 @@ import { CurrentPasswordField, EmailField } from '../accounts/accountFields';
 import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';
 import { TextLink } from '../shared/TextLink';
+import { NoBusinessNotice } from './NoBusinessNotice';
 
 const credentialsSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
@@ -24,6 +25,12 @@ export function SignInForm(): ReactElement {
   const form = useForm({ resolver: zodResolver(credentialsSchema), defaultValues: { email: '', password: '' } });
 
   const submitCredentials = useSubmitHandler(form, signIn.mutateAsync);
+  const hasNoBusiness = hasErrorCode(signIn.error, 'no_business');
+
+  function resetSignIn(): void {
+    signIn.reset();
+    form.reset();
+  }
 
   return (
     <View style={styles.form}>
@@ -45,7 +52,10 @@ export function SignInForm(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={submitCredentials}
       />
-      {signIn.isError && <Notice tone="error" message={getErrorMessage(signIn.error)} />}
+      {signIn.isError && !hasNoBusiness && <Notice tone="error" message={getErrorMessage(signIn.error)} />}
+      {signIn.isError && hasNoBusiness && (
+        <NoBusinessNotice message={getErrorMessage(signIn.error)} credentials={signIn.variables} onDeleted={resetSignIn} />
+      )}
       <Button label="Sign in" isLoading={signIn.isPending} onPress={submitCredentials} style={styles.submit} />
     </View>
   );

@@ -6,6 +6,8 @@ import { showToast } from '../../store/toast.store';
 import type { ApiBody } from '../../types/api';
 import type { Member } from '../../types/member';
 
+const ACCOUNT_DELETED_MESSAGE = 'Your account was deleted';
+
 function useMemberMutation<Body>(
   updateMember: (body: Body) => Promise<Member>,
 ): UseMutationResult<Member, Error, Body> {
@@ -48,8 +50,12 @@ export function useChangePasswordMutation(): UseMutationResult<void, Error, ApiB
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, ApiBody<'deleteAccount'>> {
   return useMutation({
     mutationFn: accountService.deleteAccount,
-    onSuccess: () => signOutWithToast('Your account was deleted'),
+    onSuccess: () => signOutWithToast(ACCOUNT_DELETED_MESSAGE),
   });
+}
+
+export function useDeleteUserMutation(): UseMutationResult<void, Error, ApiBody<'deleteUser'>> {
+  return useMutation({ mutationFn: accountService.deleteUser, onSuccess: () => showToast(ACCOUNT_DELETED_MESSAGE) });
 }
 
 export function useCloseBusinessMutation(): UseMutationResult<void, Error, ApiBody<'closeBusiness'>> {

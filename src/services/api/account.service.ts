@@ -50,6 +50,10 @@ export async function deleteAccount(body: ApiBody<'deleteAccount'>): Promise<voi
   await apiClient.post('/me/delete', body);
 }
 
+export async function deleteUser(credentials: ApiBody<'deleteUser'>): Promise<void> {
+  await publicClient.post('/users/delete', credentials);
+}
+
 export async function updateBusinessProfile(profile: ApiBody<'updateBusinessProfile'>): Promise<Member> {
   const { data } = await apiClient.put<Member>('/business', profile);
   return data;

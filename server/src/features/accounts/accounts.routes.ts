@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineMemberRoute, definePublicRoute } from '../../http/defineRoute.js';
 import { createPageSchema, createSinglePage } from '../../http/pagination.js';
 import { emailSchema } from '../../http/schemas.js';
-import { sessionSchema, signedInMemberSchema } from '../auth/auth.schemas.js';
+import { sessionSchema, signedInMemberSchema, signInSchema } from '../auth/auth.schemas.js';
 import {
   businessProfileSchema,
   currentPasswordSchema,
@@ -15,7 +15,7 @@ import {
 import { ALL_ROLES } from './accounts.tables.js';
 import { changePassword } from './changePassword.js';
 import { closeBusiness } from './closeBusiness.js';
-import { deleteAccount } from './deleteAccount.js';
+import { deleteAccount, deleteUser } from './deleteAccount.js';
 import { updateBusinessProfile, updateProfile } from './profiles.js';
 import { getPasswordResetUser, requestPasswordReset, resetPassword } from './resetPassword.js';
 import { completeSignUp, getSignUp, requestSignUp } from './signUp.js';
@@ -86,6 +86,15 @@ export const accountRoutes = [
     body: linkPasswordSchema,
     response: z.object({ session: sessionSchema.nullable() }),
     handle: async (context, { body }) => ({ session: await resetPassword(context, body) }),
+  }),
+  definePublicRoute({
+    operationId: 'deleteUser',
+    method: 'post',
+    path: '/users/delete',
+    summary: 'Deletes the account of a user without a business. A wrong password is 401, and an active member is 409.',
+    body: signInSchema,
+    response: null,
+    handle: (context, { body, ipAddress }) => deleteUser(context, body, ipAddress),
   }),
   defineMemberRoute({
     operationId: 'updateProfile',

@@ -1,6 +1,9 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
-import type { MemberContext } from '../../context.js';
+import type { MemberContext, ServerContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';
+import { ApiError } from '../../http/apiError.js';
+import type { SignInInput } from '../auth/auth.schemas.js';
+import { authenticateUser, lockAuthenticatedUser } from '../auth/authenticateUser.js';
 import { deleteMemberDocuments } from '../credentials/deleteMemberDocuments.js';
 import { deletePersonalLists } from '../lists/manageLists.js';
 import { orderLines, orders } from '../orders/orders.tables.js';
@@ -10,7 +13,7 @@ import { reviews } from '../reviews/reviews.tables.js';
 import { deactivateMember } from '../team/removeMember.js';
 import { members, users, type User } from './accounts.tables.js';
 import { lockBusiness } from './businesses.js';
-import { confirmPassword, lockConfirmedUser } from './users.js';
+import { confirmPassword, findActiveMembership, lockConfirmedUser } from './users.js';
 
 /** Locks the products of the user's pending orders and reviews at once: separate locks would break the id order. */
 export async function lockUserProducts(transaction: Transaction, user: User): Promise<void> {
@@ -58,6 +61,20 @@ export async function deleteAccount(context: MemberContext, currentPassword: str
     await lockConfirmedUser(transaction, user);
     await lockUserProducts(transaction, user);
     await deactivateMember(transaction, context, context.member);
+    await eraseUser(transaction, user);
+  });
+}
+
+/** A user without a business has no session, so the request carries their e-mail address and password. */
+export async function deleteUser(context: ServerContext, input: SignInInput, ipAddress: string): Promise<void> {
+  const user = await authenticateUser(context, input, ipAddress);
+  await runTransaction(context.database, async transaction => {
+    // Joining a business takes this lock too, so no membership can begin after the check.
+    await lockAuthenticatedUser(transaction, user, 'update');
+    if (await findActiveMembership(transaction, user.email)) {
+      throw new ApiError(409, 'already_in_business', 'This account is part of a business. Sign in to delete it.');
+    }
+    await lockUserProducts(transaction, user);
     await eraseUser(transaction, user);
   });
 }

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { defineMemberRoute, definePublicRoute } from '../../http/defineRoute.js';
-import { emailSchema } from '../../http/schemas.js';
 import { ALL_ROLES } from '../accounts/accounts.tables.js';
-import { sessionSchema, signedInMemberSchema } from './auth.schemas.js';
+import { sessionSchema, signedInMemberSchema, signInSchema } from './auth.schemas.js';
 import { endSession, refreshSession } from './refreshSession.js';
 import { getSignedInMember } from './sessions.js';
 import { signIn } from './signIn.js';
@@ -15,7 +14,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/login',
     summary: 'Signs in. A wrong password is 401, and a user without a business is 403.',
-    body: z.object({ email: emailSchema, password: z.string().min(1).max(200) }),
+    body: signInSchema,
     response: sessionSchema,
     handle: (context, { body, ipAddress }) => signIn(context, body, ipAddress),
   }),

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { emailSchema } from '../../http/schemas.js';
 import { ALL_ROLES, BUSINESS_TYPES } from '../accounts/accounts.tables.js';
+
+export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(200) });
 
 export const roleSchema = z.enum(ALL_ROLES).meta({ id: 'Role' });
 
@@ -29,3 +32,4 @@ export const sessionSchema = z
 
 export type SignedInMember = z.input<typeof signedInMemberSchema>;
 export type Session = z.input<typeof sessionSchema>;
+export type SignInInput = z.output<typeof signInSchema>;

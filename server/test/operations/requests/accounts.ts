@@ -60,6 +60,7 @@ export const ACCOUNT_REQUESTS: RequestTable = {
   requestPasswordReset: () => ({ body: { email: createEmail() } }),
   previewPasswordReset: async tenant => ({ body: { token: await createResetToken(tenant) } }),
   completePasswordReset: async tenant => ({ body: { token: await createResetToken(tenant), password: NEW_PASSWORD } }),
+  deleteUser: async ({ database }) => ({ body: { email: (await createUser(database)).email, password: DEV_PASSWORD } }),
 
   getSignedInMember: buildEmptyRequest,
   updateProfile: () => ({ body: { displayName: 'Alex Admin' } }),
