@@ -2,13 +2,18 @@ import { and, eq, inArray } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import { runTransaction, type Transaction } from '../../database/database.js';
 import { changeRatedReviews } from './productRatings.js';
-import { reviewReports, reviews } from './reviews.tables.js';
+import { deletedHiddenReviews, reviewReports, reviews } from './reviews.tables.js';
 
 /** Succeeds when the member has no review of the product, so that a retry is not an error. */
 export async function deleteReview({ database, member }: MemberContext, productId: string): Promise<void> {
   const isOwnReview = and(eq(reviews.memberId, member.id), eq(reviews.productId, productId));
   await runTransaction(database, transaction =>
-    changeRatedReviews(transaction, [productId], () => transaction.delete(reviews).where(isOwnReview)),
+    changeRatedReviews(transaction, [productId], async () => {
+      const [review] = await transaction.delete(reviews).where(isOwnReview).returning();
+      if (review?.hiddenAt) {
+        await transaction.insert(deletedHiddenReviews).values({ id: review.id, productId, memberId: member.id, hiddenAt: review.hiddenAt });
+      }
+    }),
   );
 }
 
@@ -21,4 +26,5 @@ export async function deleteMemberReviews(transaction: Transaction, memberId: st
     transaction.delete(reviews).where(and(isByMember, inArray(reviews.productId, productIds))),
   );
   await transaction.delete(reviewReports).where(eq(reviewReports.memberId, memberId));
+  await transaction.delete(deletedHiddenReviews).where(eq(deletedHiddenReviews.memberId, memberId));
 }

@@ -61,3 +61,19 @@ export const reviewReports = pgTable(
   },
   table => [primaryKey({ columns: [table.reviewId, table.memberId] }), index().on(table.memberId)],
 );
+
+/** The operator's decision on a hidden review that its author deleted. Their next review of the product inherits it. */
+export const deletedHiddenReviews = pgTable(
+  'deleted_hidden_reviews',
+  {
+    id: uuid().primaryKey(),
+    productId: uuid()
+      .notNull()
+      .references(() => products.id),
+    memberId: uuid()
+      .notNull()
+      .references(() => members.id),
+    hiddenAt: createTimeColumn().notNull(),
+  },
+  table => [unique().on(table.memberId, table.productId)],
+);

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createProduct } from '../../../test/factories/catalog.js';
 import { createOrder } from '../../../test/factories/orders.js';
@@ -184,4 +184,42 @@ test('keeps a hidden review hidden when its author edits it', async () => {
   await operator.post(`/operator/reviews/${review.id}/hide`);
 
   expect((await author.saveReview(1)).body.isHidden).toBe(true);
+});
+
+describe('after the author deletes a hidden review', () => {
+  async function createDeletedHiddenReview() {
+    const { productId, author, reader, review } = await createReviewedProduct();
+    await operator.post(`/operator/reviews/${review.id}/hide`).expect(204);
+    await author.client.delete(`/products/${productId}/review`).expect(204);
+    return { author, reader, review };
+  }
+
+  test('the author no longer sees it', async () => {
+    const { author } = await createDeletedHiddenReview();
+
+    expect((await author.getReviews()).ownReview).toBeNull();
+  });
+
+  test('their next review of the product is hidden too', async () => {
+    const { author, reader } = await createDeletedHiddenReview();
+
+    await author.saveReview(1).expect(200);
+
+    expect(await reader.getReviews()).toMatchObject({ items: [], ratingCount: 0 });
+  });
+
+  test("the operator can show the next review by the deleted one's id", async () => {
+    const { author, reader, review } = await createDeletedHiddenReview();
+    await author.saveReview(4, 'Better now.');
+
+    await operator.post(`/operator/reviews/${review.id}/show`).expect(204);
+
+    expect((await reader.getReviews()).items).toMatchObject([{ text: 'Better now.' }]);
+  });
+
+  test("another member's review of the product is visible", async () => {
+    const { reader } = await createDeletedHiddenReview();
+
+    expect((await reader.saveReview(5)).body.isHidden).toBe(false);
+  });
 });

@@ -8,7 +8,7 @@ import { renderImageSizes } from '../catalog/renderImageSizes.js';
 import { selectOwnReviews } from './listReviews.js';
 import { changeRatedReviews } from './productRatings.js';
 import { MAX_PHOTO_COUNT, type Review, type ReviewInput } from './reviews.schemas.js';
-import { reviewPhotos, reviews } from './reviews.tables.js';
+import { deletedHiddenReviews, reviewPhotos, reviews } from './reviews.tables.js';
 
 type RenderedPhoto = Record<ImageSize, Buffer>;
 
@@ -53,10 +53,15 @@ export async function saveReview(
   return runTransaction(database, transaction =>
     changeRatedReviews(transaction, [productId], async () => {
       const now = clock.now();
+      // The id is restored with `hiddenAt`, so that the operator can still show the review.
+      const [hiddenReview] = await transaction
+        .delete(deletedHiddenReviews)
+        .where(and(eq(deletedHiddenReviews.memberId, member.id), eq(deletedHiddenReviews.productId, productId)))
+        .returning();
       const review = getOnlyRow(
         await transaction
           .insert(reviews)
-          .values({ productId, memberId: member.id, stars, text, createdAt: now })
+          .values({ ...hiddenReview, productId, memberId: member.id, stars, text, createdAt: now })
           .onConflictDoUpdate({ target: [reviews.memberId, reviews.productId], set: { stars, text, editedAt: now } })
           .returning({ id: reviews.id }),
       );
