@@ -4,10 +4,14 @@ import { readConfig, type Config, type Environment } from '../src/config.js';
 export const DEV_PASSWORD = 'tallycrate-dev';
 export const DEV_OPERATOR_API_KEY = 'tallycrate-dev-operator-key-0000';
 
+export function getDevDatabaseUrl({ DATABASE_URL, PGUSER }: Environment): string {
+  return DATABASE_URL || `postgres://${encodeURIComponent(PGUSER ?? userInfo().username)}@localhost/tallycrate_dev`;
+}
+
 /** The configuration with a development default for every required variable. */
 export function readDevConfig(environment: Environment): Config {
   const defaults = {
-    DATABASE_URL: `postgres://${encodeURIComponent(environment.PGUSER ?? userInfo().username)}@localhost/tallycrate_dev`,
+    DATABASE_URL: getDevDatabaseUrl(environment),
     HOST: '127.0.0.1',
     PUBLIC_BASE_URL: `http://localhost:${environment.PORT || 3000}`,
     OPERATOR_API_KEY: DEV_OPERATOR_API_KEY,

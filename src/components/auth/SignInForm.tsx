@@ -54,7 +54,11 @@ export function SignInForm(): ReactElement {
       />
       {signIn.isError && !hasNoBusiness && <Notice tone="error" message={getErrorMessage(signIn.error)} />}
       {signIn.isError && hasNoBusiness && (
-        <NoBusinessNotice message={getErrorMessage(signIn.error)} credentials={signIn.variables} onDeleted={resetSignIn} />
+        <NoBusinessNotice
+          message={getErrorMessage(signIn.error)}
+          credentials={signIn.variables}
+          onDeleted={resetSignIn}
+        />
       )}
       <Button label="Sign in" isLoading={signIn.isPending} onPress={submitCredentials} style={styles.submit} />
     </View>

@@ -10,7 +10,8 @@ import { members, users } from './accounts.tables.js';
 const server = setUpTestServer();
 const { database, anonymous } = server;
 
-const deleteUser = (email: string, password = DEV_PASSWORD) => anonymous.post('/users/delete').send({ email, password });
+const deleteUser = (email: string, password = DEV_PASSWORD) =>
+  anonymous.post('/users/delete').send({ email, password });
 const countUsers = (email: string) => database.$count(users, eq(users.email, email));
 
 /** A buyer who reviewed a product and was then removed from their only business. */

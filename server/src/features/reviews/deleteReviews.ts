@@ -11,7 +11,9 @@ export async function deleteReview({ database, member }: MemberContext, productI
     changeRatedReviews(transaction, [productId], async () => {
       const [review] = await transaction.delete(reviews).where(isOwnReview).returning();
       if (review?.hiddenAt) {
-        await transaction.insert(deletedHiddenReviews).values({ id: review.id, productId, memberId: member.id, hiddenAt: review.hiddenAt });
+        await transaction
+          .insert(deletedHiddenReviews)
+          .values({ id: review.id, productId, memberId: member.id, hiddenAt: review.hiddenAt });
       }
     }),
   );
