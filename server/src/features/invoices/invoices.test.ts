@@ -105,8 +105,13 @@ test('names the certificate that exempts a line', async () => {
   expect(text).toContain(`certificate for US-CA. Certificate reference: ${exemption.id}`);
 });
 
-test('prints accented, Greek and Cyrillic names', async () => {
-  const name = 'Łódź Café Ωμέγα Жук';
+test.each([
+  ['accented Latin, Greek and Cyrillic', 'Łódź Café Ωμέγα Жук'],
+  ['Chinese', '上海华东贸易 臺灣'],
+  ['Japanese', '株式会社さくらデザイン'],
+  ['Korean', '한빛 상사'],
+  ['Arabic', 'محمد'],
+])('prints a name in %s', async (_script, name) => {
   const { buyer, client } = await createBuyer({ name });
   const order = await createOrder(database, buyer);
 
