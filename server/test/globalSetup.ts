@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
 import type { TestProject } from 'vitest/node';
 import { dropDatabase, ensureDatabase, replaceDatabaseName } from '../dev/databases.js';
 import { readDevConfig } from '../dev/devConfig.js';
+import '../loadEnvFile.js';
 import { migrateDatabase } from '../src/database/migrateDatabase.js';
 
 declare module 'vitest' {
@@ -13,7 +13,6 @@ declare module 'vitest' {
 
 /** Migrates one template database, which each test file copies. */
 export default async function createTemplateDatabase(project: TestProject) {
-  if (existsSync('.env')) process.loadEnvFile('.env');
   const databaseName = `tallycrate_test_${randomUUID().slice(0, 8)}`;
   const templateDatabaseUrl = replaceDatabaseName(readDevConfig(process.env).DATABASE_URL, databaseName);
   await ensureDatabase(templateDatabaseUrl);
