@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',
-  '@gorhom',
   'standard-navigation',
 ];
 
@@ -16,7 +15,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   moduleNameMapper: {
-    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     // The React Native build of axios needs XMLHttpRequest; the Node build reaches the tests' loopback API.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },

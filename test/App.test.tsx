@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { createFakeDevice } from '../dev/fakes/fakeDevice';
 import { signOut } from '../src/services/core/session';
@@ -18,8 +18,7 @@ async function launchApp({ routes, ...options }: ServiceOptions = {}) {
       ...routes,
     },
   });
-  render(<App apiBaseUrl={api.baseUrl} device={device} />);
-  await act(async () => {});
+  await renderAsync(<App apiBaseUrl={api.baseUrl} device={device} />);
   return device;
 }
 
@@ -56,7 +55,7 @@ test('a link that launches the signed-out app opens after sign-in', async () => 
 test("a notification tap does not carry one order's note to another", async () => {
   const device = await launchAppWithTypedNote();
 
-  device.notifications.tapNotification('/app/approvals/order-2');
+  act(() => device.notifications.tapNotification('/app/approvals/order-2'));
 
   await screen.findByRole('heading', { name: 'Review TC-1052' });
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('');
@@ -73,7 +72,7 @@ test('leaving an approval asks before discarding its note', async () => {
 test('sign-out replaces an open screen that has unsaved changes', async () => {
   await launchAppWithTypedNote();
 
-  await signOut();
+  await act(() => signOut());
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',
@@ -21,16 +23,16 @@ timeoutManager.setTimeoutProvider({
 // The default of 1 s is too short for a first render on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
-// Tests use real HTTP and real timers, so updates arrive outside act() by design and tests wait for them with findBy.
-// Testing Library still sets this flag for the duration of each render and event.
+// The automatic cleanup yields to the event loop first, where a late reply would update the screen outside act().
+afterEach(cleanupAsync);
+
+// A test that prints a warning or an error fails.
 beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'warn').mockClear();
+  jest.spyOn(console, 'error').mockClear();
 });
 
-// The bottom sheet and carousel packages pass dependency arrays to Reanimated, which warns about each.
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!String(message).includes('Dependencies should only be used on the web')) {
-    printWarning(message, ...details);
-  }
-};
+afterEach(() => {
+  expect(console.warn).not.toHaveBeenCalled();
+  expect(console.error).not.toHaveBeenCalled();
+});

@@ -1,7 +1,7 @@
 import { NavigationContainer, type NavigationAction } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider, type QueryKey } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { PlatformProviders } from '../../src/components/app/PlatformProviders';
 import { OverlayProvider } from '../../src/components/shared/OverlayProvider';
@@ -36,7 +36,7 @@ export async function renderScreen<Props>(Screen: ComponentType<Props>, options:
     device.network.setConnected(false);
   }
 
-  render(
+  await renderAsync(
     <PlatformProviders device={device}>
       <QueryClientProvider client={queryClient}>
         <OverlayProvider>
@@ -49,8 +49,6 @@ export async function renderScreen<Props>(Screen: ComponentType<Props>, options:
       </QueryClientProvider>
     </PlatformProviders>,
   );
-  // Lets effects that read the fake device settle.
-  await act(async () => {});
 
   return { api, device, queryClient, navigationActions };
 }
