@@ -45,15 +45,26 @@ export async function runTransaction<Result>(
   }
 }
 
-/** Builds a query once per executor. Building the SQL of a frequent query costs more CPU than running it. */
-export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query): (executor: Executor) => Query {
-  const queriesByExecutor = new WeakMap<Executor, Query>();
-  return executor => {
-    const query = queriesByExecutor.get(executor) ?? buildQuery(executor);
-    queriesByExecutor.set(executor, query);
+/**
+ * Builds a query once per executor, because building the SQL of a frequent query costs more CPU than running it.
+ * A query whose SQL varies is built once per `shape`, which must therefore have few possible values.
+ */
+export function definePreparedQuery<Query, Shape = void>(
+  buildQuery: (executor: Executor, shape: Shape) => Query,
+): (executor: Executor, shape: Shape) => Query {
+  const queriesByExecutor = new WeakMap<Executor, Map<string, Query>>();
+  return (executor, shape) => {
+    const queriesByShape = queriesByExecutor.get(executor) ?? new Map<string, Query>();
+    queriesByExecutor.set(executor, queriesByShape);
+    const shapeKey = JSON.stringify(shape ?? null);
+    const query = queriesByShape.get(shapeKey) ?? buildQuery(executor, shape);
+    queriesByShape.set(shapeKey, query);
     return query;
   };
 }
+
+/** PostgreSQL plans a statement of this name anew for each set of values, so one large tenant gets a plan of its own. */
+export const UNNAMED_STATEMENT = '';
 
 /** Returns the row of a statement that always yields one, such as an INSERT with RETURNING. */
 export function getOnlyRow<Row>(rows: Row[]): Row {

@@ -46,8 +46,11 @@ export interface Route extends RouteDescription {
 }
 
 // A part without a schema has the type `unknown`, which the handler cannot use.
-const parsePart = <Part>(schema: z.ZodType<Part> | undefined, input: unknown): Part =>
-  parseInput(schema ?? z.custom<Part>(), input);
+const ANY_PART_SCHEMA = z.any();
+
+function parsePart<Part>(schema: z.ZodType<Part> | undefined, input: unknown): Part {
+  return parseInput<Part>(schema ?? ANY_PART_SCHEMA, input);
+}
 
 /** An absent body counts as an empty object. One that no parser read is refused, so that it is not silently dropped. */
 function getBody(request: Request): unknown {
@@ -63,6 +66,8 @@ function createRoute<Context, Params, Query, Headers, Body, Spec extends Respons
   access: Route['access'],
   authenticate: (context: ServerContext, request: Request) => Context | Promise<Context>,
 ): Route {
+  let compiledResponseSchema: z.ZodType | undefined;
+
   async function serveRequest(serverContext: ServerContext, request: Request, response: Response): Promise<void> {
     const context = await authenticate(serverContext, request);
     const files = spec.upload ? await readUploads(spec.upload, request, response) : [];
@@ -78,8 +83,9 @@ function createRoute<Context, Params, Query, Headers, Body, Spec extends Respons
     if (spec.response === null) {
       response.status(spec.status ?? 204).end();
     } else if (spec.response instanceof z.ZodType) {
+      compiledResponseSchema ??= z.compile(spec.response);
       // Parsing drops every field that the schema does not declare.
-      response.status(spec.status ?? 200).json(spec.response.parse(reply));
+      response.status(spec.status ?? 200).json(compiledResponseSchema.parse(reply));
     } else {
       // `Reply` ties the handler's result to `spec.response`, but TypeScript does not narrow a conditional type.
       await sendFile(response, spec.response, reply as FileReply);

@@ -1,11 +1,11 @@
-import { and, desc, eq, gt, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, lt, ne, type SQL } from 'drizzle-orm';
 import type { MemberContext } from '../../context.js';
 import type { Page } from '../../http/pagination.js';
 import type { Budget, CostCentreView } from '../costCentres/costCentres.schemas.js';
 import { listCostCentres } from '../costCentres/listCostCentres.js';
 import { getVisibleOrder, toOrderDetail } from '../orders/getOrder.js';
-import { createOrderPage, matchOrdersAfterCursor, orderSummaryColumns } from '../orders/listOrders.js';
 import { matchRoutedOrders } from '../orders/orderAccess.js';
+import { createOrderPage, decodeOrderCursor, orderSummaryColumns } from '../orders/orderPages.js';
 import { orders, type Order } from '../orders/orders.tables.js';
 import type { Approval, ApprovalDetail, ApprovalListQuery } from './approvals.schemas.js';
 
@@ -28,10 +28,12 @@ export function countWaitingApprovals(context: MemberContext): Promise<number> {
 
 export async function listApprovals(context: MemberContext, query: ApprovalListQuery): Promise<Page<Approval>> {
   const { approvalReasons, costCentreId, costCentre, approverName, approvalNote } = orders;
+  const lastSequenceNumber = decodeOrderCursor(query.cursor);
+  const isAfterCursor = lastSequenceNumber === undefined ? undefined : lt(orders.sequenceNumber, lastSequenceNumber);
   const rows = await context.database
     .select({ ...orderSummaryColumns, approvalReasons, costCentreId, costCentre, approverName, approvalNote })
     .from(orders)
-    .where(and(matchApprovals(context, query.state), matchOrdersAfterCursor(query.cursor)))
+    .where(and(matchApprovals(context, query.state), isAfterCursor))
     .orderBy(desc(orders.sequenceNumber))
     .limit(query.limit + 1);
   const centres = query.state === 'waiting' ? await listCostCentres(context.database, context) : [];

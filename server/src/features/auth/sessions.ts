@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { MemberContext, ServerContext } from '../../context.js';
 import { definePreparedQuery, getOnlyRow, type Executor, type Transaction } from '../../database/database.js';
+import { selectJsonObject } from '../../database/jsonSelections.js';
 import { createSecretToken, hashSecretToken } from '../../utils/secretTokens.js';
 import { findConnection } from '../accounting/getAccountingStatus.js';
 import { businesses, members, type Business, type Member } from '../accounts/accounts.tables.js';
@@ -58,7 +59,11 @@ export async function startSession(
 
 const getSessionQuery = definePreparedQuery(executor =>
   executor
-    .select({ sessionId: sessions.id, member: members, business: businesses })
+    .select({
+      sessionId: sessions.id,
+      member: selectJsonObject(getTableColumns(members)),
+      business: selectJsonObject(getTableColumns(businesses)),
+    })
     .from(sessionTokens)
     .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
     .innerJoin(members, eq(members.id, sessions.memberId))

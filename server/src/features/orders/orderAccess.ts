@@ -1,14 +1,21 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Member } from '../accounts/accounts.tables.js';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import type { Member, Role } from '../accounts/accounts.tables.js';
 import { orders, type Order } from './orders.tables.js';
 import { canTransition } from './transitionOrder.js';
 
-export function matchRoutedOrders(member: Member): SQL {
+/** A member, or placeholders for one in a prepared query. */
+interface Viewer {
+  id: string | Placeholder;
+  businessId: string | Placeholder;
+  roles: Role[];
+}
+
+export function matchRoutedOrders(member: Viewer): SQL {
   return sql`${orders.routedApproverIds} @> array[${member.id}::uuid]`;
 }
 
 /** Buyers see their own orders, approvers also those routed to them, and admins all of the business's. */
-export function listVisibilityScopes(member: Member): SQL[] {
+export function listVisibilityScopes(member: Viewer): SQL[] {
   const isInBusiness = eq(orders.businessId, member.businessId);
   if (member.roles.includes('admin')) return [isInBusiness];
   const scopes = [eq(orders.buyerId, member.id)];

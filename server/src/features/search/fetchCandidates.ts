@@ -1,35 +1,40 @@
-import { and, eq, gte, lte, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database/database.js';
+import { sql, type SQL } from 'drizzle-orm';
+import { definePreparedQuery, getOnlyRow, UNNAMED_STATEMENT, type Executor } from '../../database/database.js';
+import { MAX_PRICE_CENTS } from '../catalog/catalogLimits.js';
 import { MAX_TERM_COUNT, type QueryTerm } from './analyzeQuery.js';
 import { matchAll, matchAny, matchAnywhere, matchCategories, matchInCategoryName, matchInTitle } from './lexemes.js';
 import type { CandidateGroup } from './rankCandidates.js';
-import { searchDocuments, SEGMENTS } from './search.tables.js';
+import { SEGMENTS } from './search.tables.js';
 import type { SearchFilters } from './searchFilters.js';
 
 /** Matches are ranked this many at a time, so the cost of a page does not grow with their number. */
 export const WINDOW_SIZE = 1_000;
 
-/** About 4,000 matches in all segments. */
-const MIN_SAMPLE_MATCH_COUNT = 125;
 const FIELD_MATCHERS = [matchInTitle, matchInCategoryName, matchAnywhere];
 const TERM_MASK = (1 << MAX_TERM_COUNT) - 1;
 
-/** Candidates that differ only in their ids come as one row, which the driver parses far faster than one row each. */
-type GroupRow = Pick<CandidateGroup, 'categoryId' | 'titleTermCount'> & { matchBits: number; productIds: string };
+/** Everything that decides the SQL of the candidate query. */
+interface QueryShape {
+  termCount: number;
+  hasPriceRange: boolean;
+  hasListedProducts: boolean;
+}
 
-function selectMatchBits(terms: QueryTerm[]): SQL {
-  const bits = FIELD_MATCHERS.flatMap((matchInField, fieldIndex) =>
-    terms.map((term, termIndex) => {
-      const bit = sql.raw(String(1 << (fieldIndex * MAX_TERM_COUNT + termIndex)));
-      return sql`(lexemes @@ ${matchInField(term.alternatives)}::tsquery)::integer * ${bit}`;
-    }),
-  );
+/** Candidates that differ only in their ids come as one group. */
+type GroupRow = Pick<CandidateGroup, 'categoryId' | 'titleTermCount' | 'productIds'> & { matchBits: number };
+
+/** Takes one placeholder for each field and term, field by field. */
+function selectMatchBits(termCount: number): SQL {
+  const bits = Array.from({ length: FIELD_MATCHERS.length * termCount }, (_, index) => {
+    const bit = 1 << (Math.floor(index / termCount) * MAX_TERM_COUNT + (index % termCount));
+    return sql`(lexemes @@ ${sql.placeholder(`fieldQuery${index}`)}::tsquery)::integer * ${sql.raw(String(bit))}`;
+  });
   return sql.join(bits, sql` + `);
 }
 
 function toCandidateGroup({ productIds, categoryId, titleTermCount, matchBits }: GroupRow): CandidateGroup {
   return {
-    productIds: productIds.split(','),
+    productIds,
     categoryId,
     titleTermCount,
     titleMask: matchBits & TERM_MASK,
@@ -53,17 +58,10 @@ function restrictToCategories(stages: string[], { categoryId, preferredOnly, pre
  * Lists each match once: the products that a prefer policy lists, then each stage's new matches, by segment.
  * PostgreSQL stops as soon as the caller's LIMIT is met, so a later stage or segment is read only when it is needed.
  */
-function selectMatches(stages: string[], filters: SearchFilters): SQL {
-  const { categoryId, minPriceCents, maxPriceCents, preferences } = filters;
-  const isInPriceRange = and(
-    sql`true`,
-    minPriceCents === undefined ? undefined : gte(searchDocuments.basePriceCents, minPriceCents),
-    maxPriceCents === undefined ? undefined : lte(searchDocuments.basePriceCents, maxPriceCents),
-  );
-  const isListed = sql`product_id = any(${sql.param([...preferences.productIds])}::uuid[])`;
-  const earlierStages = stages.map((_, index) => (index === 0 ? null : matchAny(stages.slice(0, index))));
-  const restrictedStages = restrictToCategories(stages, filters);
-
+function selectMatches({ hasPriceRange, hasListedProducts }: QueryShape): SQL {
+  const isInPriceRange = hasPriceRange
+    ? sql`base_price_cents between ${sql.placeholder('minPriceCents')} and ${sql.placeholder('maxPriceCents')}`
+    : sql`true`;
   const segmentMatches = SEGMENTS.map(
     segment => sql`
       select * from search_documents
@@ -72,20 +70,42 @@ function selectMatches(stages: string[], filters: SearchFilters): SQL {
   );
   // `offset 0` keeps the lateral subquery from being flattened. Planned on its own, without the query's text or the
   // LIMIT, it uses the GIN indexes; otherwise a wrong estimate can choose a scan of the whole table.
+  // The subqueries hide the arrays' lengths, so that PostgreSQL finds one plan as good as any and keeps it.
   const stagedMatches = sql`
     select document.*
-    from unnest(${sql.param(restrictedStages)}::tsquery[], ${sql.param(earlierStages.slice(0, restrictedStages.length))}::tsquery[])
+    from unnest((select ${sql.placeholder('stages')}::tsquery[]), (select ${sql.placeholder('earlierStages')}::tsquery[]))
       as stage(query, earlier_query)
     cross join lateral (${sql.join(segmentMatches, sql` union all `)} offset 0) as document`;
-  if (preferences.productIds.size === 0) {
+  if (!hasListedProducts) {
     return stagedMatches;
   }
-  const isInCategory = categoryId === undefined ? undefined : eq(searchDocuments.categoryId, categoryId);
+  const isListed = sql`product_id = any(${sql.placeholder('listedProductIds')}::uuid[])`;
   return sql`
-    select * from (select * from search_documents where ${and(isListed, isInPriceRange, isInCategory)} offset 0) as listed
-    where lexemes @@ ${matchAny(stages)}::tsquery
+    select * from (select * from search_documents where ${isListed} and ${isInPriceRange} offset 0) as listed
+    where lexemes @@ ${sql.placeholder('anyStage')}::tsquery
+      and category_id = coalesce(${sql.placeholder('categoryId')}, category_id)
     union all ${stagedMatches} where not ${isListed}`;
 }
+
+const getCandidateQuery = definePreparedQuery((executor, shape: QueryShape) =>
+  executor
+    .select({
+      groups: sql<GroupRow[] | null>`json_agg(groups order by "size" desc, "categoryId", "titleTermCount", "matchBits")`,
+    })
+    .from(
+      sql`(
+        select category_id as "categoryId", title_term_count as "titleTermCount",
+          ${selectMatchBits(shape.termCount)} as "matchBits",
+          count(*) as "size", array_agg(product_id order by product_id) as "productIds"
+        from (
+          select * from (${selectMatches(shape)}) as match
+          offset (select ${sql.placeholder('offset')}::integer) limit ${sql.raw(String(WINDOW_SIZE))}
+        ) as candidate
+        group by 1, 2, 3) as groups`,
+    )
+    // Whether the price index helps depends on the range.
+    .prepare(shape.hasPriceRange ? UNNAMED_STATEMENT : `fetch_candidates_${shape.termCount}_${shape.hasListedProducts}`),
+);
 
 /** Returns one window of the products that match a tsquery of `stages`, the largest group first. */
 export async function fetchCandidates(
@@ -95,28 +115,23 @@ export async function fetchCandidates(
   filters: SearchFilters,
   windowIndex = 0,
 ): Promise<CandidateGroup[]> {
-  const { rows } = await executor.execute<GroupRow>(sql`
-    select category_id as "categoryId", title_term_count as "titleTermCount", ${selectMatchBits(terms)} as "matchBits",
-      string_agg(product_id::text, ',' order by product_id) as "productIds"
-    from (
-      select * from (${selectMatches(stages, filters)}) as match offset ${windowIndex * WINDOW_SIZE} limit ${WINDOW_SIZE}
-    ) as candidate
-    group by 1, 2, 3
-    order by count(*) desc, 1, 2, 3`);
-  return rows.map(toCandidateGroup);
-}
-
-/** Selects the id of every match, for a statement that orders them by another column. */
-export function selectMatchIds(query: string): SQL {
-  // The planner uses a partial index only if the condition names its predicate.
-  const isInSegment = sql.raw(SEGMENTS.map(segment => `segment = ${segment}`).join(' or '));
-  return sql`select product_id from search_documents where (${isInSegment}) and lexemes @@ ${query}::tsquery`;
-}
-
-/** Tells from the smallest segment, which holds 1/32 of the documents, whether `query` has thousands of matches. */
-export async function hasManyMatches(executor: Executor, query: string): Promise<boolean> {
-  const { rowCount } = await executor.execute(sql`
-    select from (select from search_documents where segment = 0 and lexemes @@ ${query}::tsquery offset 0) as sample
-    offset ${MIN_SAMPLE_MATCH_COUNT} limit 1`);
-  return rowCount === 1;
+  const { categoryId, minPriceCents, maxPriceCents, preferences } = filters;
+  const fieldQueries = FIELD_MATCHERS.flatMap(matchInField => terms.map(term => matchInField(term.alternatives)));
+  const restrictedStages = restrictToCategories(stages, filters);
+  const rows = await getCandidateQuery(executor, {
+    termCount: terms.length,
+    hasPriceRange: minPriceCents !== undefined || maxPriceCents !== undefined,
+    hasListedProducts: preferences.productIds.size > 0,
+  }).execute({
+    ...Object.fromEntries(fieldQueries.map((query, index) => [`fieldQuery${index}`, query])),
+    stages: restrictedStages,
+    earlierStages: restrictedStages.map((_, index) => (index === 0 ? null : matchAny(stages.slice(0, index)))),
+    anyStage: matchAny(stages),
+    listedProductIds: [...preferences.productIds],
+    categoryId: categoryId ?? null,
+    minPriceCents: minPriceCents ?? 0,
+    maxPriceCents: maxPriceCents ?? MAX_PRICE_CENTS,
+    offset: windowIndex * WINDOW_SIZE,
+  });
+  return (getOnlyRow(rows).groups ?? []).map(toCandidateGroup);
 }

@@ -4,11 +4,12 @@ import type { Executor } from '../../database/database.js';
 import { createPage, decodeCursor, encodeCursor, type Page } from '../../http/pagination.js';
 import { products } from '../catalog/catalog.tables.js';
 import type { AnalyzedQuery, QueryTerm } from './analyzeQuery.js';
-import { hasManyMatches, selectMatchIds, WINDOW_SIZE } from './fetchCandidates.js';
+import { WINDOW_SIZE } from './fetchCandidates.js';
 import { findMatches, MIN_FULL_MATCH_COUNT, type Matches } from './findMatches.js';
 import { matchAllTerms } from './retrievalStages.js';
 import type { ProductPage, ProductQuery } from './search.schemas.js';
 import type { SearchFilters } from './searchFilters.js';
+import { hasManyMatches, selectMatchIds } from './selectMatchIds.js';
 import { matchProductIds, sortProducts } from './sortProducts.js';
 
 export type ProductIdPage = Omit<ProductPage, 'items'> & { items: string[] };
