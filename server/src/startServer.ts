@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { Express } from 'express';
 import type { ServerContext } from './context.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { startWorker } from './jobs/worker.js';
 
 async function drainServer(server: Server): Promise<void> {
@@ -21,7 +22,7 @@ export async function startServer(context: ServerContext, app: Express): Promise
   const stopRequest = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   const stopWorker = config.RUN_WORKER ? await startWorker(context) : undefined;
-  const server = app.listen(config.PORT, config.HOST);
+  const server = createHttpServer(app).listen(config.PORT, config.HOST);
   // Longer than the 60 s idle timeout of common proxies, so that they close a connection first.
   server.keepAliveTimeout = 65_000;
   await once(server, 'listening');

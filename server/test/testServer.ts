@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, inject } from 'vitest';
 import { dropDatabase, ensureDatabase, replaceDatabaseName } from '../dev/databases.js';
@@ -11,6 +10,7 @@ import type { Environment } from '../src/config.js';
 import { createDatabase } from '../src/database/database.js';
 import type { Member } from '../src/features/accounts/accounts.tables.js';
 import { createApp } from '../src/http/createApp.js';
+import { createHttpServer } from '../src/http/createHttpServer.js';
 import { runDueJobs } from '../src/jobs/worker.js';
 import { createLogger } from '../src/logger.js';
 import { createSession } from './factories/accounts.js';
@@ -28,7 +28,7 @@ export function setUpTestServer(environment: Environment = {}) {
   const database = createDatabase(databaseUrl, logger);
   const clock = createFakeClock();
   const context = { ...createFakeAdapters(clock), clock, config, logger, database };
-  const httpServer = createServer(createApp(context));
+  const httpServer = createHttpServer(createApp(context));
 
   beforeAll(async () => {
     await ensureDatabase(databaseUrl, templateDatabaseUrl);

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 export function createSecretToken(): string {
   return randomBytes(32).toString('base64url');
@@ -6,5 +6,5 @@ export function createSecretToken(): string {
 
 /** Tokens have 256 bits of entropy, so a fast unsalted hash protects them at rest. */
 export function hashSecretToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
