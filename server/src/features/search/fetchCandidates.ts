@@ -1,10 +1,19 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { definePreparedQuery, getOnlyRow, UNNAMED_STATEMENT, type Executor } from '../../database/database.js';
+import { definePreparedQuery, getOnlyRow, type Executor } from '../../database/database.js';
 import { MAX_PRICE_CENTS } from '../catalog/catalogLimits.js';
 import { MAX_TERM_COUNT, type QueryTerm } from './analyzeQuery.js';
-import { matchAll, matchAny, matchAnywhere, matchCategories, matchInCategoryName, matchInTitle } from './lexemes.js';
+import {
+  matchAll,
+  matchAny,
+  matchAnywhere,
+  matchCategories,
+  matchInCategoryName,
+  matchInTitle,
+  negateQuery,
+} from './lexemes.js';
 import type { CandidateGroup } from './rankCandidates.js';
-import { SEGMENTS } from './search.tables.js';
+import type { Stage } from './retrievalStages.js';
+import { SEGMENTS, toPriceBand } from './search.tables.js';
 import type { SearchFilters } from './searchFilters.js';
 
 /** Matches are ranked this many at a time, so the cost of a page does not grow with their number. */
@@ -43,15 +52,23 @@ function toCandidateGroup({ productIds, categoryId, titleTermCount, matchBits }:
   };
 }
 
-function restrictToCategories(stages: string[], { categoryId, preferredOnly, preferences }: SearchFilters): string[] {
+function restrictToCategories(queries: string[], { categoryId, preferredOnly, preferences }: SearchFilters): string[] {
   const requestedIds = categoryId === undefined ? null : [categoryId];
   const allowedIds = preferredOnly
     ? (requestedIds ?? [...preferences.categoryIds]).filter(id => preferences.categoryIds.has(id))
     : requestedIds;
   if (allowedIds === null) {
-    return stages;
+    return queries;
   }
-  return allowedIds.length === 0 ? [] : stages.map(stage => matchAll([stage, matchCategories(allowedIds)]));
+  return allowedIds.length === 0 ? [] : queries.map(query => matchAll([query, matchCategories(allowedIds)]));
+}
+
+function matchPriceRange(): SQL {
+  const minPriceCents = sql`${sql.placeholder('minPriceCents')}::integer`;
+  const maxPriceCents = sql`${sql.placeholder('maxPriceCents')}::integer`;
+  const bands = sql`array(select generate_series(${toPriceBand(minPriceCents)}, ${toPriceBand(maxPriceCents)}))`;
+  return sql`array[${toPriceBand(sql`base_price_cents`)}] && ${bands}
+    and base_price_cents between ${minPriceCents} and ${maxPriceCents}`;
 }
 
 /**
@@ -59,22 +76,22 @@ function restrictToCategories(stages: string[], { categoryId, preferredOnly, pre
  * PostgreSQL stops as soon as the caller's LIMIT is met, so a later stage or segment is read only when it is needed.
  */
 function selectMatches({ hasPriceRange, hasListedProducts }: QueryShape): SQL {
-  const isInPriceRange = hasPriceRange
-    ? sql`base_price_cents between ${sql.placeholder('minPriceCents')} and ${sql.placeholder('maxPriceCents')}`
-    : sql`true`;
+  const isInPriceRange = hasPriceRange ? matchPriceRange() : sql`true`;
+  // `is true` keeps the second tsquery out of the index scan.
   const segmentMatches = SEGMENTS.map(
     segment => sql`
       select * from search_documents
-      where segment = ${sql.raw(String(segment))} and lexemes @@ stage.query
-        and (lexemes @@ stage.earlier_query) is not true and ${isInPriceRange}`,
+      where segment = ${sql.raw(String(segment))} and lexemes @@ stage.index_query
+        and (lexemes @@ stage.row_query) is true and ${isInPriceRange}`,
   );
   // `offset 0` keeps the lateral subquery from being flattened. Planned on its own, without the query's text or the
   // LIMIT, it uses the GIN indexes; otherwise a wrong estimate can choose a scan of the whole table.
   // The subqueries hide the arrays' lengths, so that PostgreSQL finds one plan as good as any and keeps it.
   const stagedMatches = sql`
     select document.*
-    from unnest((select ${sql.placeholder('stages')}::tsquery[]), (select ${sql.placeholder('earlierStages')}::tsquery[]))
-      as stage(query, earlier_query)
+    from unnest(
+      (select ${sql.placeholder('indexQueries')}::tsquery[]), (select ${sql.placeholder('rowQueries')}::tsquery[])
+    ) as stage(index_query, row_query)
     cross join lateral (${sql.join(segmentMatches, sql` union all `)} offset 0) as document`;
   if (!hasListedProducts) {
     return stagedMatches;
@@ -90,7 +107,9 @@ function selectMatches({ hasPriceRange, hasListedProducts }: QueryShape): SQL {
 const getCandidateQuery = definePreparedQuery((executor, shape: QueryShape) =>
   executor
     .select({
-      groups: sql<GroupRow[] | null>`json_agg(groups order by "size" desc, "categoryId", "titleTermCount", "matchBits")`,
+      groups: sql<
+        GroupRow[] | null
+      >`json_agg(groups order by "size" desc, "categoryId", "titleTermCount", "matchBits")`,
     })
     .from(
       sql`(
@@ -103,30 +122,33 @@ const getCandidateQuery = definePreparedQuery((executor, shape: QueryShape) =>
         ) as candidate
         group by 1, 2, 3) as groups`,
     )
-    // Whether the price index helps depends on the range.
-    .prepare(shape.hasPriceRange ? UNNAMED_STATEMENT : `fetch_candidates_${shape.termCount}_${shape.hasListedProducts}`),
+    .prepare(`fetch_candidates_${Object.values(shape).join('_')}`),
 );
 
-/** Returns one window of the products that match a tsquery of `stages`, the largest group first. */
+/** Returns one window of the products that match one of `stages`, the largest group first. */
 export async function fetchCandidates(
   executor: Executor,
   terms: QueryTerm[],
-  stages: string[],
+  stages: Stage[],
   filters: SearchFilters,
   windowIndex = 0,
 ): Promise<CandidateGroup[]> {
   const { categoryId, minPriceCents, maxPriceCents, preferences } = filters;
   const fieldQueries = FIELD_MATCHERS.flatMap(matchInField => terms.map(term => matchInField(term.alternatives)));
-  const restrictedStages = restrictToCategories(stages, filters);
+  const queries = stages.map(stage => stage.query);
+  const indexQueries = restrictToCategories(
+    stages.map(stage => stage.indexQuery),
+    filters,
+  );
   const rows = await getCandidateQuery(executor, {
     termCount: terms.length,
     hasPriceRange: minPriceCents !== undefined || maxPriceCents !== undefined,
     hasListedProducts: preferences.productIds.size > 0,
   }).execute({
     ...Object.fromEntries(fieldQueries.map((query, index) => [`fieldQuery${index}`, query])),
-    stages: restrictedStages,
-    earlierStages: restrictedStages.map((_, index) => (index === 0 ? null : matchAny(stages.slice(0, index)))),
-    anyStage: matchAny(stages),
+    indexQueries,
+    rowQueries: queries.map((query, index) => matchAll([query, ...queries.slice(0, index).map(negateQuery)])),
+    anyStage: matchAny(queries),
     listedProductIds: [...preferences.productIds],
     categoryId: categoryId ?? null,
     minPriceCents: minPriceCents ?? 0,

@@ -52,6 +52,20 @@ describe.each([
     expect(skus.sort()).toEqual(['P-1', 'P-2']);
   });
 
+  test.each([
+    [{ minPriceCents: 1001, maxPriceCents: 1001 }, ['B']],
+    [{ minPriceCents: 1001 }, ['B', 'C', 'D']],
+    [{ maxPriceCents: 1001 }, ['A', 'B']],
+    [{ minPriceCents: 0, maxPriceCents: 100_000_000_000 }, ['A', 'B', 'C', 'D']],
+    [{ minPriceCents: 1002, maxPriceCents: 1000 }, []],
+  ])('applies the price range %o to the cent', async (range, expectedSkus) => {
+    const lines = ['A,Paper,Paper,10.00', 'B,Paper,Paper,10.01', 'C,Paper,Paper,10.02', 'D,Paper,Paper,90000'];
+    await importLines(database, [REQUIRED_HEADER, ...lines]);
+    const buyer = await createBuyer();
+
+    expect((await buyer.listSkus({ ...request, ...range })).sort()).toEqual(expectedSkus);
+  });
+
   test('limits preferredOnly to listed products and wholly preferred categories', async () => {
     const listed = await createProduct(database, { sku: 'LISTED' });
     await createProduct(database, { sku: 'NOT-LISTED', categoryId: listed.categoryId });

@@ -23,6 +23,9 @@ export interface MatchOptions {
 export const MIN_FULL_MATCH_COUNT = 10;
 const MIN_RELAXED_CANDIDATE_COUNT = 10;
 
+/** The shares of the query's weight that partial matches must exceed, stage by stage. */
+const RELAXED_WEIGHT_SHARES = [0.6, 0.35];
+
 /** A partial match is shown only if it has this share of the best score. */
 const MIN_RELAXED_SCORE_SHARE = 0.35;
 
@@ -46,10 +49,15 @@ export async function findMatches(
     return { ranking, fullMatchCount, hasNextWindow: fullMatchCount === WINDOW_SIZE };
   }
 
-  let candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, false), filters);
+  let candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, RELAXED_WEIGHT_SHARES), filters);
   // Matching a common term alone is the costliest stage, so it runs only when the others found too little.
   if (countCandidates(candidates) < MIN_RELAXED_CANDIDATE_COUNT) {
-    candidates = await fetchCandidates(executor, terms, listRelaxedStages(terms, true), filters);
+    candidates = await fetchCandidates(
+      executor,
+      terms,
+      listRelaxedStages(terms, [...RELAXED_WEIGHT_SHARES, 0]),
+      filters,
+    );
   }
   const ranking = rankCandidates(candidates, terms, filters.preferences);
   const fullMatchIds = fullMatches.flatMap(group => group.productIds);

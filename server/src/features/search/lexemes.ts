@@ -76,6 +76,10 @@ export function matchAny(queries: string[]): string {
   return queries.length === 1 ? queries.join('') : `(${queries.join('|')})`;
 }
 
+export function negateQuery(query: string): string {
+  return `!${query}`;
+}
+
 export function matchCategories(categoryIds: string[]): string {
   return matchAny(categoryIds.map(categoryId => `'${CATEGORY_PREFIX}${categoryId}'`));
 }

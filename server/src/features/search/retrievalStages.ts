@@ -1,14 +1,25 @@
+import { sumBy } from '../../utils/money.js';
 import type { QueryTerm } from './analyzeQuery.js';
 import { matchAll, matchAny, matchAnywhere, matchInName } from './lexemes.js';
 
-const RELAXED_WEIGHT_SHARES = [0.7, 0.5, 0.35];
+/** One step of retrieval, as the text of two tsqueries. */
+export interface Stage {
+  query: string;
+  /** What the index is asked for. It matches every document that `query` does. */
+  indexQuery: string;
+}
+
+/** The rarest terms leave few rows, and checking those costs less than reading a common term's entries in the index. */
+const MAX_INDEX_TERM_COUNT = 3;
+/** A relaxed tsquery repeats its terms, and the index reads a term's entries once for each occurrence. */
+const MAX_RELAXED_TERM_COUNT = 4;
 /** A lighter term is so common that it costs the index much and hardly changes which products a stage finds. */
 const MIN_RELAXED_TERM_WEIGHT = 0.05;
 
 /** Returns a tsquery for the names whose terms weigh more than `minimumWeight`, or null if there can be none. */
 function matchWeightAbove(terms: QueryTerm[], minimumWeight: number): string | null {
   const [first, ...rest] = terms;
-  if (!first || terms.reduce((sum, term) => sum + term.weight, 0) <= minimumWeight) {
+  if (!first || sumBy(terms, term => term.weight) <= minimumWeight) {
     return null;
   }
   const firstQuery = matchInName(first.alternatives);
@@ -22,17 +33,26 @@ export function matchAllTerms(terms: QueryTerm[]): string {
   return matchAll(terms.map(term => matchAnywhere(term.alternatives)));
 }
 
-/** Returns tsqueries for the products that have every term, the most promising first. */
-export function listStrictStages(terms: QueryTerm[]): string[] {
-  return [matchAll(terms.map(term => matchInName(term.alternatives))), matchAllTerms(terms)];
+function sortHeaviestFirst(terms: QueryTerm[]): QueryTerm[] {
+  return terms.toSorted((first, second) => second.weight - first.weight);
 }
 
-/** Returns tsqueries that require less and less of the query. The most promising comes first. */
-export function listRelaxedStages(terms: QueryTerm[], isOneTermEnough: boolean): string[] {
-  const heaviestFirst = terms
+function requireEveryTerm(terms: QueryTerm[], matchTerm: (alternatives: string[]) => string): Stage {
+  const termQueries = sortHeaviestFirst(terms).map(term => matchTerm(term.alternatives));
+  return { query: matchAll(termQueries), indexQuery: matchAll(termQueries.slice(0, MAX_INDEX_TERM_COUNT)) };
+}
+
+/** Returns the stages for the products that have every term, the most promising first. */
+export function listStrictStages(terms: QueryTerm[]): Stage[] {
+  return [requireEveryTerm(terms, matchInName), requireEveryTerm(terms, matchAnywhere)];
+}
+
+/** Returns the full matches, then a stage for each of `weightShares`: the names with more than that share of the weight. */
+export function listRelaxedStages(terms: QueryTerm[], weightShares: number[]): Stage[] {
+  const keyTerms = sortHeaviestFirst(terms)
     .filter(term => term.weight >= MIN_RELAXED_TERM_WEIGHT)
-    .sort((first, second) => second.weight - first.weight);
-  const shares = isOneTermEnough ? [...RELAXED_WEIGHT_SHARES, 0] : RELAXED_WEIGHT_SHARES;
-  const queries = shares.flatMap(share => matchWeightAbove(heaviestFirst, share) ?? []);
-  return [...new Set([matchAllTerms(terms), ...queries])];
+    .slice(0, MAX_RELAXED_TERM_COUNT);
+  const totalWeight = sumBy(keyTerms, term => term.weight);
+  const queries = new Set(weightShares.flatMap(share => matchWeightAbove(keyTerms, share * totalWeight) ?? []));
+  return [requireEveryTerm(terms, matchAnywhere), ...[...queries].map(query => ({ query, indexQuery: query }))];
 }

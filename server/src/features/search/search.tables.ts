@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType, index, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
 
 /**
@@ -9,6 +9,11 @@ export const SEGMENTS = [0, 1, 2];
 
 export function getSegmentIndexName(segment: number): string {
   return `search_documents_segment_${segment}_index`;
+}
+
+/** Numbers the prices in bands that are each 28% wide, so that a GIN index can narrow a price range by equality. */
+export function toPriceBand(priceCents: SQLWrapper): SQL {
+  return sql`floor(4 * ln(${priceCents} + 1.0::float8))::integer`;
 }
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
@@ -29,14 +34,12 @@ export const searchDocuments = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`width_bucket(get_byte(uuid_send(product_id), 0), array[8, 64])`),
   },
-  table => [
-    ...SEGMENTS.map(segment =>
+  table =>
+    SEGMENTS.map(segment =>
       index(getSegmentIndexName(segment))
-        .using('gin', table.lexemes)
+        .using('gin', table.lexemes, sql`(array[${toPriceBand(table.basePriceCents)}])`)
         .where(sql.raw(`segment = ${segment}`)),
     ),
-    index().on(table.basePriceCents),
-  ],
 );
 
 /** The vocabulary of `search_documents`, for term weights, spelling correction and type-ahead. */

@@ -91,6 +91,12 @@ test('adds close matches after the few full ones, and says so', async () => {
   expect(listTitles(results.items).slice(0, 2)).toEqual(['Red Stapler', 'Teal Stapler']);
 });
 
+test("does not count a product that lacks a long query's commonest word as a full match", async () => {
+  await createProducts('Teal Electric Stapler', 'Desk Lamp', 'Desk Mat', 'Desk Fan');
+
+  expect((await getResults('teal electric stapler desk')).matchType).toBe('some_words');
+});
+
 test('names a word that it ignored', async () => {
   await createProducts('Teal Stapler');
 

@@ -1,15 +1,12 @@
-import { sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Executor } from '../../database/database.js';
 import { createPage, decodeCursor, encodeCursor, type Page } from '../../http/pagination.js';
-import { products } from '../catalog/catalog.tables.js';
 import type { AnalyzedQuery, QueryTerm } from './analyzeQuery.js';
 import { WINDOW_SIZE } from './fetchCandidates.js';
 import { findMatches, MIN_FULL_MATCH_COUNT, type Matches } from './findMatches.js';
-import { matchAllTerms } from './retrievalStages.js';
+import { matchEveryResult } from './matchEveryResult.js';
 import type { ProductPage, ProductQuery } from './search.schemas.js';
 import type { SearchFilters } from './searchFilters.js';
-import { hasManyMatches, selectMatchIds } from './selectMatchIds.js';
 import { matchProductIds, sortProducts } from './sortProducts.js';
 
 export type ProductIdPage = Omit<ProductPage, 'items'> & { items: string[] };
@@ -49,16 +46,6 @@ async function pageByRelevance(
   };
 }
 
-/**
- * With a join, the planner reads products in sort order until a page matches, which is fast only for a common query.
- * An array makes it collect the matches first.
- */
-async function matchEveryResult(executor: Executor, query: string): Promise<SQL> {
-  return (await hasManyMatches(executor, query))
-    ? sql`${products.id} in (${selectMatchIds(query)})`
-    : sql`${products.id} = any(array(${selectMatchIds(query)}))`;
-}
-
 async function pageBySortOrder(
   executor: Executor,
   terms: QueryTerm[],
@@ -66,10 +53,11 @@ async function pageBySortOrder(
   request: PageRequest,
 ): Promise<{ page: Page<string>; matches: Matches; isCapped: boolean }> {
   // A cheap partial match would be listed above the full ones, so partial matches are only a last resort here.
-  const matches = await findMatches(executor, terms, filters, { minFullMatchCount: 1 });
-  const isMatch = matches.hasNextWindow
-    ? await matchEveryResult(executor, matchAllTerms(terms))
-    : matchProductIds(matches.ranking.map(rank => rank.productId));
+  const [matches, isFullMatch] = await Promise.all([
+    findMatches(executor, terms, filters, { minFullMatchCount: 1 }),
+    matchEveryResult(executor, terms),
+  ]);
+  const isMatch = matches.hasNextWindow ? isFullMatch : matchProductIds(matches.ranking.map(rank => rank.productId));
   return { page: await sortProducts(executor, filters, request, isMatch), matches, isCapped: matches.hasNextWindow };
 }
 

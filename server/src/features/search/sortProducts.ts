@@ -21,8 +21,9 @@ function matchPreferred({ categoryIds, productIds }: Preferences): SQL {
   return sql`(${products.categoryId} = any(${sql.param([...categoryIds])}) or ${matchProductIds([...productIds])})`;
 }
 
+/** The subquery hides the number of ids. For many, the planner would read a sort index until it has met a page of them. */
 export function matchProductIds(productIds: string[]): SQL {
-  return sql`${products.id} = any(${sql.param(productIds)})`;
+  return sql`${products.id} = any((select ${sql.param(productIds)}::uuid[])::uuid[])`;
 }
 
 function matchFilters(filters: SearchFilters, condition: SQL | undefined): SQL | undefined {
