@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { expect, inject, onTestFinished, test } from 'vitest';
 import { dropDatabase, ensureDatabase, replaceDatabaseName } from '../../dev/databases.js';
 import { createBusiness, createMember } from '../../test/factories/accounts.js';
@@ -35,7 +33,7 @@ async function createFirstSchemaDatabase() {
     await database.$client.end();
     await dropDatabase(databaseUrl);
   });
-  await migrate(drizzle(database.$client), { migrationsFolder: await copyFirstMigrations() });
+  await migrateDatabase(databaseUrl, await copyFirstMigrations());
   return { database, databaseUrl };
 }
 
