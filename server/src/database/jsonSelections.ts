@@ -1,4 +1,4 @@
-import { is, sql, type GetColumnData, type SQL } from 'drizzle-orm';
+import { getTableColumns, is, sql, type GetColumnData, type Placeholder, type SQL } from 'drizzle-orm';
 import { PgTimestamp, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 
 type JsonFields = Record<string, PgColumn | SQL>;
@@ -43,4 +43,10 @@ export function selectJsonRows<Fields extends JsonFields>(
   return sql`(
     select coalesce(json_agg(${buildJsonObject(fields)} order by ${orderBy}), '[]') from ${from} where ${where}
   )`.mapWith((rows: JsonRow<Fields>[]) => rows.map(decodeRow));
+}
+
+/** Selects whole rows of `table` from a JSON array, so that one prepared INSERT takes any number of them. */
+export function selectFromJson(table: PgTable, json: Placeholder): SQL {
+  const columns = Object.entries(getTableColumns(table)).map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return sql`select * from json_to_recordset(${json}) as json_row(${sql.raw(columns.join(', '))})`;
 }

@@ -47,7 +47,7 @@ const getSaveQuery = definePreparedQuery(executor =>
   executor
     .insert(cartLines)
     .select(
-      sql`select ${memberId}::uuid, line.*, nextval(pg_get_serial_sequence('cart_lines', 'position'))
+      sql`select ${memberId}::uuid, line.*, nextval((select pg_get_serial_sequence('cart_lines', 'position')::regclass))
         from json_to_recordset(${sql.placeholder('lines')}) as line("productId" uuid, quantity integer, "unitPriceCents" bigint)`,
     )
     .onConflictDoUpdate({

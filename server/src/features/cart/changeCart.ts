@@ -5,8 +5,10 @@ import { getAddress } from '../addresses/addresses.js';
 import type { Cart } from './cart.schemas.js';
 import { carts } from './cart.tables.js';
 import { lockCart, saveLines } from './cartRows.js';
-import { priceCart } from './priceCart.js';
+import { priceCart, type PricedLine } from './priceCart.js';
 import { readCart } from './readCart.js';
+
+const hasPriceChanged = (line: PricedLine): boolean => line.previousUnitPriceCents !== null;
 
 /** Stores the address and its region's prices. A price change that already waited for confirmation keeps waiting. */
 export async function storeCartAddress(
@@ -17,11 +19,10 @@ export async function storeCartAddress(
   await getAddress(transaction, context.business.id, addressId);
   await lockCart(transaction, context.member);
   const { lines: previousLines } = await priceCart(transaction, context);
-  const confirmedIds = new Set(
-    previousLines.filter(line => line.previousUnitPriceCents === null).map(line => line.productId),
-  );
+  const confirmedIds = new Set(previousLines.filter(line => !hasPriceChanged(line)).map(line => line.productId));
   await transaction.update(carts).set({ addressId }).where(eq(carts.memberId, context.member.id));
-  const repricedLines = (await priceCart(transaction, context)).lines.filter(line => confirmedIds.has(line.productId));
+  const { lines } = await priceCart(transaction, context);
+  const repricedLines = lines.filter(line => hasPriceChanged(line) && confirmedIds.has(line.productId));
   await saveLines(transaction, context.member, repricedLines);
 }
 
@@ -39,7 +40,9 @@ export async function confirmCartPrices(
   await runTransaction(context.database, async transaction => {
     await lockCart(transaction, context.member);
     const { lines } = await priceCart(transaction, context);
-    const confirmedLines = lines.filter(line => seenPricesById.get(line.productId) === line.unitPriceCents);
+    const confirmedLines = lines.filter(
+      line => hasPriceChanged(line) && seenPricesById.get(line.productId) === line.unitPriceCents,
+    );
     await saveLines(transaction, context.member, confirmedLines);
   });
   return readCart(context);

@@ -2,9 +2,10 @@ import { addHours } from 'date-fns/addHours';
 import type { MemberContext } from '../../context.js';
 import { getOnlyRow, type Transaction } from '../../database/database.js';
 import { addressSnapshotSchema } from '../addresses/addresses.schemas.js';
-import { orderLines, orders, type Order } from '../orders/orders.tables.js';
+import { orders, type Order } from '../orders/orders.tables.js';
 import type { OrderInput } from './checkout.schemas.js';
 import type { OrderDraft } from './draftOrder.js';
+import { insertOrderLines } from './insertOrderLines.js';
 
 const APPROVAL_WINDOW_HOURS = 168;
 const PREVIEW_IMAGE_COUNT = 4;
@@ -55,24 +56,6 @@ export async function insertOrder(
     .returning();
   const order = getOnlyRow(rows);
 
-  await transaction.insert(orderLines).values(
-    quote.lines.map(({ product, quantity, unitPriceCents, taxCents, isTaxExempt }, position) => ({
-      businessId: business.id,
-      orderId: order.id,
-      position,
-      productId: product.id,
-      sku: product.sku,
-      title: product.title,
-      unitLabel: product.unitLabel,
-      imageUrl: product.imageUrl,
-      categoryId: product.categoryId,
-      category: product.category,
-      basePriceCents: product.basePriceCents,
-      quantity,
-      unitPriceCents,
-      taxCents,
-      isTaxExempt,
-    })),
-  );
+  await insertOrderLines(transaction, order, quote.lines);
   return order;
 }

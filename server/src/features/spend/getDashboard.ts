@@ -47,16 +47,16 @@ async function summarizeMonths(
   businessId: string,
   period: Period,
 ): Promise<Pick<Dashboard, 'totalCents' | 'savingsCents' | 'byMonth'>> {
-  const monthColumn = sql<string>`to_char(${dailySpend.date}, 'YYYY-MM')`;
+  const monthStart = sql`date_trunc('month', ${dailySpend.date}::timestamp)`;
   const rows = await executor
     .select({
-      month: monthColumn,
+      month: sql<string>`to_char(${monthStart}, 'YYYY-MM')`,
       totalCents: sumCents(dailySpend.totalCents),
       savingsCents: sumCents(dailySpend.savingsCents),
     })
     .from(dailySpend)
     .where(filterDailySpend(businessId, 'category', period))
-    .groupBy(monthColumn);
+    .groupBy(monthStart);
   const totalsByMonth = new Map(rows.map(row => [row.month, row.totalCents]));
   return {
     totalCents: sumBy(rows, row => row.totalCents),

@@ -1,5 +1,7 @@
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
-import type { Executor } from '../../database/database.js';
+import type { NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgInsertBase } from 'drizzle-orm/pg-core';
+import { definePreparedQuery, type Executor } from '../../database/database.js';
 import { businesses, type Business } from '../accounts/accounts.tables.js';
 import { creditNoteLines } from '../invoices/invoices.tables.js';
 import { orderLines, orders } from '../orders/orders.tables.js';
@@ -30,38 +32,54 @@ const LOCAL_DATE = sql`(${orders.placedAt} at time zone ${businesses.timeZone}):
 // A tier can cost more than the base price, which saves nothing.
 const UNIT_SAVINGS_CENTS = sql`greatest(0, ${orderLines.basePriceCents} - ${orderLines.unitPriceCents})`;
 
-async function addSpend(executor: Executor, source: SpendSource, condition?: SQL): Promise<void> {
-  await executor.execute(sql`
-    insert into ${dailySpend} (business_id, dimension, date, key_id, total_cents, savings_cents)
-    select ${orders.businessId}, keys.dimension, ${LOCAL_DATE}, keys.id, sum(${source.totalCents}),
-      sum(${source.quantity} * ${UNIT_SAVINGS_CENTS})
-    from ${source.tables}
-    join ${businesses} on ${businesses.id} = ${orders.businessId}
-    cross join lateral (values
-      ('category', ${orderLines.categoryId}),
-      ('member', ${orders.buyerId}),
-      ('cost_centre', coalesce(${orders.costCentreId}, ${NO_COST_CENTRE_ID}))) as keys (dimension, id)
-    where ${condition}
-    group by 1, 2, 3, 4
-    on conflict (business_id, dimension, date, key_id) do update set
-      total_cents = ${dailySpend.totalCents} + excluded.total_cents,
-      savings_cents = ${dailySpend.savingsCents} + excluded.savings_cents`);
+function buildSpendUpsert(
+  executor: Executor,
+  source: SpendSource,
+  condition?: SQL,
+): Pick<PgInsertBase<typeof dailySpend, NodePgQueryResultHKT>, 'execute' | 'prepare'> {
+  return executor
+    .insert(dailySpend)
+    .select(
+      sql`select ${orders.businessId}, keys.dimension, ${LOCAL_DATE}, keys.id, sum(${source.totalCents}),
+        sum(${source.quantity} * ${UNIT_SAVINGS_CENTS})
+      from ${source.tables}
+      join ${businesses} on ${businesses.id} = ${orders.businessId}
+      cross join lateral (values
+        ('category', ${orderLines.categoryId}),
+        ('member', ${orders.buyerId}),
+        ('cost_centre', coalesce(${orders.costCentreId}, ${NO_COST_CENTRE_ID}))) as keys (dimension, id)
+      where ${condition}
+      group by 1, 2, 3, 4`,
+    )
+    .onConflictDoUpdate({
+      target: [dailySpend.businessId, dailySpend.dimension, dailySpend.date, dailySpend.keyId],
+      set: {
+        totalCents: sql`${dailySpend.totalCents} + excluded.total_cents`,
+        savingsCents: sql`${dailySpend.savingsCents} + excluded.savings_cents`,
+      },
+    });
 }
 
+const getOrderSpendQuery = definePreparedQuery(executor =>
+  buildSpendUpsert(executor, ORDER_LINE_SOURCE, eq(orders.id, sql.placeholder('orderId'))).prepare(
+    'record_order_spend',
+  ),
+);
+
 /** Call it once, after `lockBusiness` and after the order has its `placedAt`. */
-export function recordOrderSpend(executor: Executor, orderId: string): Promise<void> {
-  return addSpend(executor, ORDER_LINE_SOURCE, eq(orders.id, orderId));
+export async function recordOrderSpend(executor: Executor, orderId: string): Promise<void> {
+  await getOrderSpendQuery(executor).execute({ orderId });
 }
 
 /** Call it once, after `lockBusiness` and after the credit note's lines are inserted. */
-export function recordCreditNoteSpend(executor: Executor, creditNoteId: string): Promise<void> {
-  return addSpend(executor, CREDIT_LINE_SOURCE, eq(creditNoteLines.creditNoteId, creditNoteId));
+export async function recordCreditNoteSpend(executor: Executor, creditNoteId: string): Promise<void> {
+  await buildSpendUpsert(executor, CREDIT_LINE_SOURCE, eq(creditNoteLines.creditNoteId, creditNoteId)).execute();
 }
 
 /** Derives the business's daily spend from its orders, after a change of time zone or a bulk load. */
 export async function rebuildDailySpend(executor: Executor, business: Pick<Business, 'id'>): Promise<void> {
   await executor.delete(dailySpend).where(eq(dailySpend.businessId, business.id));
   const isPlaced = and(eq(orders.businessId, business.id), isNotNull(orders.placedAt));
-  await addSpend(executor, ORDER_LINE_SOURCE, isPlaced);
-  await addSpend(executor, CREDIT_LINE_SOURCE, isPlaced);
+  await buildSpendUpsert(executor, ORDER_LINE_SOURCE, isPlaced).execute();
+  await buildSpendUpsert(executor, CREDIT_LINE_SOURCE, isPlaced).execute();
 }
