@@ -6,7 +6,8 @@ import { formatCount } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { ProductImage } from '../shared/ProductImage';
-import { Skeleton, SkeletonGroup } from '../shared/Skeleton';
+import { Skeleton } from '../shared/Skeleton';
+import { GridSkeleton } from './GridSkeleton';
 
 const IMAGE_ASPECT_RATIO = 1.4;
 
@@ -28,7 +29,7 @@ export function CategoryCard({ category, onPress }: { category: Category; onPres
 
 export function CategoryCardsSkeleton(): ReactElement {
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <GridSkeleton>
       {Array.from({ length: 8 }, (_, index) => (
         <Card key={index} style={[styles.card, styles.skeletonCard]}>
           <Skeleton height="auto" radius={radii.control} style={styles.image} />
@@ -36,21 +37,12 @@ export function CategoryCardsSkeleton(): ReactElement {
           <Skeleton width="45%" />
         </Card>
       ))}
-    </SkeletonGroup>
+    </GridSkeleton>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm },
   image: { aspectRatio: IMAGE_ASPECT_RATIO },
-  skeleton: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    overflow: 'hidden',
-  },
   skeletonCard: { flexBasis: '40%' },
 });

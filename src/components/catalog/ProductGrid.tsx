@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
 import type { ProductSummary } from '../../types/catalog';
 import { PagedList } from '../shared/PagedList';
-import { SkeletonGroup } from '../shared/Skeleton';
+import { GridSkeleton } from './GridSkeleton';
 import { ProductTile } from './ProductTile';
 import { ProductTileSkeleton } from './ProductTileSkeleton';
 
@@ -43,25 +43,16 @@ function renderCell({ item }: ListRenderItemInfo<ProductSummary>): ReactElement 
 
 function ProductGridSkeleton(): ReactElement {
   return (
-    <SkeletonGroup style={styles.skeleton}>
+    <GridSkeleton>
       {Array.from({ length: 6 }, (_, index) => (
         <ProductTileSkeleton key={index} style={styles.skeletonTile} />
       ))}
-    </SkeletonGroup>
+    </GridSkeleton>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: CELL_PADDING, paddingBottom: spacing.md },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
-  skeleton: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    overflow: 'hidden',
-  },
   skeletonTile: { flexBasis: '40%', flexGrow: 1 },
 });
