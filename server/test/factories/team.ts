@@ -11,3 +11,10 @@ export async function createSoleAdmin(server: TestServer) {
   const admin = await createMember(server.database, business, { roles: [...ALL_ROLES], displayName: 'Alex Admin' });
   return { business, admin, client: await server.signIn(admin) };
 }
+
+/** A new business whose only member is a buyer, and that member's client. */
+export async function createSoleBuyer(server: TestServer, businessValues: Parameters<typeof createBusiness>[1] = {}) {
+  const business = await createBusiness(server.database, businessValues);
+  const buyer = await createMember(server.database, business);
+  return { business, buyer, client: await server.signIn(buyer) };
+}

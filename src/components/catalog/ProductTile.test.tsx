@@ -51,12 +51,20 @@ function typeQuantity(text: string) {
   fireEvent(screen.getByLabelText('Quantity of Copy Paper'), 'blur');
 }
 
-test('ADD turns into a stepper and fills the cart pill before the server replies', async () => {
+test('ADD turns into a stepper before the server replies', async () => {
   const { waitUntilSaved } = await renderTiles(0);
 
   pressButton('Add Copy Paper');
 
   expect(screen.getByLabelText('Quantity of Copy Paper')).toHaveDisplayValue('1');
+  await waitUntilSaved();
+});
+
+test('ADD fills the cart pill before the server replies', async () => {
+  const { waitUntilSaved } = await renderTiles(0);
+
+  pressButton('Add Copy Paper');
+
   expect(screen.getByRole('button', { name: 'Cart, 1 product, $10.00' })).toBeOnTheScreen();
   await waitUntilSaved();
 });

@@ -113,13 +113,12 @@ test("a refused cancellation shows the server's message", async () => {
   expect(await screen.findByText('This order has already shipped.')).toBeOnTheScreen();
 });
 
-test('Reorder and Cancel are disabled offline', async () => {
+test.each(['Reorder', 'Cancel order'])('%s is disabled offline', async name => {
   const { device } = await renderDetail();
 
   act(() => device.network.setConnected(false));
 
-  expect(screen.getByRole('button', { name: 'Reorder' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
+  expect(screen.getByRole('button', { name })).toBeDisabled();
 });
 
 test('an invoice download renews an expired access token', async () => {

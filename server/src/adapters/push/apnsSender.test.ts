@@ -19,13 +19,21 @@ test('posts an alert with the link path to the device token', async () => {
   ]);
 });
 
-test('shares one connection and one provider token between pushes', async () => {
+test('shares one connection between pushes', async () => {
   const apns = await startApnsMock();
   const sender = createPushSender(apns.environment);
 
   await Promise.all([sender.sendPush(MESSAGE), sender.sendPush(MESSAGE)]);
 
   expect(apns.connections).toHaveLength(1);
+});
+
+test('shares one provider token between pushes', async () => {
+  const apns = await startApnsMock();
+  const sender = createPushSender(apns.environment);
+
+  await Promise.all([sender.sendPush(MESSAGE), sender.sendPush(MESSAGE)]);
+
   expect(new Set(apns.requests.map(request => request.providerToken)).size).toBe(1);
 });
 

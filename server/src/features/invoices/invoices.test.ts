@@ -6,6 +6,7 @@ import { createProduct } from '../../../test/factories/catalog.js';
 import { createExemption } from '../../../test/factories/documents.js';
 import { createOrder } from '../../../test/factories/orders.js';
 import { createOrderOfProducts } from '../../../test/factories/shipments.js';
+import { createSoleBuyer } from '../../../test/factories/team.js';
 import { readPdfPages } from '../../../test/readPdf.js';
 import { setUpTestServer, type TestClient } from '../../../test/testServer.js';
 import { runTransaction } from '../../database/database.js';
@@ -16,12 +17,6 @@ import { issueInvoice } from './issueInvoice.js';
 
 const server = setUpTestServer();
 const { database } = server;
-
-async function createBuyer(businessValues: Parameters<typeof createBusiness>[1] = {}) {
-  const business = await createBusiness(database, businessValues);
-  const buyer = await createMember(database, business);
-  return { business, buyer, client: await server.signIn(buyer) };
-}
 
 async function downloadPdf(client: TestClient, path: string): Promise<Buffer> {
   return (await client.get(path).responseType('blob').expect(200).expect('Content-Type', 'application/pdf')).body;
@@ -42,7 +37,7 @@ async function listSequenceNumbers(orderIds: string[]): Promise<number[]> {
 
 test('concurrent orders get consecutive numbers, and a declined one takes none', async () => {
   const creditLimits = Array.from({ length: 20 }, (_, index) => (index === 7 ? 0 : 100_000));
-  const buyers = await Promise.all(creditLimits.map(creditLimitCents => createBuyer({ creditLimitCents })));
+  const buyers = await Promise.all(creditLimits.map(creditLimitCents => createSoleBuyer(server, { creditLimitCents })));
 
   const results = await Promise.allSettled(buyers.map(({ buyer }) => createOrder(database, buyer)));
 
@@ -52,7 +47,7 @@ test('concurrent orders get consecutive numbers, and a declined one takes none',
 });
 
 test('a transaction that rolls back after taking a number leaves no gap', async () => {
-  const { business, buyer } = await createBuyer();
+  const { business, buyer } = await createSoleBuyer(server);
   const pendingOrder = await createOrder(database, await createMember(database, business, { approvalLimitCents: 0 }));
   const firstOrder = await createOrder(database, buyer);
 
@@ -66,7 +61,7 @@ test('a transaction that rolls back after taking a number leaves no gap', async 
 });
 
 test("dates and numbers an invoice in the business's time zone, due in 30 days", async () => {
-  const { buyer, client } = await createBuyer({ timeZone: 'America/Los_Angeles' });
+  const { buyer, client } = await createSoleBuyer(server, { timeZone: 'America/Los_Angeles' });
   server.clock.setTime(new Date('2028-01-01T03:00:00Z'));
 
   const order = await createOrder(database, buyer, { clock: server.clock });
@@ -79,7 +74,7 @@ test("dates and numbers an invoice in the business's time zone, due in 30 days",
 });
 
 test('prints the parties, references, lines, tax and total', async () => {
-  const { business, buyer, client } = await createBuyer();
+  const { business, buyer, client } = await createSoleBuyer(server);
   await createAddress(database, business, { regionCode: 'US-FL', city: 'Miami' });
   const product = await createProduct(database);
   const lines = [{ productId: product.id, quantity: 3 }];
@@ -94,7 +89,7 @@ test('prints the parties, references, lines, tax and total', async () => {
 });
 
 test('names the certificate that exempts a line', async () => {
-  const { business, buyer, client } = await createBuyer();
+  const { business, buyer, client } = await createSoleBuyer(server);
   await createAddress(database, business, { regionCode: 'US-CA' });
   const exemption = await createExemption(database, business);
   const lines = [{ productId: (await createProduct(database, { taxExemptEligible: true })).id, quantity: 1 }];
@@ -112,14 +107,14 @@ test.each([
   ['Korean', '한빛 상사'],
   ['Arabic', 'محمد'],
 ])('prints a name in %s', async (_script, name) => {
-  const { buyer, client } = await createBuyer({ name });
+  const { buyer, client } = await createSoleBuyer(server, { name });
   const order = await createOrder(database, buyer);
 
   expect((await readInvoice(client, order.id))[0]).toContain(name);
 });
 
 test('prints every line once over numbered pages', async () => {
-  const { buyer, client } = await createBuyer();
+  const { buyer, client } = await createSoleBuyer(server);
   const titles = Array.from({ length: 40 }, (_, index) => `Binder ${index + 100}`);
   const order = await createOrderOfProducts(
     database,
@@ -139,7 +134,7 @@ test('prints every line once over numbered pages', async () => {
 });
 
 async function createOrderThenEditSources(beforeEdit?: (client: TestClient, orderId: string) => Promise<Buffer>) {
-  const { buyer, client } = await createBuyer();
+  const { buyer, client } = await createSoleBuyer(server);
   const product = await createProduct(database);
   const order = await createOrder(database, buyer, { lines: [{ productId: product.id, quantity: 1 }] });
   const earlierPdf = await beforeEdit?.(client, order.id);
@@ -171,7 +166,7 @@ test('a first download after an edit prints the original values', async () => {
 });
 
 test('concurrent first downloads return the same bytes', async () => {
-  const { buyer, client } = await createBuyer();
+  const { buyer, client } = await createSoleBuyer(server);
   const path = `/orders/${(await createOrder(database, buyer)).id}/invoice`;
 
   const [first, second] = await Promise.all([downloadPdf(client, path), downloadPdf(client, path)]);
@@ -187,14 +182,14 @@ test('a pending order has no invoice', async () => {
 });
 
 test("a buyer cannot download a colleague's invoice", async () => {
-  const { business, client } = await createBuyer();
+  const { business, client } = await createSoleBuyer(server);
   const order = await createOrder(database, await createMember(database, business));
 
   await client.get(`/orders/${order.id}/invoice`).expect(404);
 });
 
 test("a cancelled order's credit note names its invoice and credits the total", async () => {
-  const { buyer, client } = await createBuyer();
+  const { buyer, client } = await createSoleBuyer(server);
   const order = await createOrder(database, buyer);
   await client.post(`/orders/${order.id}/cancel`).expect(200);
   const { invoice, creditNotes } = (await client.get(`/orders/${order.id}/fulfilment`)).body;

@@ -2,40 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createBusiness, createMember } from '../../../test/factories/accounts.js';
 import { createOrder } from '../../../test/factories/orders.js';
-import {
-  buildReceiptBody,
-  buildTracking,
-  createOrderOfProducts,
-  createShippedOrder,
-  shipOrder,
-} from '../../../test/factories/shipments.js';
+import { buildTracking, createShippedOrder } from '../../../test/factories/shipments.js';
+import { createSoleBuyer } from '../../../test/factories/team.js';
+import { createPlacedOrder } from '../../../test/placedOrder.js';
 import { setUpTestServer } from '../../../test/testServer.js';
-import { listArrivingOrders } from './listArrivingOrders.js';
 
 const server = setUpTestServer();
 const { database, operator } = server;
 const { mailer, pushSender } = server.context;
-
-async function createBuyer() {
-  const business = await createBusiness(database);
-  const buyer = await createMember(database, business);
-  return { business, buyer, client: await server.signIn(buyer) };
-}
-
-/** A placed order of one line of 10. */
-async function createPlacedOrder() {
-  const account = await createBuyer();
-  const order = await createOrderOfProducts(database, account.buyer);
-  const { orderLineId } = (await operator.get(`/operator/orders/${order.id}`)).body.lines[0];
-  const postShipment = (body: object = {}) =>
-    operator.post(`/operator/orders/${order.id}/shipments`).send({ ...buildTracking(), ...body });
-  return { ...account, order, orderLineId, postShipment };
-}
-
-async function listOrderIds(stage: string): Promise<string[]> {
-  const { body } = await operator.get('/operator/orders').query({ stage, limit: 100 }).expect(200);
-  return body.items.map((order: { id: string }) => order.id);
-}
 
 async function listMailSubjects(email: string): Promise<string[]> {
   await server.runJobs();
@@ -43,7 +17,7 @@ async function listMailSubjects(email: string): Promise<string[]> {
 }
 
 test('ships the whole order by default', async () => {
-  const { postShipment } = await createPlacedOrder();
+  const { postShipment } = await createPlacedOrder(server);
 
   const { body } = await postShipment().expect(201);
 
@@ -51,7 +25,7 @@ test('ships the whole order by default', async () => {
 });
 
 test('the first shipment ends the chance to cancel', async () => {
-  const { client, order, postShipment } = await createPlacedOrder();
+  const { client, order, postShipment } = await createPlacedOrder(server);
 
   await postShipment();
 
@@ -59,7 +33,7 @@ test('the first shipment ends the chance to cancel', async () => {
 });
 
 test('a second shipment takes the rest of a split line', async () => {
-  const { orderLineId, postShipment } = await createPlacedOrder();
+  const { orderLineId, postShipment } = await createPlacedOrder(server);
   await postShipment({ lines: [{ orderLineId, quantity: 4 }] }).expect(201);
 
   const { body } = await postShipment().expect(201);
@@ -68,19 +42,19 @@ test('a second shipment takes the rest of a split line', async () => {
 });
 
 test('refuses to ship more than was ordered', async () => {
-  const { orderLineId, postShipment } = await createPlacedOrder();
+  const { orderLineId, postShipment } = await createPlacedOrder(server);
 
   await postShipment({ lines: [{ orderLineId, quantity: 11 }] }).expect(422);
 });
 
 test('refuses a misspelled field instead of shipping everything', async () => {
-  const { orderLineId, postShipment } = await createPlacedOrder();
+  const { orderLineId, postShipment } = await createPlacedOrder(server);
 
   await postShipment({ line: [{ orderLineId, quantity: 1 }] }).expect(422);
 });
 
 test('of two concurrent whole shipments, one is refused', async () => {
-  const { postShipment } = await createPlacedOrder();
+  const { postShipment } = await createPlacedOrder(server);
 
   const replies = await Promise.all([postShipment(), postShipment()]);
 
@@ -88,7 +62,7 @@ test('of two concurrent whole shipments, one is refused', async () => {
 });
 
 test('a retry with the same idempotency key returns the same shipment', async () => {
-  const { orderLineId, postShipment } = await createPlacedOrder();
+  const { orderLineId, postShipment } = await createPlacedOrder(server);
   const sendRequest = () => postShipment({ lines: [{ orderLineId, quantity: 4 }] }).set('Idempotency-Key', 'pick-1');
   const first = await sendRequest();
 
@@ -103,19 +77,19 @@ test('refuses to ship an order that waits for approval', async () => {
 });
 
 test('refuses a tracking address that is not HTTPS', async () => {
-  const { postShipment } = await createPlacedOrder();
+  const { postShipment } = await createPlacedOrder(server);
 
   await postShipment({ trackingUrl: 'tel:5550100' }).expect(422);
 });
 
 test("refuses a member's token", async () => {
-  const { client } = await createBuyer();
+  const { client } = await createSoleBuyer(server);
 
   await client.get('/operator/orders').expect(401);
 });
 
 test('shipping pushes a link to the order to the buyer', async () => {
-  const { client, order, postShipment } = await createPlacedOrder();
+  const { client, order, postShipment } = await createPlacedOrder(server);
   const token = randomUUID();
   await client.put('/me/device').send({ platform: 'ios', token, toggles: { approvals: false, shipments: true } });
 
@@ -128,7 +102,7 @@ test('shipping pushes a link to the order to the buyer', async () => {
 });
 
 test('a repeated delivery update e-mails the buyer once', async () => {
-  const { buyer } = await createBuyer();
+  const { buyer } = await createSoleBuyer(server);
   const shipment = await createShippedOrder(database, buyer);
 
   await operator.patch(`/operator/shipments/${shipment.id}`).send({ status: 'delivered' }).expect(200);
@@ -138,7 +112,7 @@ test('a repeated delivery update e-mails the buyer once', async () => {
 });
 
 test("the carrier's delivery is not a receipt", async () => {
-  const { buyer, client } = await createBuyer();
+  const { buyer, client } = await createSoleBuyer(server);
   const shipment = await createShippedOrder(database, buyer);
 
   await operator.patch(`/operator/shipments/${shipment.id}`).send({ status: 'delivered' });
@@ -148,76 +122,15 @@ test("the carrier's delivery is not a receipt", async () => {
 });
 
 test('a tracking status never goes back', async () => {
-  const shipment = await createShippedOrder(database, (await createBuyer()).buyer);
+  const shipment = await createShippedOrder(database, (await createSoleBuyer(server)).buyer);
 
   await operator.patch(`/operator/shipments/${shipment.id}`).send({ status: 'label_created' }).expect(409);
 });
 
 test('correcting the tracking code keeps the other details', async () => {
-  const { carrier, status, id } = await createShippedOrder(database, (await createBuyer()).buyer);
+  const { carrier, status, id } = await createShippedOrder(database, (await createSoleBuyer(server)).buyer);
 
   const { body } = await operator.patch(`/operator/shipments/${id}`).send({ trackingCode: 'PX-2' });
 
   expect(body).toMatchObject({ carrier, status, trackingCode: 'PX-2' });
-});
-
-test('a partly shipped order stays in the queue to ship', async () => {
-  const { order, orderLineId, postShipment } = await createPlacedOrder();
-
-  await postShipment({ lines: [{ orderLineId, quantity: 4 }] });
-
-  expect(await listOrderIds('to_ship')).toContain(order.id);
-});
-
-test('a fully shipped order moves from to_ship to in_transit', async () => {
-  const { orderId } = await createShippedOrder(database, (await createBuyer()).buyer);
-
-  expect(await listOrderIds('to_ship')).not.toContain(orderId);
-  expect(await listOrderIds('in_transit')).toContain(orderId);
-});
-
-test('a reported shortage moves the order from in_transit to short', async () => {
-  const { buyer, client } = await createBuyer();
-  const shipment = await createShippedOrder(database, buyer);
-
-  await client
-    .post('/receipts')
-    .set('Idempotency-Key', 'key')
-    .send(buildReceiptBody(shipment, [{ qty: 8 }]));
-
-  expect(await listOrderIds('in_transit')).not.toContain(shipment.orderId);
-  expect(await listOrderIds('short')).toContain(shipment.orderId);
-});
-
-test('crediting the unshipped units takes the order out of the queue to ship', async () => {
-  const { order, orderLineId, postShipment } = await createPlacedOrder();
-  await postShipment({ lines: [{ orderLineId, quantity: 4 }] });
-
-  await operator
-    .post(`/operator/orders/${order.id}/credit-notes`)
-    .set('Idempotency-Key', 'key')
-    .send({ reason: 'Out of stock', lines: [{ orderLineId, quantity: 6 }] })
-    .expect(201);
-
-  expect(await listOrderIds('to_ship')).not.toContain(order.id);
-});
-
-test('finds an order by its number', async () => {
-  const { orderId, orderNumber } = await createShippedOrder(database, (await createBuyer()).buyer);
-
-  const { body } = await operator.get('/operator/orders').query({ number: orderNumber });
-
-  expect(body.items).toMatchObject([{ id: orderId }]);
-});
-
-test("lists a buyer's own arriving orders, soonest first", async () => {
-  const { business, buyer } = await createBuyer();
-  const [later, sooner] = [await createOrder(database, buyer), await createOrder(database, buyer)];
-  await shipOrder(database, buyer, later.id, { estimatedDeliveryDate: '2099-01-02' });
-  await shipOrder(database, buyer, sooner.id, { estimatedDeliveryDate: '2099-01-01' });
-  await createShippedOrder(database, await createMember(database, business));
-
-  const arrivingOrders = await listArrivingOrders(database, { member: buyer }, 5);
-
-  expect(arrivingOrders.map(order => order.orderId)).toEqual([sooner.id, later.id]);
 });

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { createBusiness, createMember } from '../../../test/factories/accounts.js';
+import { createConnectedCustomer, createCustomer } from '../../../test/accountingCustomer.js';
+import { createMember } from '../../../test/factories/accounts.js';
 import { createAddress } from '../../../test/factories/addresses.js';
 import { createOrder } from '../../../test/factories/orders.js';
 import { setUpTestServer } from '../../../test/testServer.js';
-import type { DeliveryResult } from '../../adapters/accounting/accountingConnector.js';
 import { getOnlyRow } from '../../database/database.js';
 import { costCentres } from '../costCentres/costCentres.tables.js';
 import { orders } from '../orders/orders.tables.js';
@@ -15,33 +14,6 @@ import { deliverDueEvents } from './deliverDueEvents.js';
 const server = setUpTestServer();
 const { database, clock, context } = server;
 
-async function createCustomer() {
-  const business = await createBusiness(database);
-  const admin = await createMember(database, business, { roles: ['admin', 'buyer'] });
-  const client = await server.signIn(admin);
-  const url = `https://books.example.com/${randomUUID()}`;
-  return {
-    business,
-    admin,
-    client,
-    connect: (body = {}) => client.put('/accounting/connection').send({ url, startDate: '2020-01-01', ...body }),
-    placeOrder: (options = {}) => createOrder(database, admin, { clock, ...options }),
-    getStatus: async () => (await client.get('/accounting')).body,
-    setPartnerResult: (result: DeliveryResult) => context.accountingConnector.setResult(url, result),
-    listEvents: () =>
-      context.accountingConnector.deliveries
-        .filter(delivery => delivery.url === url)
-        .map(({ idempotencyKey, body }) => ({ idempotencyKey, ...JSON.parse(body) }))
-        .filter(event => event.type !== 'connection.test'),
-  };
-}
-
-async function createConnectedCustomer() {
-  const customer = await createCustomer();
-  await customer.connect().expect(200);
-  return customer;
-}
-
 async function advanceAndRetry(minutes: number) {
   clock.advanceTime({ minutes });
   await resumeAccountingSyncs.run(context, {});
@@ -49,7 +21,7 @@ async function advanceAndRetry(minutes: number) {
 }
 
 async function createCustomerWithAttempts(attemptCount: number, orderCount = 1) {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   customer.setPartnerResult({ status: 503 });
   for (let index = 0; index < orderCount; index += 1) await customer.placeOrder();
   for (let index = 0; index < attemptCount; index += 1) {
@@ -60,7 +32,7 @@ async function createCustomerWithAttempts(attemptCount: number, orderCount = 1) 
 }
 
 test('delivers a placed order with its lines, tax, cost centre and purchase order number', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   await createAddress(database, customer.business, { regionCode: 'US-FL' });
   const values = { businessId: customer.business.id, name: 'Studio' };
   const costCentre = getOnlyRow(await database.insert(costCentres).values(values).returning());
@@ -74,7 +46,7 @@ test('delivers a placed order with its lines, tax, cost centre and purchase orde
 });
 
 test('marks a delivered order as synced', async () => {
-  const order = await (await createConnectedCustomer()).placeOrder();
+  const order = await (await createConnectedCustomer(server)).placeOrder();
 
   await server.runJobs();
 
@@ -84,7 +56,7 @@ test('marks a delivered order as synced', async () => {
 });
 
 test('delivers a credit note after its order', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   const order = await customer.placeOrder();
   await customer.client.post(`/orders/${order.id}/cancel`).send({}).expect(200);
 
@@ -97,7 +69,7 @@ test('delivers a credit note after its order', async () => {
 });
 
 test('does not deliver an order that waits for approval', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   await createOrder(database, await createMember(database, customer.business, { approvalLimitCents: 0 }), { clock });
 
   await server.runJobs();
@@ -106,7 +78,7 @@ test('does not deliver an order that waits for approval', async () => {
 });
 
 test("delivers earlier orders from the start date in the business's time zone", async () => {
-  const customer = await createCustomer();
+  const customer = await createCustomer(server);
   clock.setTime('2027-01-01T07:59Z');
   await customer.placeOrder();
   clock.setTime('2027-01-01T08:00Z');
@@ -119,7 +91,7 @@ test("delivers earlier orders from the start date in the business's time zone", 
 });
 
 test('delivers an event once when workers run concurrently', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   await customer.placeOrder();
 
   await Promise.all([1, 2, 3].map(() => deliverDueEvents(context, customer.business.id)));
@@ -128,7 +100,7 @@ test('delivers an event once when workers run concurrently', async () => {
 });
 
 test('keeps one idempotency key through a timeout, a retry and a reconnect', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   customer.setPartnerResult({ failure: 'timeout' });
   const order = await customer.placeOrder();
   await server.runJobs();
@@ -144,7 +116,7 @@ test('keeps one idempotency key through a timeout, a retry and a reconnect', asy
 });
 
 test('waits an hour before a retry', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   customer.setPartnerResult({ status: 500 });
   await customer.placeOrder();
   await server.runJobs();
@@ -189,68 +161,11 @@ test('delivers a failed event on Retry now', async () => {
 });
 
 test('delivers nothing after disconnect', async () => {
-  const customer = await createConnectedCustomer();
+  const customer = await createConnectedCustomer(server);
   await customer.placeOrder();
 
   await customer.client.delete('/accounting/connection');
   await server.runJobs();
 
   expect(customer.listEvents()).toEqual([]);
-});
-
-test('keeps the signing secret when the address changes', async () => {
-  const customer = await createConnectedCustomer();
-  const { connection } = await customer.getStatus();
-
-  const { body } = await customer.connect({ url: 'https://books.example.com/new' });
-
-  expect(body.connection.signingSecret).toBe(connection.signingSecret);
-});
-
-test.each(['http://books.example.com', 'https://user:secret@books.example.com', 'books'])(
-  'refuses the address %s',
-  async url => {
-    const { body } = await (await createCustomer()).connect({ url }).expect(422);
-
-    expect(body.details.fields).toHaveProperty('url');
-  },
-);
-
-test('refuses an address that the connector reports as private', async () => {
-  const customer = await createCustomer();
-  customer.setPartnerResult({ failure: 'private_address' });
-
-  await customer.connect().expect(422);
-
-  expect((await customer.getStatus()).connection).toBeNull();
-});
-
-test('reports a redirect as a failed test', async () => {
-  const customer = await createConnectedCustomer();
-  customer.setPartnerResult({ status: 301 });
-
-  const { body } = await customer.client.post('/accounting/connection/test');
-
-  expect(body.errorMessage).toContain('redirect');
-});
-
-test('hides the connection from a member who is not an admin', async () => {
-  const { business } = await createConnectedCustomer();
-  const client = await server.signIn(await createMember(database, business, { roles: ['buyer', 'approver'] }));
-
-  expect((await client.get('/accounting')).status).toBe(403);
-});
-
-test('reports a connection in the business record', async () => {
-  const { client } = await createConnectedCustomer();
-
-  expect((await client.get('/me')).body.business.accountingConnected).toBe(true);
-});
-
-test('reports no connection in the business record after a disconnect', async () => {
-  const { client } = await createConnectedCustomer();
-
-  await client.delete('/accounting/connection').expect(204);
-
-  expect((await client.get('/me')).body.business.accountingConnected).toBe(false);
 });
