@@ -36,7 +36,7 @@ export interface FakeDevice extends Device {
   shareSheet: FakeShareSheet;
 }
 
-export interface FakeDeviceOptions {
+interface FakeDeviceOptions {
   storage?: KeyValueStorage;
   blobStore?: BlobStore;
   photoPicker?: PhotoPicker;

@@ -4,7 +4,7 @@ export const MAX_BYTECODE_BYTES = 7_500_000;
 
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
 
-export interface ReleaseBundle {
+interface ReleaseBundle {
   projectRoot: string;
   /** The absolute path of every module in the bundle. */
   sourcePaths: string[];

@@ -20,7 +20,7 @@ export function buildOrderSummary(overrides: Partial<OrderSummary> = {}): OrderS
   };
 }
 
-export function buildOrderLine(overrides: Partial<OrderLine> = {}): OrderLine {
+function buildOrderLine(overrides: Partial<OrderLine> = {}): OrderLine {
   return {
     id: randomUUID(),
     productId: randomUUID(),

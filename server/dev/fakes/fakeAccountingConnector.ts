@@ -4,7 +4,7 @@ import type {
   DeliveryResult,
 } from '../../src/adapters/accounting/accountingConnector.js';
 
-export interface FakeAccountingConnector extends AccountingConnector {
+interface FakeAccountingConnector extends AccountingConnector {
   /** Every attempt, whatever its result. */
   deliveries: AccountingDelivery[];
   setResult(url: string, result: DeliveryResult): void;

@@ -5,7 +5,7 @@ import { createFakeMailer } from './fakeMailer.js';
 import { createFakePurchaseVerifier } from './fakePurchaseVerifier.js';
 import { createFakePushSender } from './fakePushSender.js';
 
-export interface FakeAdapters extends Adapters {
+interface FakeAdapters extends Adapters {
   mailer: ReturnType<typeof createFakeMailer>;
   pushSender: ReturnType<typeof createFakePushSender>;
   accountingConnector: ReturnType<typeof createFakeAccountingConnector>;

@@ -1,6 +1,6 @@
 import type { Mailer, MailMessage } from '../../src/adapters/mail/mailer.js';
 
-export interface FakeMailer extends Mailer {
+interface FakeMailer extends Mailer {
   sentMessages: MailMessage[];
 }
 

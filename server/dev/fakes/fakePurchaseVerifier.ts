@@ -9,7 +9,7 @@ import {
 
 const TOKEN_PREFIX = 'fake:';
 
-export interface FakePurchaseVerifier extends PurchaseVerifier {
+interface FakePurchaseVerifier extends PurchaseVerifier {
   acknowledgedTokens: Set<string>;
   /** Sets what the store answers for a token from now on: changed fields, or an error. */
   setAnswer(purchaseToken: string, answer: Partial<StoreSubscription> | Error): void;

@@ -1,6 +1,6 @@
 import type { PushMessage, PushSender } from '../../src/adapters/push/pushSender.js';
 
-export interface FakePushSender extends PushSender {
+interface FakePushSender extends PushSender {
   sentMessages: PushMessage[];
   invalidTokens: Set<string>;
 }

@@ -13,7 +13,7 @@ import type { SampleOutcome } from './sampleOrders.js';
 
 const MISSING_UNIT_COUNT = 2;
 
-export type SampleActors = Record<'buyer' | 'approver' | 'receiver', MemberContext> & { clock: FakeClock };
+type SampleActors = Record<'buyer' | 'approver' | 'receiver', MemberContext> & { clock: FakeClock };
 
 async function fulfilOrder({ receiver, clock }: SampleActors, order: Order, outcome: SampleOutcome): Promise<void> {
   clock.advanceTime({ hours: 22 });

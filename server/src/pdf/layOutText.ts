@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import type { Bidi } from 'bidi-js';
 import { sumBy } from '../utils/money.js';
 
-export interface LayoutOptions {
+interface LayoutOptions {
   width: number;
   maxLineCount: number;
   measureCluster: (cluster: string) => number;

@@ -9,7 +9,7 @@ import { countOpenUnits } from '../../utils/shipments';
 import { sumBy } from '../../utils/sumBy';
 import { formatCount } from '../../utils/text';
 
-export interface OrderHeadline {
+interface OrderHeadline {
   caption: string;
   title: string;
 }

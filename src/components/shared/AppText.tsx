@@ -10,7 +10,7 @@ import {
   typography,
 } from '../../theme/typography';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -7,7 +7,7 @@ import { AppPressable } from './AppPressable';
 import { AppTextInput } from './AppTextInput';
 import { Icon, type IconName } from './Icon';
 
-export const MAX_QUANTITY = 9999;
+const MAX_QUANTITY = 9999;
 const TYPING_PAUSE_MS = 700;
 const SIZES = {
   medium: { height: 40, buttonWidth: 36, borderRadius: radii.control },

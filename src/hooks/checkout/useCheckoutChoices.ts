@@ -3,7 +3,7 @@ import { usePreferencesStore } from '../../store/preferences.store';
 import type { CostCentre, DeliveryPref, PaymentMethod } from '../../types/checkout';
 import type { CheckoutOptions } from './useCheckoutOptions';
 
-export interface CheckoutChoices {
+interface CheckoutChoices {
   deliveryPref: DeliveryPref;
   costCentre: CostCentre | undefined;
   paymentMethod: PaymentMethod;

@@ -7,7 +7,7 @@ import type { DictationSession } from '../../services/device/dictation';
 import { showToast } from '../../store/toast.store';
 import { usePermission } from './usePermission';
 
-export interface DictationControls {
+interface DictationControls {
   isListening: boolean;
   partialText: string;
   startListening: () => Promise<void>;

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { useDevice } from '../../services/device/DeviceProvider';
 import type { PermissionName, PermissionStatus } from '../../services/device/permissions';
 
-export interface PermissionState {
+interface PermissionState {
   /** Undefined until the first check completes. */
   status: PermissionStatus | undefined;
   requestPermission: () => Promise<PermissionStatus>;

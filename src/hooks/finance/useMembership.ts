@@ -13,7 +13,7 @@ import { MEMBER_QUERY_KEY, useMember } from '../core/useMember';
 
 const MEMBERSHIP_QUERY_KEY = ['membership'] as const;
 
-export type PurchaseAction = 'subscribe' | 'restore';
+type PurchaseAction = 'subscribe' | 'restore';
 export type PurchaseOutcome = PurchaseResult['status'] | 'nothing_to_restore';
 
 export function useMembershipQuery(): UseQueryResult<Membership> {

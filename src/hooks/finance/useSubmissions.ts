@@ -48,7 +48,7 @@ export function useCredentialTypesQuery(): UseQueryResult<CredentialType[]> {
   });
 }
 
-export interface SubmissionUpload {
+interface SubmissionUpload {
   uploadSubmission: (input: SubmissionInput) => Promise<void>;
   /** From 0 to 1 during an upload, and otherwise null. */
   progress: number | null;

@@ -1,4 +1,4 @@
-export interface PhotoEncoding {
+interface PhotoEncoding {
   maxEdgePixels: number;
   /** JPEG quality from 0 to 100. */
   quality: number;

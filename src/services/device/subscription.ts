@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   emit: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
 }

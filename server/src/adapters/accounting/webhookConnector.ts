@@ -3,7 +3,7 @@ import { RequestFilteringHttpsAgent, type RequestFilteringAgentOptions } from 'r
 import { Webhook } from 'standardwebhooks';
 import type { AccountingConnector, AccountingDelivery, DeliveryFailure } from './accountingConnector.js';
 
-export interface WebhookConnectorOptions {
+interface WebhookConnectorOptions {
   agentOptions?: AgentOptions & RequestFilteringAgentOptions;
   timeoutMs?: number;
 }

@@ -22,7 +22,7 @@ export const serviceAccountSchema = z
 
 export type ServiceAccount = z.output<typeof serviceAccountSchema>;
 
-export interface AccessTokenSource {
+interface AccessTokenSource {
   getAccessToken(): Promise<string>;
   /** Call after a 401, so that the next request gets a new token. */
   clearAccessToken(): void;

@@ -11,7 +11,7 @@ import {
   type SubscriptionReference,
 } from './purchaseVerifier.js';
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   issuerId: string;
   keyId: string;
   privateKey: KeyObject;

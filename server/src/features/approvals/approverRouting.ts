@@ -4,7 +4,7 @@ import { members, type Member } from '../accounts/accounts.tables.js';
 import { approvalRules, type ApprovalRule } from '../policies/policies.tables.js';
 import { findHighestMatchingRule, type RuleTerms } from './approvalReasons.js';
 
-export type ApproverCandidate = Pick<Member, 'id' | 'displayName' | 'roles'>;
+type ApproverCandidate = Pick<Member, 'id' | 'displayName' | 'roles'>;
 
 const getRulesQuery = definePreparedQuery(executor =>
   executor

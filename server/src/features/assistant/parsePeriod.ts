@@ -10,7 +10,7 @@ import { subMonths } from 'date-fns/subMonths';
 import { formatDate, parseDate, type Period } from '../spend/period.js';
 import { parseQuantity } from './parseQuantity.js';
 
-export interface PeriodPhrase {
+interface PeriodPhrase {
   period: Period;
   /** Completes "You spent $5.00 …". */
   label: string;

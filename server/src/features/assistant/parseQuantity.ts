@@ -1,4 +1,4 @@
-export interface QuantityPhrase {
+interface QuantityPhrase {
   /** Null if the text names none. It may be zero, negative or fractional. */
   quantity: number | null;
   remainder: string;

@@ -10,7 +10,7 @@ import {
 import { normalizeGtin, normalizeUpcE } from './gtin.js';
 import { isValidSscc } from './sscc.js';
 
-export type ParsedBarcode =
+type ParsedBarcode =
   | {
       kind: 'gtin';
       /** The GTIN as 14 digits. */

@@ -12,14 +12,14 @@ import { importImages } from './importImages.js';
 import { openCatalogFile, type CatalogRow } from './readCatalogRows.js';
 import { createStagingTable, stageRows } from './stageRows.js';
 
-export interface ImportOptions {
+interface ImportOptions {
   /** The deployment's ISO 4217 code. A price with another currency's sign is refused. */
   currency: string;
   onProgress?: (rowCount: number) => void;
   fetchImage?: typeof fetch;
 }
 
-export interface ImportResult {
+interface ImportResult {
   rowCount: number;
   createdCount: number;
   updatedCount: number;

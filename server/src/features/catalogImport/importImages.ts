@@ -8,7 +8,7 @@ import { renderImageSizes } from '../catalog/renderImageSizes.js';
 import { createRowError } from './importErrors.js';
 import type { CatalogRow } from './readCatalogRows.js';
 
-export interface ImageLocations {
+interface ImageLocations {
   imageDirectory: string;
   fetchImage: typeof fetch;
 }

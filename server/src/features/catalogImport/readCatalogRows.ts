@@ -35,7 +35,7 @@ export interface CatalogRow {
   imageSources: string[] | undefined;
 }
 
-export interface CatalogFile {
+interface CatalogFile {
   ignoredColumns: string[];
   rows: AsyncGenerator<CatalogRow>;
 }

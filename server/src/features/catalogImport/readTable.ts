@@ -6,7 +6,7 @@ import { CatalogFileError } from './importErrors.js';
 import { readWorkbookRows } from './readWorkbookRows.js';
 import type { TableRow } from './tableRow.js';
 
-export type TableReader = () => AsyncGenerator<TableRow>;
+type TableReader = () => AsyncGenerator<TableRow>;
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_RECORD_LENGTH = 100_000;

@@ -12,7 +12,7 @@ import type { Scan, ScanMatch } from './receiving.schemas.js';
 const MAX_MATCH_COUNT = 50;
 
 /** What a code can name: one package by our label, packages by the carrier's tracking code, or products. */
-export interface ScanTarget {
+interface ScanTarget {
   isValidBarcode: boolean;
   labelBarcode: string;
   trackingCode: string;

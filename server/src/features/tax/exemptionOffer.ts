@@ -1,6 +1,6 @@
 import type { TaxExemption } from '../exemptions/exemptions.tables.js';
 
-export type RegionExemption = Pick<TaxExemption, 'id' | 'status' | 'expiresAt'>;
+type RegionExemption = Pick<TaxExemption, 'id' | 'status' | 'expiresAt'>;
 
 /** The exemption that checkout can apply in a region, or the reason that there is none. */
 export type ExemptionOffer =
