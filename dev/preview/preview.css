@@ -48,6 +48,11 @@ body {
   min-height: 0;
 }
 
+/* A browser scrolls `overflow: hidden` ancestors to reveal a focused field, which would shift a sheet. A phone does not. */
+#phone div:has([role='dialog']) {
+  overflow: clip;
+}
+
 .phone-frame {
   width: 390px;
   height: min(844px, 100dvh - 48px);

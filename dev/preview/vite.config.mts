@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defaultClientConditions, defineConfig } from 'vite';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const EXTENSIONS = ['.web.mjs', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
@@ -13,7 +13,12 @@ export default defineConfig(({ mode }) => ({
   clearScreen: false,
   plugins: [createWorkletsPlugin(), react()],
   define: { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' },
-  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
+  resolve: {
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    // As in Metro. The carousel's other builds hold worklets from an older Babel plugin, whose reactions never rerun.
+    conditions: ['react-native', ...defaultClientConditions],
+    extensions: EXTENSIONS,
+  },
   optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, plugins: [createWorkletsPlugin()] } },
   server: {
     host: '127.0.0.1',
