@@ -36,6 +36,7 @@ export function buildProduct(overrides: Partial<Product> = {}): Product {
     ...buildProductSummary(),
     description: 'Bright white paper for every printer.',
     gtin: null,
+    estimatedDeliveryDate: '2027-01-14',
     shareUrl: 'https://store.example.com/app/products/1',
     images: [],
     ...overrides,

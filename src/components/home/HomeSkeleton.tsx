@@ -19,17 +19,13 @@ export function HomeSkeleton(): ReactElement {
         ))}
       </View>
       <Skeleton width="40%" height={22} />
-      <View style={styles.rail}>{renderRailTiles()}</View>
+      <View style={styles.rail}>
+        {[0, 1, 2].map(index => (
+          <ProductTileSkeleton key={index} style={styles.tile} />
+        ))}
+      </View>
     </SkeletonGroup>
   );
-}
-
-export function ProductRailSkeleton(): ReactElement {
-  return <SkeletonGroup style={styles.rail}>{renderRailTiles()}</SkeletonGroup>;
-}
-
-function renderRailTiles(): ReactElement[] {
-  return [0, 1, 2].map(index => <ProductTileSkeleton key={index} style={styles.tile} />);
 }
 
 const styles = StyleSheet.create({

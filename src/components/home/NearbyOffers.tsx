@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCoordinates } from '../../hooks/addresses/useCoordinates';
-import { useOffersQuery } from '../../hooks/catalog/useOffersQuery';
 import { usePermission } from '../../hooks/device/usePermission';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { spacing } from '../../theme/spacing';
@@ -13,13 +12,10 @@ import { ProductRail } from '../catalog/ProductRail';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Illustration } from '../shared/illustrations/Illustration';
-import { QueryView } from '../shared/QueryView';
 import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { HomeSection } from './HomeSection';
-import { ProductRailSkeleton } from './HomeSkeleton';
 
 const TITLE = 'Offers near you';
-const MAX_TILE_COUNT = 8;
 
 /** Offers for the region of the nearest saved address. Hidden when location is denied or no address has a position. */
 export function NearbyOffers({ home }: { home: Home }): ReactElement | null {
@@ -36,7 +32,7 @@ export function NearbyOffers({ home }: { home: Home }): ReactElement | null {
   }
   const address = findNearestAddress(home.addresses, coordinates);
   return address ? (
-    <RegionOffers address={address} preloadedOffers={home.offers} />
+    <RegionOffers address={address} offers={home.offers} />
   ) : (
     <HomeSection
       isHighlighted
@@ -46,19 +42,11 @@ export function NearbyOffers({ home }: { home: Home }): ReactElement | null {
   );
 }
 
-function RegionOffers({
-  address,
-  preloadedOffers,
-}: {
-  address: Address;
-  preloadedOffers: Home['offers'];
-}): ReactElement {
+function RegionOffers({ address, offers }: { address: Address; offers: Home['offers'] }): ReactElement {
   const navigation = useAppNavigation();
   const { regionCode } = address;
-  const isPreloaded = preloadedOffers?.regionCode === regionCode;
-  const query = useOffersQuery(regionCode, !isPreloaded);
-  const products = isPreloaded ? preloadedOffers.products : query.data?.pages[0]?.items;
-  if (products?.length === 0) {
+  const products = offers.filter(offer => offer.regionCode === regionCode).map(offer => offer.product);
+  if (products.length === 0) {
     return <HomeSection isHighlighted title={TITLE} subtitle={`No offers in ${address.city} right now.`} />;
   }
   return (
@@ -69,11 +57,7 @@ function RegionOffers({
       onSeeAll={() => navigation.navigate('Offers', { regionCode })}
     >
       <OfferRegionNotice address={address} />
-      {products ? (
-        <ProductRail products={products.slice(0, MAX_TILE_COUNT)} />
-      ) : (
-        <QueryView query={query} isCompact skeleton={<ProductRailSkeleton />} />
-      )}
+      <ProductRail products={products} />
     </HomeSection>
   );
 }

@@ -49,7 +49,7 @@ export function ProductContent({ product, detailQuery, onScroll }: ProductConten
         <ProductRestriction product={product} />
         <PriceTierTable {...quantityProps} isDisabled={!isPurchasable} />
         {isPurchasable && <NextTierHint {...quantityProps} />}
-        <ProductFacts product={product} />
+        <ProductFacts product={product} deliveryDate={detailQuery.data?.estimatedDeliveryDate} />
         <Divider />
         <QueryView query={detailQuery} isCompact skeleton={<ProductDescriptionSkeleton />}>
           {detail => <ProductDescription product={detail} />}

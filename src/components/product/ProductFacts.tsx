@@ -2,15 +2,25 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/spacing';
 import type { ProductSummary } from '../../types/catalog';
-import { LOW_STOCK_THRESHOLD } from '../../utils/availability';
+import { getAvailability, LOW_STOCK_THRESHOLD } from '../../utils/availability';
+import { formatWeekdayDate } from '../../utils/dates';
 import { formatNumber } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
 
-export function ProductFacts({ product }: { product: ProductSummary }): ReactElement {
+interface ProductFactsProps {
+  product: ProductSummary;
+  /** Undefined until the product's details are loaded. */
+  deliveryDate: string | undefined;
+}
+
+export function ProductFacts({ product, deliveryDate }: ProductFactsProps): ReactElement {
+  const delivery = deliveryDate ? `Free delivery by ${formatWeekdayDate(deliveryDate)}` : 'Free delivery';
   return (
     <View style={styles.facts}>
-      {product.isActive && <StockFact stock={product.stock} />}
+      {product.isActive && (
+        <StockFact stock={product.stock} delivery={getAvailability(product) === 'available' ? delivery : null} />
+      )}
       {product.taxExemptEligible && <Fact icon="receipt-text-check-outline">Eligible for tax exemption</Fact>}
       {product.requiresCredential !== null && !product.isCredentialMissing && (
         <Fact icon="card-account-details-star-outline">Your approved credential covers this product</Fact>
@@ -19,7 +29,7 @@ export function ProductFacts({ product }: { product: ProductSummary }): ReactEle
   );
 }
 
-function StockFact({ stock }: { stock: number }): ReactElement {
+function StockFact({ stock, delivery }: { stock: number; delivery: string | null }): ReactElement {
   if (stock === 0) {
     return (
       <Fact icon="package-variant-remove">
@@ -30,19 +40,22 @@ function StockFact({ stock }: { stock: number }): ReactElement {
       </Fact>
     );
   }
-  return stock <= LOW_STOCK_THRESHOLD ? (
-    <Fact icon="timer-sand">
-      <AppText variant="label" color="warning">
-        Only {stock} left.
-      </AppText>{' '}
-      Free delivery
-    </Fact>
-  ) : (
+  if (stock <= LOW_STOCK_THRESHOLD) {
+    return (
+      <Fact icon="timer-sand">
+        <AppText variant="label" color="warning">
+          Only {stock} left.
+        </AppText>{' '}
+        {delivery}
+      </Fact>
+    );
+  }
+  return (
     <Fact icon="truck-outline">
       <AppText variant="label" color="success">
-        In stock.
+        {formatNumber(stock)} in stock.
       </AppText>{' '}
-      {formatNumber(stock)} available, free delivery
+      {delivery}
     </Fact>
   );
 }

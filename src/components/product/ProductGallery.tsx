@@ -6,7 +6,7 @@ import { PictureCarousel } from '../shared/PictureCarousel';
 import { PictureViewer } from '../shared/PictureViewer';
 import { ProductImage } from '../shared/ProductImage';
 
-const MAX_HEIGHT_FRACTION = 0.32;
+const MAX_HEIGHT_FRACTION = 0.3;
 const EMPTY_GALLERY_HEIGHT = 160;
 
 interface ProductGalleryProps {

@@ -6,10 +6,7 @@ import type { ProductSummary } from '../../types/catalog';
 import { CATALOG_QUERY_KEY } from './catalogKeys';
 
 /** The products on offer in a region, at that region's prices. */
-export function useOffersQuery(
-  regionCode: string,
-  isEnabled = true,
-): UseInfiniteQueryResult<InfiniteData<Page<ProductSummary>>> {
+export function useOffersQuery(regionCode: string): UseInfiniteQueryResult<InfiniteData<Page<ProductSummary>>> {
   return useInfiniteQuery({
     ...KEYSET_PAGING,
     queryKey: [...CATALOG_QUERY_KEY, 'offers', regionCode],
@@ -17,6 +14,5 @@ export function useOffersQuery(
       const { items, nextCursor } = await listOffers({ region: regionCode, cursor: pageParam }, signal);
       return { items: items.map(offer => offer.product), nextCursor };
     },
-    enabled: isEnabled,
   });
 }

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildCart } from '../../../test/factories/cart';
 import { buildCategory, buildProductSummary } from '../../../test/factories/catalog';
-import { buildAddress, buildPage } from '../../../test/factories/checkout';
+import { buildAddress } from '../../../test/factories/checkout';
 import { buildMember } from '../../../test/factories/member';
 import { SAN_FRANCISCO } from '../../../test/fakes/fakeLocationSource';
 import { type ApiRoutes, buildErrorReply } from '../../../test/support/loopbackApi';
@@ -20,7 +20,7 @@ function buildHome(overrides: Partial<Home> = {}): Home {
     arrivingOrders: [],
     categories: [buildCategory({ name: 'Cleaning' })],
     addresses: [nearbyOffice],
-    offers: { regionCode: 'US-CA', products: [discountedWater] },
+    offers: [{ regionCode: 'US-CA', product: discountedWater }],
     curatedLists: [],
     buyAgainProducts: [],
     recentOrders: [],
@@ -72,13 +72,17 @@ test('location is requested only on a tap', async () => {
   expect(device.permissions.getStatus('location')).toBe('undetermined');
 });
 
-test("granting location shows the offers of the cart's region without another request", async () => {
-  const { api } = await renderHome();
+test("granting location shows only the offers of the nearest address's region", async () => {
+  const offers = [
+    { regionCode: 'US-CA', product: discountedWater },
+    { regionCode: 'US-TX', product: buildProductSummary({ title: 'Iced Tea' }) },
+  ];
+  await renderHome({ 'GET /home': buildHome({ offers }) });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
 
   expect(await screen.findByText('Sparkling Water')).toBeOnTheScreen();
-  expect(api.getRequests('GET /offers')).toEqual([]);
+  expect(screen.queryByText('Iced Tea')).not.toBeOnTheScreen();
 });
 
 test('denied location hides the offers', async () => {
@@ -93,9 +97,8 @@ test('denied location hides the offers', async () => {
 test("offers to deliver to the nearest address when the cart's is in another region", async () => {
   const warehouse = buildAddress({ label: 'Warehouse', regionCode: 'US-TX' });
   await renderHome({
-    'GET /home': buildHome({ addresses: [warehouse, nearbyOffice], offers: { regionCode: 'US-TX', products: [] } }),
+    'GET /home': buildHome({ addresses: [warehouse, nearbyOffice] }),
     'GET /cart': buildCart([], { address: warehouse }),
-    'GET /offers': buildPage([{ product: discountedWater }]),
   });
 
   fireEvent.press(await screen.findByRole('button', { name: 'Use my location' }));

@@ -35,6 +35,18 @@ test("paints from the tile's summary before any reply", async () => {
   expect(screen.getByRole('button', { name: 'Add to cart, $10.00' })).toBeEnabled();
 });
 
+test("shows the server's delivery date", async () => {
+  await renderProduct(buildProduct({ estimatedDeliveryDate: '2027-01-14' }));
+
+  expect(screen.getByText('500 in stock. Free delivery by Thu, Jan 14')).toBeOnTheScreen();
+});
+
+test('a blocked product promises no delivery', async () => {
+  await renderProduct(buildProduct({ policyStatus: 'blocked', policyReason: 'Ask Facilities.' }));
+
+  expect(screen.queryByText(/Free delivery/)).not.toBeOnTheScreen();
+});
+
 test('a tier card sets the quantity', async () => {
   await renderProduct(buildProduct());
 

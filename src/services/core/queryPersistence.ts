@@ -9,7 +9,7 @@ import { deviceStorage } from './deviceStorage';
 
 const STORAGE_KEY = 'queryCache';
 /** Increment when a persisted response changes shape incompatibly. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const MAX_QUERY_COUNT = 150;
 /** Android reads no stored value over 2 MB, and a character takes up to 3 bytes. */

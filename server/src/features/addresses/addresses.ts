@@ -7,7 +7,7 @@ import { addresses, type Address } from './addresses.tables.js';
 
 const MAX_ADDRESS_COUNT = 200;
 
-function matchActiveAddresses(businessId: string, addressId?: string): SQL | undefined {
+export function matchActiveAddresses(businessId: string, addressId?: string): SQL | undefined {
   return and(
     eq(addresses.businessId, businessId),
     isNull(addresses.archivedAt),

@@ -20,6 +20,7 @@ export const productSchema = productSummarySchema
   .extend({
     description: z.string().nullable(),
     gtin: z.string().nullable(),
+    estimatedDeliveryDate: z.iso.date().describe('By standard delivery, for an order that is placed today'),
     shareUrl: z.string(),
     images: z.array(z.object({ tileUrl: z.string(), detailUrl: z.string() })),
   })

@@ -61,6 +61,13 @@ test('returns a product with its description, images and link', async () => {
   });
 });
 
+test('a product has the standard delivery date of an order placed today', async () => {
+  const { id } = await createProduct(database);
+  server.clock.setTime('2027-01-08T18:00Z');
+
+  expect((await getAsBuyer(`/products/${id}`)).body.estimatedDeliveryDate).toBe('2027-01-14');
+});
+
 test('still opens an inactive product, marked as such', async () => {
   const { id } = await createProduct(database, { isActive: false });
 

@@ -3,6 +3,7 @@ import type { MemberContext } from '../../context.js';
 import { definePreparedQuery } from '../../database/database.js';
 import { ApiError, getRowOrNotFound } from '../../http/apiError.js';
 import { parseBarcode } from '../barcodes/parseBarcode.js';
+import { estimateStandardDate } from '../checkout/deliveryDates.js';
 import type { ProductDetail } from './catalog.schemas.js';
 import { products } from './catalog.tables.js';
 import { getImageUrl } from './imageUrls.js';
@@ -27,6 +28,7 @@ export async function getProduct(context: MemberContext, productId: string): Pro
   return {
     ...getRowOrNotFound(summaries, 'product'),
     ...detail,
+    estimatedDeliveryDate: estimateStandardDate(context.clock.now(), context.business.timeZone),
     shareUrl: `${context.config.PUBLIC_BASE_URL}/app/products/${productId}`,
     images: imageIds.map(id => ({ tileUrl: getImageUrl(id, 'tile'), detailUrl: getImageUrl(id, 'detail') })),
   };

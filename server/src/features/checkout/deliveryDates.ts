@@ -12,6 +12,10 @@ const STANDARD_BUSINESS_DAYS = 4;
 
 const toIsoDate = (date: Date): string => lightFormat(date, 'yyyy-MM-dd');
 
+export function estimateStandardDate(now: Date, timeZone: string): string {
+  return toIsoDate(addBusinessDays(parseISO(getLocalDate(now, timeZone)), STANDARD_BUSINESS_DAYS));
+}
+
 /** A consolidated delivery arrives on the address's weekday, no sooner than a standard one. */
 export function estimateDeliveryDates(
   now: Date,
@@ -19,7 +23,7 @@ export function estimateDeliveryDates(
   consolidatedWeekday: Address['consolidatedWeekday'],
 ): Record<DeliveryPref, string> {
   const today = parseISO(getLocalDate(now, timeZone));
-  const standardDate = addBusinessDays(today, STANDARD_BUSINESS_DAYS);
+  const standardDate = parseISO(estimateStandardDate(now, timeZone));
   const daysToWeekday = (WEEKDAYS.indexOf(consolidatedWeekday) + 1 - getISODay(standardDate) + 7) % 7;
   return {
     fastest: toIsoDate(addBusinessDays(today, FASTEST_BUSINESS_DAYS)),

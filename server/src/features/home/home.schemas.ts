@@ -13,9 +13,8 @@ export const homeSchema = z
     categories: z.array(categorySchema),
     addresses: z.array(addressSchema).describe('The device picks the nearest, so its position never leaves it'),
     offers: z
-      .object({ regionCode: z.string(), products: z.array(productSummarySchema) })
-      .nullable()
-      .describe("For the region of the cart's address, which is usually the nearest one"),
+      .array(z.object({ regionCode: z.string(), product: productSummarySchema }))
+      .describe('The first offers of each region that has an address with coordinates'),
     curatedLists: z.array(listSummarySchema),
     buyAgainProducts: z.array(productSummarySchema),
     recentOrders: z.array(orderSummarySchema),

@@ -18,6 +18,13 @@ const buyProducts = (member, products) =>
 
 const listBuyAgainIds = async client => (await client.get('/home')).body.buyAgainProducts.map(product => product.id);
 
+async function createProductOnOffer(regionCode: string) {
+  const product = await createProduct(database, { basePriceCents: 1000 });
+  const endsAt = addDays(server.context.clock.now(), 1);
+  await createOffer(server.context, { sku: product.sku, regionCode, discountPct: 10, endsAt });
+  return product;
+}
+
 test('a new business has nothing to attend to, buy again or track', async () => {
   const client = await server.signIn(await createMember(database, await createBusiness(database)));
 
@@ -25,7 +32,7 @@ test('a new business has nothing to attend to, buy again or track', async () => 
     pendingApprovalCount: 0,
     arrivingOrders: [],
     addresses: [],
-    offers: null,
+    offers: [],
     buyAgainProducts: [],
     recentOrders: [],
   });
@@ -79,20 +86,31 @@ test('Buy again leaves out a product that was blocked since', async () => {
   expect(await listBuyAgainIds(client)).toEqual([]);
 });
 
-test("includes the offers of the cart's region at their discounted price", async () => {
+test("includes the offers of a region other than the cart's, at their discounted price", async () => {
   const { client, business } = await createShopper(server);
-  const address = await createAddress(database, business, { regionCode: 'US-VT' });
-  await client.put('/cart/address').send({ addressId: address.id });
-  const { id, sku } = await createProduct(database, { basePriceCents: 1000 });
-  await createOffer(server.context, {
-    sku,
-    regionCode: 'US-VT',
-    discountPct: 10,
-    endsAt: addDays(server.context.clock.now(), 1),
-  });
+  await createAddress(database, business, { regionCode: 'US-VT', lat: 44.48, lng: -73.21 });
+  const { id } = await createProductOnOffer('US-VT');
 
-  expect((await client.get('/home')).body.offers).toMatchObject({
-    regionCode: 'US-VT',
-    products: [{ id, priceTiers: [{ minQty: 1, unitPriceCents: 900 }] }],
-  });
+  expect((await client.get('/home')).body.offers).toMatchObject([
+    { regionCode: 'US-VT', product: { id, priceTiers: [{ minQty: 1, unitPriceCents: 900 }] } },
+  ]);
+});
+
+test('includes at most 8 offers per region', async () => {
+  const { client, business } = await createShopper(server);
+  await createAddress(database, business, { regionCode: 'US-ME', lat: 43.66, lng: -70.26 });
+  await createAddress(database, business, { regionCode: 'US-NH', lat: 42.99, lng: -71.46 });
+  await Promise.all([...Array(9).fill('US-ME'), 'US-NH'].map(createProductOnOffer));
+
+  const regionCodes = (await client.get('/home')).body.offers.map(offer => offer.regionCode);
+
+  expect(regionCodes.toSorted()).toEqual([...Array(8).fill('US-ME'), 'US-NH']);
+});
+
+test('leaves out the offers of a region whose addresses have no coordinates', async () => {
+  const { client, business } = await createShopper(server);
+  await createAddress(database, business, { regionCode: 'US-RI' });
+  await createProductOnOffer('US-RI');
+
+  expect((await client.get('/home')).body.offers).toEqual([]);
 });

@@ -1,16 +1,22 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, sql } from 'drizzle-orm';
 import type { MemberContext, ServerContext } from '../../context.js';
 import { getOnlyRow, runTransaction } from '../../database/database.js';
 import { createFieldError, getRowOrNotFound } from '../../http/apiError.js';
 import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.js';
 import { timeCursorSchema } from '../../http/timeCursor.js';
+import { matchActiveAddresses } from '../addresses/addresses.js';
+import { addresses } from '../addresses/addresses.tables.js';
 import { products, type Product } from '../catalog/catalog.tables.js';
 import { getEffectiveTiers } from '../catalog/pricing.js';
 import { listProductSummaries } from '../catalog/productSummaries.js';
+import type { ProductSummary } from '../catalog/productSummary.schemas.js';
 import type { LocalOffer, NewOffer, OperatorOffer } from './offers.schemas.js';
 import { offers } from './offers.tables.js';
 
-type RunningOffer = OperatorOffer & Pick<Product, 'basePriceCents' | 'priceTiers'>;
+type OfferTerms = Pick<OperatorOffer, 'productId' | 'discountPct'> & Pick<Product, 'basePriceCents' | 'priceTiers'>;
+type RunningOffer = OperatorOffer & OfferTerms;
+
+const isActiveOfferProduct = and(eq(products.id, offers.productId), eq(products.isActive, true));
 
 /** Lists the running offers on active products, the one that ends soonest first. */
 export async function listRunningOffers(
@@ -24,7 +30,7 @@ export async function listRunningOffers(
       product: { sku: products.sku, basePriceCents: products.basePriceCents, priceTiers: products.priceTiers },
     })
     .from(offers)
-    .innerJoin(products, and(eq(products.id, offers.productId), eq(products.isActive, true)))
+    .innerJoin(products, isActiveOfferProduct)
     .where(
       and(
         gt(offers.endsAt, clock.now()),
@@ -38,23 +44,67 @@ export async function listRunningOffers(
   return createPage(items, limit, offer => [offer.endsAt, offer.id]);
 }
 
+/** Adds each offer's product at the offer's price, whichever region the cart's address is in. */
+async function attachProducts<Offer extends OfferTerms>(
+  context: MemberContext,
+  runningOffers: Offer[],
+): Promise<(Offer & { product: ProductSummary })[]> {
+  const summaries = await listProductSummaries(
+    context.database,
+    context,
+    runningOffers.map(offer => offer.productId),
+  );
+  const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
+  return runningOffers.flatMap(offer => {
+    const product = summariesById.get(offer.productId);
+    const prices = { discountPct: offer.discountPct, priceTiers: getEffectiveTiers(offer, offer.discountPct) };
+    return product ? [{ ...offer, product: { ...product, ...prices } }] : [];
+  });
+}
+
 export async function listLocalOffers(
   context: MemberContext,
   query: PageQuery & { region: string },
 ): Promise<Page<LocalOffer>> {
   const page = await listRunningOffers(context, query);
-  const summaries = await listProductSummaries(
-    context.database,
+  return { ...page, items: await attachProducts(context, page.items) };
+}
+
+/** Lists the first `limitPerRegion` offers of each region in which the business has an address with coordinates. */
+export async function listAddressRegionOffers(
+  context: MemberContext,
+  limitPerRegion: number,
+): Promise<{ regionCode: string; product: ProductSummary }[]> {
+  const { database, business, clock } = context;
+  const regions = database
+    .selectDistinct({ regionCode: addresses.regionCode })
+    .from(addresses)
+    .where(and(matchActiveAddresses(business.id), isNotNull(addresses.lat)))
+    .as('regions');
+  const regionOffers = database
+    .select({
+      id: offers.id,
+      endsAt: offers.endsAt,
+      productId: offers.productId,
+      discountPct: offers.discountPct,
+      basePriceCents: products.basePriceCents,
+      priceTiers: products.priceTiers,
+    })
+    .from(offers)
+    .innerJoin(products, isActiveOfferProduct)
+    .where(and(gt(offers.endsAt, clock.now()), eq(offers.regionCode, regions.regionCode)))
+    .orderBy(offers.endsAt, offers.id)
+    .limit(limitPerRegion)
+    .as('region_offers');
+  const rows = await database
+    .select()
+    .from(regions)
+    .crossJoinLateral(regionOffers)
+    .orderBy(regionOffers.endsAt, regionOffers.id);
+  return attachProducts(
     context,
-    page.items.map(offer => offer.productId),
+    rows.map(row => ({ ...row.regions, ...row.region_offers })),
   );
-  const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
-  const items = page.items.flatMap(offer => {
-    const product = summariesById.get(offer.productId);
-    const prices = { discountPct: offer.discountPct, priceTiers: getEffectiveTiers(offer, offer.discountPct) };
-    return product ? [{ ...offer, product: { ...product, ...prices } }] : [];
-  });
-  return { ...page, items };
 }
 
 /** A product has one running offer per region, so a new one replaces its predecessor. */
