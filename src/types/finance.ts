@@ -1,6 +1,7 @@
 import type { ApiSchema } from './api';
 
 export type Dashboard = ApiSchema<'Dashboard'>;
+export type MonthSpend = Dashboard['byMonth'][number];
 export type SpendGroup = ApiSchema<'SpendGroup'>;
 export type Membership = ApiSchema<'Membership'>;
 export type TaxExemption = ApiSchema<'TaxExemption'>;

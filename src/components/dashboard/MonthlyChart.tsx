@@ -1,107 +1,65 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useRef, type ComponentRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/spacing';
-import type { Dashboard } from '../../types/finance';
+import type { MonthSpend } from '../../types/finance';
 import { formatCompactMoney, formatMoney } from '../../utils/money';
 import { AppPressable } from '../shared/AppPressable';
 import { AppText } from '../shared/AppText';
+import { DenseMonthlyChart } from './DenseMonthlyChart';
+import { SpendBar } from './SpendBar';
+import { formatMonthTitle } from './spendFormat';
 
-const MAX_BAR_HEIGHT = 112;
-const MIN_BAR_HEIGHT = 4;
-
-type MonthSpend = Dashboard['byMonth'][number];
+/** The number of full-size touch targets that the smallest phone fits. */
+const MAX_LABELED_MONTH_COUNT = 6;
 
 interface MonthlyChartProps {
   months: MonthSpend[];
-  onSelectMonth: (month: string, title: string) => void;
+  onOpenMonth: (month: string) => void;
 }
 
-/** Each bar is a labelled button, which is also the chart's text alternative. Months that do not fit scroll. */
-export function MonthlyChart({ months, onSelectMonth }: MonthlyChartProps): ReactElement {
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+/** Each bar is a labelled button, which is also the chart's text alternative. */
+export function MonthlyChart({ months, onOpenMonth }: MonthlyChartProps): ReactElement {
   const peakCents = Math.max(1, ...months.map(month => month.totalCents));
-
-  function showLatestMonths(): void {
-    scrollRef.current?.scrollToEnd({ animated: false });
-    scrollRef.current?.flashScrollIndicators();
+  if (months.length > MAX_LABELED_MONTH_COUNT) {
+    return <DenseMonthlyChart months={months} peakCents={peakCents} onOpenMonth={onOpenMonth} />;
   }
-
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="group"
-      aria-label="Spend by month"
-      alwaysBounceHorizontal={false}
-      onContentSizeChange={showLatestMonths}
-      persistentScrollbar
-      style={styles.chart}
-      contentContainerStyle={styles.bars}
-    >
-      {months.map(month => (
-        <MonthBar
-          key={month.month}
-          {...month}
-          peakCents={peakCents}
-          hasYear={months.length > 12}
-          onSelectMonth={onSelectMonth}
-        />
-      ))}
-    </ScrollView>
-  );
-}
-
-interface MonthBarProps extends MonthSpend, Pick<MonthlyChartProps, 'onSelectMonth'> {
-  peakCents: number;
-  hasYear: boolean;
-}
-
-function MonthBar({ month, totalCents, peakCents, hasYear, onSelectMonth }: MonthBarProps): ReactElement {
-  const date = parseISO(month);
-  const title = format(date, 'MMMM yyyy');
-  const isPeak = totalCents === peakCents;
-  const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * totalCents) / peakCents);
-  const barColor = totalCents > 0 ? colors.brandTintStrong : colors.divider;
-  return (
-    <AppPressable
-      aria-label={`${title}, ${formatMoney(totalCents)}`}
-      onPress={() => onSelectMonth(month, title)}
-      style={styles.column}
-    >
-      <View style={[styles.amount, isPeak && styles.peakAmount]}>
-        <AppText
-          variant="caption"
-          weight="semiBold"
-          color={isPeak ? 'textInverse' : 'textSecondary'}
-          maxFontSizeMultiplier={1}
-        >
-          {formatCompactMoney(totalCents)}
-        </AppText>
-      </View>
-      <Svg width="100%" height={height}>
-        <Rect
-          x="10%"
-          width="80%"
-          height={height}
-          rx={Math.min(radii.badge, height / 2)}
-          fill={isPeak ? colors.brand : barColor}
-        />
-      </Svg>
-      <AppText variant="caption" color="textSecondary" align="center">
-        {format(date, 'MMM')}
-        {hasYear && `\n${date.getFullYear()}`}
-      </AppText>
-    </AppPressable>
+    <View role="group" aria-label="Spend by month" style={styles.chart}>
+      {months.map(({ month, totalCents }) => {
+        const isPeak = totalCents === peakCents;
+        return (
+          <AppPressable
+            key={month}
+            aria-label={`${formatMonthTitle(month)}, ${formatMoney(totalCents)}`}
+            onPress={() => onOpenMonth(month)}
+            style={styles.column}
+          >
+            <View style={[styles.amount, isPeak && styles.peakAmount]}>
+              <AppText
+                variant="caption"
+                weight="semiBold"
+                color={isPeak ? 'textInverse' : 'textSecondary'}
+                maxFontSizeMultiplier={1}
+              >
+                {formatCompactMoney(totalCents)}
+              </AppText>
+            </View>
+            <SpendBar totalCents={totalCents} peakCents={peakCents} isHighlighted={isPeak} />
+            <AppText variant="caption" color="textSecondary">
+              {format(parseISO(month), 'MMM')}
+            </AppText>
+          </AppPressable>
+        );
+      })}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chart: { marginHorizontal: -spacing.sm },
-  bars: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, paddingTop: 0 },
+  chart: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -spacing.xs },
   column: {
     flexGrow: 1,
     width: sizes.touchTarget,

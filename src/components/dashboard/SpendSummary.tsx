@@ -11,7 +11,7 @@ import { Badge, type BadgeProps } from '../shared/Badge';
 import { Card } from '../shared/Card';
 import { useIsStackedLayout } from '../shared/useIsStackedLayout';
 import { MonthlyChart } from './MonthlyChart';
-import { getChangePercent } from './spendFormat';
+import { formatMonthTitle, getChangePercent } from './spendFormat';
 
 function describeChange(percent: number): BadgeProps & { direction: string } {
   if (percent === 0) {
@@ -44,8 +44,8 @@ export function SpendSummary({ dashboard }: { dashboard: Dashboard }): ReactElem
       </View>
       <MonthlyChart
         months={dashboard.byMonth}
-        onSelectMonth={(month, title) =>
-          navigation.navigate('FilteredOrders', { title, ...getMonthWithin(month, dashboard) })
+        onOpenMonth={month =>
+          navigation.navigate('FilteredOrders', { title: formatMonthTitle(month), ...getMonthWithin(month, dashboard) })
         }
       />
       {changePercent !== null && (
