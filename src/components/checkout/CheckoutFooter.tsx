@@ -6,6 +6,7 @@ import type { SubmitOrderMutation } from '../../hooks/checkout/useSubmitOrder';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getErrorMessage, isRefusal } from '../../services/core/apiError';
+import type { CartLine } from '../../types/cart';
 import type { Quote } from '../../types/checkout';
 import { formatApproverNames } from '../../utils/checkoutLabels';
 import { hasPriceChanged, PriceChangeSheet } from '../cart/PriceChangeSheet';
@@ -17,6 +18,7 @@ import { StickyFooter } from '../shared/StickyFooter';
 
 interface CheckoutFooterProps {
   quoteQuery: UseQueryResult<Quote>;
+  cartLines: CartLine[];
   submission: SubmitOrderMutation;
   isCostCentreMissing: boolean;
   onChooseCostCentre: () => void;
@@ -25,6 +27,7 @@ interface CheckoutFooterProps {
 
 export function CheckoutFooter({
   quoteQuery,
+  cartLines,
   submission,
   isCostCentreMissing,
   onChooseCostCentre,
@@ -35,8 +38,9 @@ export function CheckoutFooter({
   const isCartSaving = useIsCartSaving();
   const [isReviewingPrices, setIsReviewingPrices] = useState(false);
   const quote = quoteQuery.data;
-  // The amount that the buyer confirms must belong to the choices on the screen.
-  const isQuoteOutdated = quoteQuery.isPlaceholderData || isCartSaving;
+  const needsPriceReview = !!quote?.lines.some(hasPriceChanged) && cartLines.some(hasPriceChanged);
+  // The amount that the buyer confirms must belong to the choices on the screen. A price review confirms no total.
+  const isQuoteOutdated = (quoteQuery.isPlaceholderData && !needsPriceReview) || isCartSaving;
 
   /** The button always performs the next step toward the order. */
   function getNextStep(): ButtonProps {

@@ -59,6 +59,7 @@ export function CheckoutForm({ options, address, submission, onSubmit }: Checkou
           deliveryPref={choices.deliveryPref}
           onChangeDeliveryPref={choices.setDeliveryPref}
           estimatedDates={quote?.estimatedDeliveryDates}
+          isLoading={quoteQuery.isPending}
         />
         <ListGroup>
           {costCentres.length > 0 && (
@@ -87,6 +88,7 @@ export function CheckoutForm({ options, address, submission, onSubmit }: Checkou
       </ScrollContent>
       <CheckoutFooter
         quoteQuery={quoteQuery}
+        cartLines={cart.lines}
         submission={submission}
         isCostCentreMissing={costCentres.length > 0 && !choices.costCentre}
         onChooseCostCentre={() => setIsChoosingCostCentre(true)}

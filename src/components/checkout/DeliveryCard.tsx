@@ -25,6 +25,7 @@ interface DeliveryCardProps {
   deliveryPref: DeliveryPref;
   onChangeDeliveryPref: (deliveryPref: DeliveryPref) => void;
   estimatedDates: Quote['estimatedDeliveryDates'] | undefined;
+  isLoading: boolean;
 }
 
 export function DeliveryCard({
@@ -32,6 +33,7 @@ export function DeliveryCard({
   deliveryPref,
   onChangeDeliveryPref,
   estimatedDates,
+  isLoading,
 }: DeliveryCardProps): ReactElement {
   const [isChoosingAddress, setIsChoosingAddress] = useState(false);
   const nearestAddress = findNearestAddress(useAddressesQuery().data ?? [], useCoordinates());
@@ -67,12 +69,12 @@ export function DeliveryCard({
             <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
               {DELIVERY_PREF_LABELS[pref]}
             </AppText>
-            {estimatedDates ? (
-              <AppText variant="caption" color="textSecondary" align="center">
-                {formatWeekdayDate(estimatedDates[pref])}
-              </AppText>
-            ) : (
+            {isLoading ? (
               <Skeleton width={64} height={16} />
+            ) : (
+              <AppText variant="caption" color="textSecondary" align="center">
+                {estimatedDates ? formatWeekdayDate(estimatedDates[pref]) : 'Free'}
+              </AppText>
             )}
           </ChoiceCard>
         ))}

@@ -5,6 +5,7 @@ import type { Cart, CartLine } from '../../types/cart';
 import type { Quote, QuoteInput } from '../../types/checkout';
 import { useIsCartSaving } from '../cart/useCartMutation';
 import { CART_QUERY_KEY } from '../cart/useCartQuery';
+import { useRefetchOnFocus } from '../core/useRefetchOnFocus';
 import { COST_CENTRES_QUERY_KEY } from './useCostCentresQuery';
 
 export const QUOTE_QUERY_KEY = ['quote'] as const;
@@ -19,6 +20,8 @@ export function useQuoteQuery(input: QuoteInput, cart: Cart): UseQueryResult<Quo
   const linesKey = getLinesKey(cart.lines);
   // A quote also sets the cart's address, so it must not overtake a cart write.
   const isCartSaving = useIsCartSaving();
+  // Checkout links to Team and Policies, and an e-mail to Tax exemptions. A change there changes the quote.
+  useRefetchOnFocus(QUOTE_QUERY_KEY);
 
   // An admin may have archived the address or the cost centre, and a retry with the cached choice would fail again.
   function refreshRefusedChoices(error: unknown): never {

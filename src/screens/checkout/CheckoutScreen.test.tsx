@@ -170,3 +170,19 @@ test('a cost centre that was archived meanwhile is dropped from the quote', asyn
 
   expect(await screen.findByRole('button', { name: 'Place order, $100.00' })).toBeEnabled();
 });
+
+test('Review prices stays enabled while the repriced cart is quoted again', async () => {
+  const lines = cart.lines.map(line => ({ ...line, previousUnitPriceCents: 900 }));
+  const repricedCart = { ...cart, lines };
+  const { api } = await renderCheckout({
+    'GET /cart': jest.fn().mockReturnValueOnce(cart).mockReturnValue(repricedCart),
+    'POST /checkout/quote': jest
+      .fn()
+      .mockReturnValueOnce(buildQuote(repricedCart))
+      .mockReturnValue(new Promise(() => {})),
+  });
+
+  await waitFor(() => expect(api.getRequests('POST /checkout/quote')).toHaveLength(2));
+
+  expect(screen.getByRole('button', { name: /^Review prices/ })).toBeEnabled();
+});
