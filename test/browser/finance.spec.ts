@@ -3,7 +3,9 @@ import { formatOrderNumber } from '../../server/src/features/orders/formatOrderN
 import { createBusiness, createMember, FAR_FUTURE } from '../../server/test/factories/accounts.js';
 import { createAddress } from '../../server/test/factories/addresses.js';
 import { createCategory, createProduct } from '../../server/test/factories/catalog.js';
+import { createExemption } from '../../server/test/factories/documents.js';
 import { createOrder } from '../../server/test/factories/orders.js';
+import { openCheckout } from './support/cartSteps.js';
 import { chooseDocument, fillExemptionForm } from './support/financeSteps.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -88,17 +90,41 @@ test('an uploaded exemption shows as approved after the operator approves it', a
   await expect(page.getByText('Approved', { exact: true })).toBeVisible();
 });
 
-test('a credential-only product leads to the upload of its credential', async ({ page, app, database }) => {
+test('Checkout applies an exemption that was approved while another screen was open', async ({
+  page,
+  app,
+  database,
+}) => {
+  const business = await createBusiness(database);
+  await createAddress(database, business, { regionCode: 'US-CA' });
+  const admin = await createMember(database, business, { roles: ['admin', 'buyer'] });
+  const product = await createProduct(database, { taxExemptEligible: true });
+  await app.signIn(admin, `/app/products/${product.id}`);
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+  await page.getByRole('button', { name: 'View cart' }).click();
+  await openCheckout(page);
+  await app.openLink('/app/settings/exemptions');
+  await page.getByText('No tax exemptions').waitFor();
+  await createExemption(database, business, { regionCode: 'US-CA' });
+
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(page.getByRole('switch', { name: 'Use tax exemption' })).toBeChecked();
+});
+
+test('a credential-only product shows the credential uploaded from it as in review', async ({
+  page,
+  app,
+  database,
+}) => {
   const product = await createProduct(database, { requiresCredential: 'dental_license' });
   await app.signIn(await createAdmin(database), `/app/products/${product.id}`);
 
-  await page.getByRole('button', { name: 'Add a credential' }).first().click();
-  await page.getByText('Dental license needed').waitFor();
   await page.getByRole('button', { name: 'Add a credential' }).click();
   await chooseDocument(page);
   await page.getByRole('button', { name: 'Send for review' }).click();
 
-  await expect(page.getByRole('button', { name: 'Withdraw Dental license' })).toBeVisible();
+  await expect(page.getByText('Dental license in review')).toBeVisible();
 });
 
 test("connecting a partner syncs today's order", async ({ page, app, database }) => {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ApiSchema } from '../../types/api';
 import type { ProductSummary } from '../../types/catalog';
 import { formatNumber } from '../../utils/text';
+import { MissingCredentialNotice } from '../documents/MissingCredentialNotice';
 import { Notice } from '../shared/Notice';
 
 interface CartLineProblemProps {
@@ -14,14 +14,12 @@ interface CartLineProblemProps {
 
 /** Says why a line cannot be ordered, and offers the fix. */
 export function CartLineProblem({ product, problem, onChangeQuantity }: CartLineProblemProps): ReactElement {
-  const navigation = useAppNavigation();
   const isOffline = useIsOffline();
+  if (problem.code === 'credential_required' && product.requiresCredential) {
+    return <MissingCredentialNotice type={product.requiresCredential} />;
+  }
 
   function getFix(): { label: string; onPress: () => void } {
-    if (problem.code === 'credential_required') {
-      const type = product.requiresCredential ?? undefined;
-      return { label: 'Add a credential', onPress: () => navigation.navigate('Credentials', { type }) };
-    }
     if (problem.code === 'insufficient_stock' && product.stock > 0) {
       return { label: `Change to ${formatNumber(product.stock)}`, onPress: () => onChangeQuantity(product.stock) };
     }

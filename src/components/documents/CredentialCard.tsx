@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useMember } from '../../hooks/core/useMember';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { revokeCredential, withdrawSubmission } from '../../services/api/submission.service';
 import type { Credential } from '../../types/finance';
 import { isSubmissionActive } from './isSubmissionActive';
@@ -24,8 +25,18 @@ function createRevocation(credential: Credential): SubmissionRemoval | undefined
   return { label: 'Revoke', message, removeSubmission: () => revokeCredential(credential.id) };
 }
 
-export function CredentialCard({ credential }: { credential: Credential }): ReactElement {
+interface CredentialCardProps {
+  credential: Credential;
+  /** All listed credentials, one of which may have replaced a rejected one. */
+  credentials: Credential[];
+}
+
+export function CredentialCard({ credential, credentials }: CredentialCardProps): ReactElement {
+  const navigation = useAppNavigation();
   const isOwn = credential.memberId === useMember().id;
+  const isReplaced = credentials.some(
+    other => other.memberId === credential.memberId && other.type === credential.type && isSubmissionActive(other),
+  );
   return (
     <SubmissionCard
       resource="credentials"
@@ -33,6 +44,9 @@ export function CredentialCard({ credential }: { credential: Credential }): Reac
       title={credential.typeLabel}
       ownerName={isOwn ? undefined : credential.memberName}
       removal={isOwn ? createWithdrawal(credential) : createRevocation(credential)}
+      onUploadAgain={
+        isOwn && !isReplaced ? () => navigation.navigate('CredentialForm', { type: credential.type }) : undefined
+      }
     />
   );
 }

@@ -1,14 +1,23 @@
 import type { ReactElement } from 'react';
 import { useRegionsQuery } from '../../hooks/addresses/useRegionsQuery';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { withdrawSubmission } from '../../services/api/submission.service';
 import type { TaxExemption } from '../../types/finance';
 import { isSubmissionActive } from './isSubmissionActive';
 import { SubmissionCard } from './SubmissionCard';
 
-export function ExemptionCard({ exemption }: { exemption: TaxExemption }): ReactElement {
+interface ExemptionCardProps {
+  exemption: TaxExemption;
+  /** All listed exemptions, one of which may have replaced a rejected one. */
+  exemptions: TaxExemption[];
+}
+
+export function ExemptionCard({ exemption, exemptions }: ExemptionCardProps): ReactElement {
+  const navigation = useAppNavigation();
   const region = useRegionsQuery().data?.find(candidate => candidate.regionCode === exemption.regionCode);
   const regionName = region?.regionName ?? exemption.regionCode;
   const isActive = isSubmissionActive(exemption);
+  const isReplaced = exemptions.some(other => other.regionCode === exemption.regionCode && isSubmissionActive(other));
   return (
     <SubmissionCard
       resource="exemptions"
@@ -21,6 +30,9 @@ export function ExemptionCard({ exemption }: { exemption: TaxExemption }): React
           : "It leaves this list. Past orders don't change.",
         removeSubmission: () => withdrawSubmission('exemptions', exemption.id),
       }}
+      onUploadAgain={
+        isReplaced ? undefined : () => navigation.navigate('ExemptionForm', { regionCode: exemption.regionCode })
+      }
     />
   );
 }

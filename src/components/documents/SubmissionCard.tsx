@@ -38,6 +38,8 @@ interface SubmissionCardProps {
   title: string;
   ownerName?: string;
   removal: SubmissionRemoval | undefined;
+  /** Undefined when the document is another member's, or is already replaced. */
+  onUploadAgain: (() => void) | undefined;
 }
 
 function describeValidity({ status, expiresAt }: Submission): string {
@@ -51,7 +53,14 @@ function describeValidity({ status, expiresAt }: Submission): string {
   return `${prefixes[status] ?? 'Expires'} ${formatFullDate(expiresAt)}`;
 }
 
-export function SubmissionCard({ resource, submission, title, ownerName, removal }: SubmissionCardProps): ReactElement {
+export function SubmissionCard({
+  resource,
+  submission,
+  title,
+  ownerName,
+  removal,
+  onUploadAgain,
+}: SubmissionCardProps): ReactElement {
   const isOffline = useIsOffline();
   const isStacked = useIsStackedLayout();
   const sharing = useShareSubmission(resource);
@@ -69,7 +78,13 @@ export function SubmissionCard({ resource, submission, title, ownerName, removal
         </View>
         <Badge {...STATUS_BADGES[submission.status]} />
       </View>
-      {!!submission.rejectionReason && <Notice tone="error" message={submission.rejectionReason} />}
+      {!!submission.rejectionReason && (
+        <Notice
+          tone="error"
+          message={submission.rejectionReason}
+          action={onUploadAgain && { label: 'Upload again', onPress: onUploadAgain }}
+        />
+      )}
       <Divider />
       <View style={isStacked ? styles.stackedActions : styles.actions}>
         <View style={!isStacked && styles.fill}>

@@ -132,7 +132,11 @@ export function SubmissionForm<Subject>({
         control={form.control}
         name="document"
         render={({ field, fieldState }) => (
-          <DocumentField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          <DocumentField
+            value={field.value}
+            onChange={document => form.setValue('document', document, { shouldDirty: true, shouldValidate: true })}
+            error={fieldState.error?.message}
+          />
         )}
       />
       <Notice tone="neutral" icon="lock-outline" message={privacyNote} />

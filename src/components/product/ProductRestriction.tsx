@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useCanBuy } from '../../hooks/cart/useCanBuy';
-import { useCredentialTypesQuery } from '../../hooks/finance/useSubmissions';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ProductSummary } from '../../types/catalog';
+import { MissingCredentialNotice } from '../documents/MissingCredentialNotice';
 import { Notice } from '../shared/Notice';
 
 /** Why the product cannot be bought, or why buying it needs approval. */
@@ -33,7 +33,7 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
     );
   }
   if (requiresCredential && product.isCredentialMissing) {
-    return <CredentialNotice type={requiresCredential} />;
+    return <MissingCredentialNotice type={requiresCredential} />;
   }
   if (policyStatus === 'non_preferred') {
     return (
@@ -50,18 +50,4 @@ export function ProductRestriction({ product }: { product: ProductSummary }): Re
     );
   }
   return null;
-}
-
-function CredentialNotice({ type }: { type: string }): ReactElement {
-  const navigation = useAppNavigation();
-  const label = useCredentialTypesQuery().data?.find(credentialType => credentialType.type === type)?.label;
-  return (
-    <Notice
-      tone="warning"
-      icon="card-account-details-outline"
-      title={`${label ?? 'Credential'} required`}
-      message="You can buy this once your credential is approved."
-      action={{ label: 'Add a credential', onPress: () => navigation.navigate('Credentials', { type }) }}
-    />
-  );
 }

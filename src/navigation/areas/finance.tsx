@@ -17,9 +17,8 @@ export type FinanceParamList = {
   Settings: undefined;
   Payments: undefined;
   Exemptions: undefined;
-  ExemptionForm: undefined;
-  /** `type` is the credential that a product needs. */
-  Credentials: { type?: string } | undefined;
+  ExemptionForm: { regionCode?: string } | undefined;
+  Credentials: undefined;
   CredentialForm: { type?: string } | undefined;
   Accounting: undefined;
   AccountingForm: undefined;

@@ -78,14 +78,16 @@ test("a product in the cart shows the cart's quantity", async () => {
   expect(screen.getByRole('button', { name: 'View cart, $30.00' })).toBeOnTheScreen();
 });
 
-test('a missing credential links to Credentials with its type', async () => {
+test('a missing credential links to the upload of its type', async () => {
   const { navigationActions } = await renderProduct(
     buildProduct({ requiresCredential: 'medical_license', isCredentialMissing: true }),
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Add a credential' }));
 
-  expect(navigationActions).toMatchObject([{ payload: { name: 'Credentials', params: { type: 'medical_license' } } }]);
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'CredentialForm', params: { type: 'medical_license' } } },
+  ]);
 });
 
 test('an out-of-stock product cannot be added', async () => {

@@ -10,7 +10,7 @@ async function renderForm() {
   return device;
 }
 
-test('a file above 10 MB is refused before the upload', async () => {
+test('a file above 10 MB is refused as soon as it is chosen', async () => {
   const device = await renderForm();
   device.documentPicker.supplyDocument({
     uri: 'file:///scan.pdf',
@@ -18,10 +18,8 @@ test('a file above 10 MB is refused before the upload', async () => {
     mimeType: 'application/pdf',
     sizeBytes: 10_000_001,
   });
-  fireEvent.press(screen.getByText('Choose a file'));
-  await screen.findByText('scan.pdf');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Send for review' }));
+  fireEvent.press(screen.getByText('Choose a file'));
 
   expect(await screen.findByText('Choose a file of at most 10 MB.')).toBeOnTheScreen();
 });

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CredentialCard } from '../../components/documents/CredentialCard';
-import { isSubmissionActive } from '../../components/documents/isSubmissionActive';
 import { Button } from '../../components/shared/Button';
 import { EmptyState } from '../../components/shared/EmptyState';
 import { ListSkeleton } from '../../components/shared/ListSkeleton';
-import { Notice } from '../../components/shared/Notice';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
 import { PagedList } from '../../components/shared/PagedList';
 import { Screen } from '../../components/shared/Screen';
@@ -14,7 +12,7 @@ import { StickyFooter } from '../../components/shared/StickyFooter';
 import { TopBar } from '../../components/shared/TopBar';
 import { useIsOffline } from '../../hooks/core/useIsOffline';
 import { useMember } from '../../hooks/core/useMember';
-import { useCredentialsQuery, useCredentialTypesQuery, type CredentialScope } from '../../hooks/finance/useSubmissions';
+import { useCredentialsQuery, type CredentialScope } from '../../hooks/finance/useSubmissions';
 import type { AppScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/spacing';
 import { hasRole } from '../../utils/roles';
@@ -24,16 +22,16 @@ const SCOPES = [
   { value: 'team', label: 'Whole team' },
 ] as const;
 
-export function CredentialsScreen({ route, navigation }: AppScreenProps<'Credentials'>): ReactElement {
-  const neededType = route.params?.type;
+export function CredentialsScreen({ navigation }: AppScreenProps<'Credentials'>): ReactElement {
   const isAdmin = hasRole(useMember(), 'admin');
   const [scope, setScope] = useState<CredentialScope>('mine');
   const query = useCredentialsQuery(scope);
+  const credentials = query.data?.pages.flatMap(page => page.items) ?? [];
   const addAction = {
     label: 'Add a credential',
     icon: 'plus',
     isDisabled: useIsOffline(),
-    onPress: () => navigation.navigate('CredentialForm', { type: neededType }),
+    onPress: () => navigation.navigate('CredentialForm'),
   } as const;
   return (
     <Screen>
@@ -44,11 +42,10 @@ export function CredentialsScreen({ route, navigation }: AppScreenProps<'Credent
           <SegmentedControl options={SCOPES} value={scope} onChange={setScope} />
         </View>
       )}
-      {!!neededType && <NeededCredentialNotice type={neededType} />}
       <PagedList
         query={query}
         keyExtractor={credential => credential.id}
-        renderItem={({ item }) => <CredentialCard credential={item} />}
+        renderItem={({ item }) => <CredentialCard credential={item} credentials={credentials} />}
         skeleton={<ListSkeleton rowCount={3} rowHeight={136} />}
         empty={
           <EmptyState
@@ -59,30 +56,12 @@ export function CredentialsScreen({ route, navigation }: AppScreenProps<'Credent
           />
         }
       />
-      {!!query.data?.pages[0]?.items.length && (
+      {credentials.length > 0 && (
         <StickyFooter>
           <Button {...addAction} />
         </StickyFooter>
       )}
     </Screen>
-  );
-}
-
-/** Names what the product that linked here needs, until the member has uploaded it. */
-function NeededCredentialNotice({ type }: { type: string }): ReactElement | null {
-  const label = useCredentialTypesQuery().data?.find(candidate => candidate.type === type)?.label;
-  const credentials = useCredentialsQuery('mine').data?.pages.flatMap(page => page.items);
-  if (
-    !label ||
-    !credentials ||
-    credentials.some(credential => credential.type === type && isSubmissionActive(credential))
-  ) {
-    return null;
-  }
-  return (
-    <View style={styles.pinned}>
-      <Notice title={`${label} needed`} message="Add yours. You can buy the product once it is approved." />
-    </View>
   );
 }
 

@@ -14,6 +14,7 @@ import type { AppScreenProps } from '../../navigation/routes';
 
 export function ExemptionsScreen({ navigation }: AppScreenProps<'Exemptions'>): ReactElement {
   const query = useExemptionsQuery();
+  const exemptions = query.data?.pages.flatMap(page => page.items) ?? [];
   const addAction = {
     label: 'Add a certificate',
     icon: 'plus',
@@ -27,7 +28,7 @@ export function ExemptionsScreen({ navigation }: AppScreenProps<'Exemptions'>): 
       <PagedList
         query={query}
         keyExtractor={exemption => exemption.id}
-        renderItem={({ item }) => <ExemptionCard exemption={item} />}
+        renderItem={({ item }) => <ExemptionCard exemption={item} exemptions={exemptions} />}
         skeleton={<ListSkeleton rowCount={3} rowHeight={136} />}
         empty={
           <EmptyState
@@ -38,7 +39,7 @@ export function ExemptionsScreen({ navigation }: AppScreenProps<'Exemptions'>): 
           />
         }
       />
-      {!!query.data?.pages[0]?.items.length && (
+      {exemptions.length > 0 && (
         <StickyFooter>
           <Button {...addAction} />
         </StickyFooter>

@@ -147,7 +147,7 @@ test('e-mails the admins when the operator approves', async () => {
   await server.runJobs();
 
   expect(server.context.mailer.sentMessages).toContainEqual(
-    expect.objectContaining({ to: admin.email, subject: 'Your tax exemption for US-CA was approved' }),
+    expect.objectContaining({ to: admin.email, subject: 'Your tax exemption for California was approved' }),
   );
 });
 

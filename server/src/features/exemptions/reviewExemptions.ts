@@ -10,6 +10,7 @@ import { readDocument } from '../documents/documents.js';
 import type { ReviewQueueQuery } from '../documents/documents.schemas.js';
 import { assertReviewable, type ReviewDecision } from '../documents/submissions.js';
 import { notifyAdmins } from '../notifications/notifyAdmins.js';
+import { taxRates } from '../tax/tax.tables.js';
 import type { ExemptionReply, OperatorExemption } from './exemptions.schemas.js';
 import { taxExemptions } from './exemptions.tables.js';
 
@@ -40,9 +41,10 @@ export function reviewExemption(context: ServerContext, id: string, decision: Re
       'tax exemption',
     );
     assertReviewable(status, decision);
+    const [region] = await transaction.select().from(taxRates).where(eq(taxRates.regionCode, regionCode));
     await notifyAdmins(transaction, businessId, {
       category: 'account',
-      title: `Your tax exemption for ${regionCode} was ${decision.status}`,
+      title: `Your tax exemption for ${region?.regionName ?? regionCode} was ${decision.status}`,
       body: decision.rejectionReason ?? 'Eligible products that we deliver to this region are now free of tax.',
       path: '/app/settings/exemptions',
       buttonLabel: 'View tax exemptions',
