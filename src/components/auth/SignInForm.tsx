@@ -47,7 +47,12 @@ export function SignInForm(): ReactElement {
         control={form.control}
         name="password"
         label="Password"
-        labelAccessory={<TextLink label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />}
+        labelAccessory={
+          <TextLink
+            label="Forgot password?"
+            onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          />
+        }
         placeholder="Your password"
         enterKeyHint="go"
         onSubmitEditing={submitCredentials}

@@ -20,7 +20,7 @@ type LinkParams = { token?: string } | undefined;
 
 export type AccountsParamList = {
   CreateAccount: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { email?: string } | undefined;
   VerifyEmail: LinkParams;
   AcceptInvite: LinkParams;
   ResetPassword: LinkParams;

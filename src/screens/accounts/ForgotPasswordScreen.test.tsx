@@ -24,3 +24,9 @@ test('Send again repeats the request', async () => {
   await screen.findByText('Sent again');
   expect(api.getRequests('POST /password-resets')).toHaveLength(2);
 });
+
+test('starts with the address that was typed on Sign-in', async () => {
+  await renderScreen(ForgotPasswordScreen, { member: null, params: { email: 'dana@example.com' } });
+
+  expect(screen.getByLabelText('Work e-mail')).toHaveDisplayValue('dana@example.com');
+});

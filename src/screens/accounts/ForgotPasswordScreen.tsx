@@ -9,15 +9,16 @@ import { FormScreen } from '../../components/shared/FormScreen';
 import { SubmitButton } from '../../components/shared/SubmitButton';
 import { usePasswordResetMutation } from '../../hooks/accounts/useAccountMutations';
 import { useSubmitHandler } from '../../hooks/core/useSubmitHandler';
+import type { AppScreenProps } from '../../navigation/routes';
 import { emailSchema } from '../../utils/accountSchemas';
 
 const TITLE = 'Reset password';
 const formSchema = z.object({ email: emailSchema });
 
-export function ForgotPasswordScreen(): ReactElement {
+export function ForgotPasswordScreen({ route }: AppScreenProps<'ForgotPassword'>): ReactElement {
   const [sentEmail, setSentEmail] = useState<string>();
   const resetRequest = usePasswordResetMutation();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: route.params?.email ?? '' } });
   const submitForm = useSubmitHandler(form, async ({ email }) => {
     await resetRequest.mutateAsync({ email });
     setSentEmail(email);
