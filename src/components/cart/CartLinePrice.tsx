@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/spacing';
 import type { CartLine } from '../../types/cart';
 import { formatMoney } from '../../utils/money';
 import { AppText } from '../shared/AppText';
-import { useIsStackedLayout } from '../shared/useIsStackedLayout';
-
-// Keeps a remark on one line when the row wraps.
-const NO_BREAK_SPACE = '\u00A0';
 
 /** The most important thing to know about the line's price, if there is any. */
 function getRemark(line: CartLine): { text: string; color: 'warning' | 'success' } | null {
@@ -20,15 +18,20 @@ function getRemark(line: CartLine): { text: string; color: 'warning' | 'success'
 
 export function CartLinePrice({ line }: { line: CartLine }): ReactElement {
   const remark = getRemark(line);
-  const isStacked = useIsStackedLayout();
   return (
-    <AppText variant="footnote" color="textSecondary">
-      {formatMoney(line.unitPriceCents)} each{remark && (isStacked ? '\n' : ' · ')}
+    <View style={styles.row}>
+      <AppText variant="footnote" color="textSecondary">
+        {formatMoney(line.unitPriceCents)} each
+      </AppText>
       {remark && (
         <AppText variant="footnote" weight="semiBold" color={remark.color}>
-          {isStacked ? remark.text : remark.text.replace(/ /g, NO_BREAK_SPACE)}
+          {remark.text}
         </AppText>
       )}
-    </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -73,31 +73,33 @@ function MatchRow({ line }: { line: MatchLine }): ReactElement {
       accessible
       role="group"
       aria-label={`${title}: ${label}. Ordered ${orderedQty}, received ${receivedQty}, invoiced ${invoicedQty}. ${differences}`}
-      style={styles.row}
+      style={styles.line}
     >
-      <ProductImage url={line.imageUrl} size={40} />
-      <View style={styles.texts}>
-        <AppText variant="footnote" weight="semiBold" numberOfLines={2}>
-          {title}
-        </AppText>
-        <View style={styles.figures}>
-          <View style={styles.status}>
-            <Icon name={icon} size={14} color={tone} />
-            <AppText variant="caption" weight="semiBold" color={tone}>
-              {label}
-            </AppText>
-          </View>
-          <View style={styles.columns}>
-            <QuantityCell quantity={orderedQty} />
-            <QuantityCell quantity={receivedQty} color={line.status === 'matched' ? undefined : tone} />
-            <QuantityCell quantity={invoicedQty} />
-          </View>
-        </View>
-        {!!differences && (
-          <AppText variant="caption" color="textSecondary">
-            {differences}
+      <View style={styles.product}>
+        <ProductImage url={line.imageUrl} size={40} />
+        <View style={styles.texts}>
+          <AppText variant="footnote" weight="semiBold" numberOfLines={2}>
+            {title}
           </AppText>
-        )}
+          {!!differences && (
+            <AppText variant="caption" color="textSecondary">
+              {differences}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <View style={styles.figures}>
+        <View style={styles.status}>
+          <Icon name={icon} size={14} color={tone} />
+          <AppText variant="caption" weight="semiBold" color={tone}>
+            {label}
+          </AppText>
+        </View>
+        <View style={styles.columns}>
+          <QuantityCell quantity={orderedQty} />
+          <QuantityCell quantity={receivedQty} color={line.status === 'matched' ? undefined : tone} />
+          <QuantityCell quantity={invoicedQty} />
+        </View>
       </View>
     </View>
   );
@@ -119,7 +121,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  row: { flexDirection: 'row', gap: spacing.md },
+  line: { gap: spacing.sm },
+  product: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 3 },

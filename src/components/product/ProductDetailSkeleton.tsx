@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/spacing';
 import { Skeleton, SkeletonGroup } from '../shared/Skeleton';
+import { useGalleryHeight } from './useGalleryHeight';
 
 export function ProductDetailSkeleton(): ReactElement {
+  const galleryHeight = useGalleryHeight();
   return (
     <SkeletonGroup style={styles.page}>
-      <Skeleton height={280} radius={radii.card} />
+      <Skeleton height={galleryHeight} radius={radii.card} />
       <Skeleton width="25%" />
       <Skeleton height={22} />
       <Skeleton width="60%" height={22} />

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
-import { Image, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Image, Pressable, StyleSheet, View } from 'react-native';
 import { resolveFileUrl } from '../../services/core/fileUrl';
 import { spacing } from '../../theme/spacing';
 import { PictureCarousel } from '../shared/PictureCarousel';
 import { PictureViewer } from '../shared/PictureViewer';
 import { ProductImage } from '../shared/ProductImage';
+import { useGalleryHeight } from './useGalleryHeight';
 
-const MAX_HEIGHT_FRACTION = 0.3;
 const EMPTY_GALLERY_HEIGHT = 160;
 
 interface ProductGalleryProps {
@@ -17,7 +17,7 @@ interface ProductGalleryProps {
 }
 
 export function ProductGallery({ title, previewUrl, imageUrls }: ProductGalleryProps): ReactElement {
-  const window = useWindowDimensions();
+  const height = useGalleryHeight();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (!previewUrl) {
     return <ProductImage url={null} style={styles.emptyGallery} />;
@@ -27,7 +27,7 @@ export function ProductGallery({ title, previewUrl, imageUrls }: ProductGalleryP
     <View style={styles.gallery}>
       <PictureCarousel
         urls={urls}
-        height={Math.min(window.width, window.height * MAX_HEIGHT_FRACTION)}
+        height={height}
         renderPicture={(url, index) => (
           <Pressable
             role="button"

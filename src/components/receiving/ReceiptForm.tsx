@@ -15,7 +15,7 @@ import { ProductImage } from '../shared/ProductImage';
 import { QuantityStepper } from '../shared/QuantityStepper';
 import { TextLink } from '../shared/TextLink';
 import { UnsavedChangesGuard } from '../shared/UnsavedChangesGuard';
-import { useIsStackedLayout } from '../shared/useIsStackedLayout';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 import { DiscrepancySheet } from './DiscrepancySheet';
 import { EarlierReceipts } from './EarlierReceipts';
 
@@ -88,7 +88,7 @@ function describeCount({ line, missingQty, damagedQty, extraQty }: LineCount): s
 
 function CountRow({ count, onChange }: { count: LineCount; onChange: (qty: number) => void }): ReactElement {
   const { line, qty, damagedQty, extraQty } = count;
-  const isStacked = useIsStackedLayout();
+  const isStacked = useIsNarrowLayout();
   const isExact = qty === line.openQty && extraQty === 0;
   return (
     <View style={isStacked ? styles.stackedRow : styles.row}>

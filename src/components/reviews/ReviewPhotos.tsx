@@ -32,5 +32,5 @@ export function ReviewPhotos({ review: { photos, authorName } }: { review: Revie
 }
 
 const styles = StyleSheet.create({
-  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  photos: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -14,7 +14,7 @@ import { IconButton } from '../shared/IconButton';
 import { Screen } from '../shared/Screen';
 import { ScrollContent } from '../shared/ScrollContent';
 import { TopBar } from '../shared/TopBar';
-import { useIsStackedLayout } from '../shared/useIsStackedLayout';
+import { useIsNarrowLayout } from '../shared/useIsNarrowLayout';
 import { CameraAccessState } from './CameraAccessState';
 import { ManualCodeSheet } from './ManualCodeSheet';
 import { ScannerPanel } from './ScannerPanel';
@@ -58,8 +58,8 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
 
   const hasCamera = access.status === 'granted';
   const isDark = hasCamera || access.status === 'checking';
-  // With large text a result needs the viewfinder's room.
-  const isPanelExpanded = (useIsStackedLayout() && status === 'matched') || (!isDark && !isScanning);
+  // On a small phone or with large text, a result needs the viewfinder's room.
+  const isPanelExpanded = (useIsNarrowLayout() && status === 'matched') || (!isDark && !isScanning);
   const typeAction: StateAction = { label: 'Enter a code', icon: 'keyboard-outline', onPress: () => setIsTyping(true) };
   const panelFooter = (
     <>

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AssistantWelcome } from '../../components/assistant/AssistantWelcome';
 import { ConversationTurn } from '../../components/assistant/ConversationTurn';
@@ -24,6 +25,7 @@ import { spacing } from '../../theme/spacing';
 export function AssistantScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const isMotionReduced = useReducedMotion();
   const canBuy = useCanBuy();
   const starters = listStarters(useMember());
   const conversation = useConversation();
@@ -37,7 +39,7 @@ export function AssistantScreen(): ReactElement {
   // A long reply is read from its start, so the list scrolls to the last turn instead of to its end.
   function scrollToLastTurn(offset = lastTurnOffset.current): void {
     lastTurnOffset.current = offset;
-    scrollRef.current?.scrollTo({ y: offset });
+    scrollRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
   }
 
   return (

@@ -22,7 +22,8 @@ async function pressButton(name: string | RegExp) {
 test('a line shows its tier price and savings', async () => {
   await renderCart(buildCart([buildCartLine(paper, 50)]));
 
-  expect(await screen.findByText('$8.00 each · you save $100.00')).toBeOnTheScreen();
+  expect(await screen.findByText('$8.00 each')).toBeOnTheScreen();
+  expect(screen.getByText('you save $100.00')).toBeOnTheScreen();
 });
 
 test('a line below a tier says how to reach it', async () => {
