@@ -33,7 +33,7 @@ scene('address form', async ({ page, app, capture }) => {
   await capture('form-invalid');
 
   await app.setPermission('location', 'denied');
-  await page.getByText('Orders with weekly delivery').scrollIntoViewIfNeeded();
+  await page.getByText('Open Settings').evaluate(link => link.scrollIntoView({ block: 'center' }));
   await capture('form-location-denied');
 });
 

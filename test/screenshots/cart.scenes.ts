@@ -13,6 +13,13 @@ scene('cart', async ({ page, app, database, capture }) => {
   await page.getByRole('button', { name: /^Swap/ }).evaluate(button => button.scrollIntoView());
   await capture('swap');
 
+  await page.getByRole('button', { name: 'Empty cart' }).scrollIntoViewIfNeeded();
+  await capture('clear');
+  await page.getByRole('button', { name: 'Empty cart' }).click();
+  await page.getByText('Empty your cart?').waitFor();
+  await capture('clear-confirmation');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await app.setOffline(true);
   await capture('offline');
 });
@@ -57,4 +64,20 @@ scene('cart with refused lines and large amounts', async ({ page, app, database,
   await app.signIn(buyer, '/app/cart');
   await page.getByText('left in stock').waitFor();
   await capture('refused');
+});
+
+scene('cart with a product that needs a credential', async ({ page, app, database, capture }) => {
+  const buyer = await createStudio(database);
+  await fillCart(database, buyer, { 'PAP-101': 2 });
+  await app.editReplies<Cart>('GET /cart', cart => ({
+    ...cart,
+    lines: cart.lines.map(line => ({
+      ...line,
+      product: { ...line.product, requiresCredential: 'medical_license' },
+      problem: { code: 'credential_required', message: 'This product needs a credential.' },
+    })),
+  }));
+  await app.signIn(buyer, '/app/cart');
+  await page.getByText('Medical license required').waitFor();
+  await capture('credential-required');
 });

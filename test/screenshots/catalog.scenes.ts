@@ -162,6 +162,15 @@ for (const [name, query] of [['blocked', 'office chair'], ['credential', 'MED-10
   });
 }
 
+scene('product with a credential in review', async ({ page, app, capture }) => {
+  await app.editReplies('GET /credentials', () => ({ items: [{ type: 'medical_license', status: 'pending' }], nextCursor: null }));
+  await app.signIn('buyer@example.com');
+  await searchFor(page, 'MED-105');
+  await getTile(page, 'Lidocaine').click();
+  await page.getByText('Medical license in review').waitFor();
+  await capture('product-credential-in-review');
+});
+
 scene('picture viewer', async ({ page, app, capture }) => {
   await app.signIn('buyer@example.com');
   await searchFor(page, 'PAP-101');
@@ -191,6 +200,9 @@ scene('product states', async ({ page, app, capture }) => {
   await app.holdRequests('GET /products/*');
   await page.getByRole('button', { name: 'Retry' }).click();
   await capture('product-loading');
+
+  await page.getByRole('button', { name: 'Retry' }).waitFor({ timeout: 20_000 });
+  await capture('product-timed-out');
 });
 
 for (const [name, title, route] of [['categories', 'Shop by category', 'GET /categories'], ['offers', 'Offers near you', 'GET /offers']]) {

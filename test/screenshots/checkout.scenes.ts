@@ -30,6 +30,16 @@ scene('checkout for approval', async ({ page, app, database, capture }) => {
   await capture('purchase-order-sheet');
   await page.getByRole('button', { name: 'Done' }).click();
 
+  await page.getByRole('button', { name: /^Payment/ }).click();
+  await page.getByRole('radio', { name: /^Prepaid/ }).waitFor();
+  await capture('payment-sheet');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: /^Cost centre/ }).click();
+  await page.getByRole('radio', { name: 'Marketing' }).waitFor();
+  await capture('cost-centre-sheet');
+  await page.getByRole('button', { name: 'Close' }).click();
+
   await chooseCostCentre(page, 'Marketing');
   await capture('over-budget');
   await chooseCostCentre(page, 'Operations');

@@ -89,6 +89,8 @@ scene('from the locked dashboard to premium', async ({ page, app, database, capt
   const subscribeButton = page.getByRole('button', { name: 'Subscribe for' });
   await subscribeButton.waitFor();
   await capture('membership-standard');
+  await page.getByText('Privacy policy').scrollIntoViewIfNeeded();
+  await capture('membership-legal-links');
 
   await page.evaluate(() => window.fakeDevice.billing.setPurchaseOutcome('failed'));
   await subscribeButton.click();

@@ -44,6 +44,12 @@ scene('order list', async ({ app, capture, connectApi, database, page }) => {
   await expect(page.getByText('Scans to confirm')).toBeVisible();
   await capture('list-scans-to-confirm');
 
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText('1 scan to confirm in Orders')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Review scans to confirm' })).toBeVisible();
+  await capture('home-scans-to-confirm');
+  await openOrdersTab(page);
+
   await app.editReplies<Page<OrderSummary>>('GET /orders', body => ({
     ...body,
     items: body.items.map(order => ({ ...order, buyerName: LONG_NAME, totalCents: LARGE_AMOUNT_CENTS, lineCount: 120 })),
@@ -131,6 +137,14 @@ scene('order that needs approval', async ({ app, capture, connectApi, database, 
   await app.signIn(buyer, `/app${path}`);
   await expect(page.getByText('Not approved')).toBeVisible();
   await capture('detail-rejected');
+});
+
+scene('order that nobody can approve', async ({ app, capture, connectApi, database, page }) => {
+  const { admin, placeOrder } = await createWarehouseTeam(database, connectApi);
+  await database.$client.query('update members set approval_limit_cents = 0 where id = $1', [admin.id]);
+  await app.signIn(admin, `/app/orders/${(await placeOrder({ ...admin, approvalLimitCents: 0 })).id}`);
+  await expect(page.getByRole('button', { name: 'Invite an approver' })).toBeVisible();
+  await capture('detail-no-approver');
 });
 
 scene('received order and failures', async ({ app, capture, connectApi, database, page }) => {

@@ -8,6 +8,10 @@ scene('buying policies', async ({ app, capture, page }) => {
   await expect(page.getByText('Furniture', { exact: true })).toBeVisible();
   await capture('buying');
 
+  await app.setOffline(true);
+  await capture('offline');
+  await app.setOffline(false);
+
   await clickButton(page, /^Breakroom/);
   await expect(page.getByRole('heading', { name: 'Edit policy' })).toBeVisible();
   await capture('form');
@@ -56,7 +60,14 @@ scene('new business', async ({ app, capture, page }) => {
   await expect(page.getByText('No buying policies yet')).toBeVisible();
   await capture('empty');
 
+  await openSection(page, 'Approval');
+  await expect(page.getByRole('heading', { name: /^No .*rules/ })).toBeVisible();
+  await capture('rules-empty');
+
   await openSection(page, 'Cost centres');
+  await expect(page.getByRole('heading', { name: /^No cost centres/ })).toBeVisible();
+  await capture('cost-centres-empty');
+
   await clickButton(page, 'Add a cost centre');
   await capture('cost-centre-form-standard');
 });

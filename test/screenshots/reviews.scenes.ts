@@ -82,6 +82,21 @@ scene('review editor', async ({ page, app, database, capture }) => {
   await page.goto('about:blank');
 });
 
+scene('own review', async ({ page, app, database, capture }) => {
+  await app.signIn(await createStudio(database), await getPaperPath(database));
+  await fillReview(page, 'It has not jammed once.');
+  await page.getByRole('button', { name: 'Post review' }).click();
+  await page.getByRole('button', { name: 'Edit your review' }).click();
+  await page.getByText('Thanks for your review').waitFor({ state: 'hidden' });
+  await capture('editor-own');
+
+  await page.getByRole('button', { name: 'Delete your review' }).click();
+  await page.getByText('Delete your review?').waitFor();
+  await capture('delete');
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await page.getByText('Review deleted').waitFor();
+});
+
 scene('reviews with long text', async ({ page, app, database, capture }) => {
   await app.editReplies<ReviewPage>('GET /products/*/reviews', reply => ({
     ...reply,
@@ -89,6 +104,7 @@ scene('reviews with long text', async ({ page, app, database, capture }) => {
     distribution: reply.distribution.map(row => ({ ...row, count: row.count * 1000 })),
     items: reply.items.map(review => ({
       ...review,
+      photos: review.photos.slice(0, 1).flatMap(photo => ['a', 'b', 'c', 'd', 'e'].map(id => ({ ...photo, id }))),
       authorName: 'Maximiliana Featherstonehaugh-Okonkwo',
       text: `${review.text} `.repeat(6),
       isVerifiedPurchase: true,

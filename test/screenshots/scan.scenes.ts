@@ -46,7 +46,8 @@ scene('camera unavailable', async ({ page, app, capture }) => {
 scene('cover', async ({ page, app, capture, connectApi }) => {
   const photo = await createPhoto(await readFile(COVER_PATH));
   const api = await connectApi('buyer@example.com');
-  const { items } = await (await api.get('/products?query=copy+paper&limit=3')).json();
+  const findProducts = async (query: string) => (await (await api.get('/products', { params: { query, limit: 1 } })).json()).items;
+  const items = (await Promise.all(['PAP-101', 'recycled copy paper', 'multipurpose paper'].map(findProducts))).flat();
   const supplyReply = (json: object) =>
     app.interceptRequests('POST /products/cover-search', route => route.fulfill({ json }));
   await app.signIn('buyer@example.com', '/app/scan');

@@ -96,12 +96,14 @@ scene('credentials', async ({ page, app, database, capture }) => {
   await page.getByText('Lab registration', { exact: true }).waitFor();
   await capture('credentials-team');
 
-  await app.signIn((await createNewAdmin(database)).admin, '/app/settings/credentials?type=medical_license');
-  await page.getByText('Medical license needed').waitFor();
-  await capture('credentials-needed');
+  await app.signIn((await createNewAdmin(database)).admin, '/app/settings/credentials');
+  await page.getByText('No credentials').waitFor();
+  await capture('credentials-empty');
 
   await app.setPermission('camera', 'denied');
   await page.getByRole('button', { name: 'Add a credential' }).click();
+  await page.getByRole('button', { name: /^Credential, / }).click();
+  await page.getByRole('radio', { name: 'Medical license' }).click();
   await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByText('Camera access is off').waitFor();
   await capture('credential-form-camera-denied');
@@ -131,6 +133,10 @@ scene('accounting', async ({ page, app, database, capture }) => {
   await page.getByRole('button', { name: 'Send a test' }).click();
   await page.getByText('accepted the test').waitFor();
   await capture('accounting-connected');
+
+  await page.getByRole('button', { name: 'Disconnect' }).click();
+  await page.getByText('Disconnect accounting?').waitFor();
+  await capture('accounting-disconnect');
 });
 
 for (const [name, request] of Object.entries(REQUESTS_BY_SCREEN)) {

@@ -14,6 +14,11 @@ scene('sign-in', async ({ page, app, capture }) => {
   await page.getByText("isn't part of a business").waitFor();
   await capture('refused');
 
+  await page.getByRole('button', { name: 'Delete this account' }).click();
+  await page.getByRole('dialog').waitFor();
+  await capture('delete-account');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
   await app.setOffline(true);
   await submitCredentials(page, 'buyer@example.com');
   await page.getByText("We can't reach Tallycrate").waitFor();
