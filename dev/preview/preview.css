@@ -50,7 +50,8 @@ body {
 
 /* A browser scrolls `overflow: hidden` ancestors to reveal a focused field, which would shift a sheet. A phone does not. */
 #phone div:has([role='dialog']) {
-  overflow: clip;
+  /* The sheet library sets its value inline. */
+  overflow: clip !important;
 }
 
 .phone-frame {

@@ -100,3 +100,12 @@ test('a photo of an empty table is no match', async ({ page, app, database }) =>
 
   await expect(page.getByRole('heading', { name: 'No match' })).toBeVisible(COVER_SEARCH_TIMEOUT);
 });
+
+test('a sheet with a focused field rests on the bottom edge', async ({ page, app, database, viewport }) => {
+  await app.signIn(await createMember(database, await createBusiness(database)), '/app/scan');
+
+  await page.getByRole('button', { name: 'Enter a code' }).click();
+
+  const getBottomEdge = () => page.getByRole('dialog').evaluate(dialog => dialog.getBoundingClientRect().bottom);
+  await expect.poll(getBottomEdge).toBe(viewport?.height);
+});

@@ -70,7 +70,7 @@ export function AttentionList({ home }: { home: Home }): ReactElement | null {
           icon="package-variant-closed"
           iconTone="warning"
           title={`${formatCount(openScanCount, 'scan')} to confirm`}
-          subtitle="Not counted as received yet"
+          subtitle="Not counted yet"
           trailing={
             <Button
               label="Review"
