@@ -12,25 +12,8 @@ import { MenuScreen } from '../../screens/menu/MenuScreen';
 import { InviteMemberScreen } from '../../screens/team/InviteMemberScreen';
 import { TeamMemberScreen } from '../../screens/team/TeamMemberScreen';
 import { TeamScreen } from '../../screens/team/TeamScreen';
-import type { Role } from '../../types/member';
 import { Stack, Tab } from '../navigators';
-
-/** A link that a mail client cut short has no parameters. */
-type LinkParams = { token?: string } | undefined;
-
-export type AccountsParamList = {
-  CreateAccount: undefined;
-  ForgotPassword: { email?: string } | undefined;
-  VerifyEmail: LinkParams;
-  AcceptInvite: LinkParams;
-  ResetPassword: LinkParams;
-  Account: undefined;
-  Team: undefined;
-  TeamMember: { memberId: string };
-  InviteMember: { role: Role } | undefined;
-  BusinessProfile: undefined;
-  NotificationSettings: undefined;
-};
+import type { AccountsParamList } from '../routes';
 
 export const ACCOUNTS_LINK_PATHS: PathConfigMap<AccountsParamList> = {
   VerifyEmail: 'verify-email',

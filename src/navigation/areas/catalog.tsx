@@ -6,15 +6,7 @@ import { OffersScreen } from '../../screens/catalog/OffersScreen';
 import { ProductDetailScreen } from '../../screens/catalog/ProductDetailScreen';
 import { SearchScreen } from '../../screens/catalog/SearchScreen';
 import { Stack, Tab } from '../navigators';
-
-export type CatalogParamList = {
-  Categories: undefined;
-  Search:
-    | { query?: string; categoryId?: string; categoryName?: string; preferredOnly?: boolean; startVoice?: boolean }
-    | undefined;
-  ProductDetail: { productId: string };
-  Offers: { regionCode: string };
-};
+import type { CatalogParamList } from '../routes';
 
 export const CATALOG_LINK_PATHS: PathConfigMap<CatalogParamList> = {
   ProductDetail: 'products/:productId',

@@ -6,14 +6,7 @@ import { CartScreen } from '../../screens/checkout/CartScreen';
 import { CheckoutScreen } from '../../screens/checkout/CheckoutScreen';
 import { ConfirmationScreen } from '../../screens/checkout/ConfirmationScreen';
 import { Stack } from '../navigators';
-
-export type CheckoutParamList = {
-  Cart: undefined;
-  Checkout: undefined;
-  Confirmation: { orderId: string };
-  Addresses: undefined;
-  AddressForm: { addressId?: string; isForCart?: boolean } | undefined;
-};
+import type { CheckoutParamList } from '../routes';
 
 export const CHECKOUT_LINK_PATHS: PathConfigMap<CheckoutParamList> = {
   Cart: 'cart',

@@ -3,11 +3,7 @@ import type { ReactElement } from 'react';
 import { AssistantScreen } from '../../screens/assistant/AssistantScreen';
 import { ScanScreen } from '../../screens/scan/ScanScreen';
 import { Stack } from '../navigators';
-
-export type DiscoveryParamList = {
-  Scan: undefined;
-  Assistant: undefined;
-};
+import type { DiscoveryParamList } from '../routes';
 
 export const DISCOVERY_LINK_PATHS: PathConfigMap<DiscoveryParamList> = {
   Scan: 'scan',

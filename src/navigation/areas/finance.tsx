@@ -11,19 +11,7 @@ import { MembershipScreen } from '../../screens/settings/MembershipScreen';
 import { PaymentsScreen } from '../../screens/settings/PaymentsScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../navigators';
-
-export type FinanceParamList = {
-  Dashboard: undefined;
-  Settings: undefined;
-  Payments: undefined;
-  Exemptions: undefined;
-  ExemptionForm: { regionCode?: string } | undefined;
-  Credentials: undefined;
-  CredentialForm: { type?: string } | undefined;
-  Accounting: undefined;
-  AccountingForm: undefined;
-  Membership: undefined;
-};
+import type { FinanceParamList } from '../routes';
 
 export const FINANCE_LINK_PATHS: PathConfigMap<FinanceParamList> = {
   Dashboard: 'dashboard',

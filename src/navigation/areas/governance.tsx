@@ -6,18 +6,8 @@ import { ApprovalRuleFormScreen } from '../../screens/policies/ApprovalRuleFormS
 import { CostCentreFormScreen } from '../../screens/policies/CostCentreFormScreen';
 import { PoliciesScreen } from '../../screens/policies/PoliciesScreen';
 import { PolicyFormScreen } from '../../screens/policies/PolicyFormScreen';
-import type { CostCentre } from '../../types/checkout';
-import type { ApprovalRule, PoliciesSection, Policy } from '../../types/governance';
 import { Stack } from '../navigators';
-
-export type GovernanceParamList = {
-  Approvals: undefined;
-  ApprovalDetail: { orderId: string };
-  Policies: { section: PoliciesSection } | undefined;
-  PolicyForm: { policy: Policy } | undefined;
-  ApprovalRuleForm: { rule: ApprovalRule } | undefined;
-  CostCentreForm: { costCentre: CostCentre } | undefined;
-};
+import type { GovernanceParamList } from '../routes';
 
 export const GOVERNANCE_LINK_PATHS: PathConfigMap<GovernanceParamList> = {
   Approvals: 'approvals',

@@ -5,13 +5,7 @@ import { ListsScreen } from '../../screens/lists/ListsScreen';
 import { ReviewEditorScreen } from '../../screens/reviews/ReviewEditorScreen';
 import { ReviewsScreen } from '../../screens/reviews/ReviewsScreen';
 import { Stack } from '../navigators';
-
-export type ListsParamList = {
-  Lists: undefined;
-  ListDetail: { listId: string };
-  Reviews: { productId: string };
-  ReviewEditor: { productId: string };
-};
+import type { ListsParamList } from '../routes';
 
 export const LISTS_LINK_PATHS: PathConfigMap<ListsParamList> = {
   Lists: 'lists',

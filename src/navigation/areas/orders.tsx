@@ -4,23 +4,8 @@ import { FilteredOrdersScreen } from '../../screens/orders/FilteredOrdersScreen'
 import { OrderDetailScreen } from '../../screens/orders/OrderDetailScreen';
 import { OrdersScreen } from '../../screens/orders/OrdersScreen';
 import { ReceiveScreen } from '../../screens/receiving/ReceiveScreen';
-import type { Scan } from '../../store/scanQueue.store';
 import { Stack, Tab } from '../navigators';
-
-export type OrdersParamList = {
-  OrderDetail: { orderId: string };
-  /** `orderId` narrows a product code to that order's packages, and `scan` is looked up at once. */
-  Receive: { orderId?: string; scan?: Scan } | undefined;
-  FilteredOrders: {
-    title: string;
-    status?: string;
-    from?: string;
-    to?: string;
-    categoryId?: string;
-    buyerId?: string;
-    costCentreId?: string;
-  };
-};
+import type { OrdersParamList } from '../routes';
 
 export const ORDERS_LINK_PATHS: PathConfigMap<OrdersParamList> = {
   OrderDetail: 'orders/:orderId',

@@ -4,7 +4,7 @@ import { buildCategory, buildProductPage, buildProductSummary } from '../../../t
 import { type ApiRequest, type ApiRoutes, buildErrorReply } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
 import { CART_QUERY_KEY } from '../../hooks/cart/useCartQuery';
-import type { CatalogParamList } from '../../navigation/areas/catalog';
+import type { CatalogParamList } from '../../navigation/routes';
 import { SearchScreen } from './SearchScreen';
 
 const paperPage = buildProductPage([buildProductSummary({ title: 'Copy Paper' })]);
