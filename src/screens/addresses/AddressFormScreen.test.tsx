@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAddress, buildPage } from '../../../test/factories/checkout';
 import { SAN_FRANCISCO } from '../../../test/fakes/fakeLocationSource';
 import { buildErrorReply, type ApiRoutes } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { pressButton } from '../../../test/support/userActions';
 import { AddressFormScreen } from './AddressFormScreen';
 
 const address = buildAddress();
@@ -21,24 +22,20 @@ async function renderForm(addressId: string | undefined, routes: ApiRoutes = {})
   return rendered;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('an address cannot be saved without a region', async () => {
   await renderForm(undefined);
 
-  pressButton('Save address');
+  await pressButton('Save address');
 
   expect(await screen.findByText('Choose a state or region.')).toBeOnTheScreen();
 });
 
 test('"Use my current location" stores the coordinates', async () => {
   const { api } = await renderForm(address.id, { [UPDATE_ROUTE]: address });
-  pressButton('Use my current location');
+  await pressButton('Use my current location');
   await screen.findByText('Location added');
 
-  pressButton('Save address');
+  await pressButton('Save address');
 
   await screen.findByText('Address saved');
   expect(api.getRequests(UPDATE_ROUTE)[0].body).toMatchObject(SAN_FRANCISCO);
@@ -48,7 +45,7 @@ test('a denied location permission offers Settings', async () => {
   const { device } = await renderForm(undefined);
   device.permissions.setPromptAnswer('denied');
 
-  pressButton('Use my current location');
+  await pressButton('Use my current location');
 
   expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
 });
@@ -59,7 +56,7 @@ test("the server's refusal of a field appears beside it", async () => {
     [UPDATE_ROUTE]: buildErrorReply(422, 'invalid_input', 'Check the form.', { fields }),
   });
 
-  pressButton('Save address');
+  await pressButton('Save address');
 
   expect(await screen.findByText("We don't deliver there yet.")).toBeOnTheScreen();
 });
