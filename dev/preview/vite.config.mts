@@ -30,7 +30,6 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: `../../.cache/preview-${previewPort}`,
     emptyOutDir: true,
-    minify: false,
     rolldownOptions: { checks: { pluginTimings: false } },
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,
