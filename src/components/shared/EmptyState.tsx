@@ -54,6 +54,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg, paddingVertical: spacing.lg },
   fullSize: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: 2 * spacing.xxxl },
-  texts: { gap: 6, width: '100%', maxWidth: 300 },
+  texts: { gap: 6, width: '100%', maxWidth: 272 },
   actions: { gap: spacing.sm, minWidth: 220, maxWidth: '100%', marginTop: spacing.xs },
 });
