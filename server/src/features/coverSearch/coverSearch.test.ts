@@ -42,6 +42,16 @@ test.each([12, 90, 200])('a cover turned by %i degrees ranks its product first',
   expect(body).toMatchObject({ matchType: 'cover', items: [{ id: product.id }] });
 });
 
+test('a cover seen at a slant ranks its product first', async () => {
+  const cover = await generateCover('slanted side');
+  const product = await createCoverProduct(database, cover);
+  const frontalPhoto = await createPhoto(cover, 0);
+
+  const { body } = await searchByPhoto(await sharp(frontalPhoto).affine([0.35, 0, 0, 1]).toBuffer());
+
+  expect(body.items[0]?.id).toBe(product.id);
+});
+
 test('an imported image becomes searchable', async () => {
   const cover = await generateCover('imported');
   await importLines(database, [`${REQUIRED_HEADER},images`, 'TEA-1,Tea,Drinks,4.00,tea.jpg'], { 'tea.jpg': cover });

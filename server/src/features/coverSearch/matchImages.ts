@@ -19,13 +19,13 @@ const MAX_HITS_PER_FEATURE = 8;
 const MAX_PRODUCTS_PER_IMAGE = 10;
 
 /** Scores the catalog images that resemble the photo, best first. The work is bounded at any catalog size. */
-export async function matchImages(database: Database, photo: RgbImage): Promise<ImageMatch[]> {
+export async function matchImages(database: Database, photo: RgbImage, stretchAngle?: number): Promise<ImageMatch[]> {
   // The highest id stands in for a count, which would read the whole table.
   const { coverCount } = getOnlyRow(await database.select({ coverCount: max(covers.id) }).from(covers));
   if (coverCount === null) return [];
 
   const prefixBitCount = getPrefixBitCount(coverCount);
-  const { features, probes } = await runVisionTask('describePhoto', { photo, prefixBitCount });
+  const { features, probes } = await runVisionTask('describePhoto', { photo, prefixBitCount, stretchAngle });
   const hits = await findWordHits(database, probes, prefixBitCount);
   const coverIds = await runVisionTask('createShortlist', { keypoints: features.keypoints, hits });
   const candidates = await listCoversOnSale(database, coverIds);

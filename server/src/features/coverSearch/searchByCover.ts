@@ -6,7 +6,7 @@ import { products } from '../catalog/catalog.tables.js';
 import { listProductSummaries } from '../catalog/productSummaries.js';
 import type { ProductSummary } from '../catalog/productSummary.schemas.js';
 import type { SearchContext } from '../search/searchProducts.js';
-import { matchImages } from './matchImages.js';
+import { matchImages, type ImageMatch } from './matchImages.js';
 import { matchText } from './matchText.js';
 import { runVisionTask } from './runVisionTask.js';
 import type { RgbImage } from './vision/plane.js';
@@ -17,9 +17,11 @@ export interface CoverSearchResult {
 }
 
 const MAX_RESULT_COUNT = 8;
+const STRETCH_ANGLES = [0, Math.PI / 4, Math.PI / 2, (3 * Math.PI) / 4];
 
 // Thresholds on the logarithmic score of `scoreCover`.
 const CONFIDENT_SCORE = 3;
+const PROBABLE_SCORE = 1.5;
 const MIN_BEST_SCORE = 0.1;
 const MAX_SCORE_GAP = 2;
 
@@ -53,10 +55,26 @@ async function matchBarcodes(database: Database, photo: RgbImage): Promise<strin
   return rows.map(row => row.id);
 }
 
+/**
+ * Without a probable match, the package may be seen at a slant, so stretched views of the photo are matched too.
+ * Each view is one more chance of a false match, so only a view with a probable match counts.
+ */
+async function matchViews(database: Database, photo: RgbImage): Promise<ImageMatch[]> {
+  const matches = await matchImages(database, photo);
+  if (getBestScore(matches) >= PROBABLE_SCORE) return matches;
+  const views = await Promise.all(STRETCH_ANGLES.map(angle => matchImages(database, photo, angle)));
+  const probableViews = views.filter(viewMatches => getBestScore(viewMatches) >= PROBABLE_SCORE);
+  return [...matches, ...probableViews.flat()].sort((first, second) => second.score - first.score);
+}
+
+function getBestScore(sortedMatches: ImageMatch[]): number {
+  return sortedMatches[0]?.score ?? -Infinity;
+}
+
 /** Text recognition is the slowest step, so it runs only when no image is a confident match. */
 async function matchCover(context: SearchContext, photo: RgbImage): Promise<string[]> {
-  const imageMatches = await matchImages(context.database, photo);
-  const bestScore = imageMatches[0]?.score ?? -Infinity;
+  const imageMatches = await matchViews(context.database, photo);
+  const bestScore = getBestScore(imageMatches);
   const imageMatchIds = imageMatches
     .filter(({ score }) => bestScore >= MIN_BEST_SCORE && score >= bestScore - MAX_SCORE_GAP)
     .flatMap(match => match.productIds);

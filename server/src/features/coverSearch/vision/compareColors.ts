@@ -1,13 +1,7 @@
 import { THUMBNAIL_STRIDE } from './extractFeatures.js';
 import { applyTransform, type Transform } from './geometry.js';
-import { mixChannels, samplePlane, type Plane, type RgbImage } from './plane.js';
+import { samplePlane, type ColorPlanes } from './plane.js';
 import { computeCovariance, computeMean } from './statistics.js';
-
-export interface ColorPlanes {
-  red: Plane;
-  green: Plane;
-  blue: Plane;
-}
 
 export interface ColorComparison {
   luminanceCorrelation: number;
@@ -31,10 +25,6 @@ const YELLOW_BLUE_GAIN = 0.3;
 const VARIANCE_FLOOR = 0.0001;
 const MAX_WHITE_BALANCE_SHIFT = 0.04;
 const MAX_CHROMA_DISTANCE = 0.25;
-
-export function splitChannels(image: RgbImage): ColorPlanes {
-  return { red: mixChannels(image, 1, 0, 0), green: mixChannels(image, 0, 1, 0), blue: mixChannels(image, 0, 0, 1) };
-}
 
 /** Compares the cover's thumbnail with the photo's under `transform`. Returns null if they barely overlap. */
 export function compareColors(cover: ColorPlanes, photo: ColorPlanes, transform: Transform): ColorComparison | null {

@@ -4,6 +4,7 @@ import { createDescriptors } from './descriptors.js';
 import { detectBlobs } from './detectBlobs.js';
 import type { Keypoint } from './keypoints.js';
 import { mixChannels, type RgbImage } from './plane.js';
+import { stretchCenter } from './stretchCenter.js';
 
 export interface ImageFeatures {
   keypoints: Keypoint[];
@@ -23,6 +24,7 @@ export const THUMBNAIL_STRIDE = 7;
 export const PHOTO_PIXELS = 640;
 const COVER_PIXELS = 448;
 const MAX_PHOTO_FEATURE_COUNT = 2000;
+const MAX_STRETCHED_FEATURE_COUNT = 500;
 const MAX_COVER_FEATURE_COUNT = 500;
 const BACKGROUND_TOLERANCE = 16;
 const MIN_TRIMMABLE_PIXELS = 3;
@@ -40,9 +42,12 @@ export async function readPixels(pipeline: Sharp): Promise<RgbImage> {
   return { width: info.width, height: info.height, pixels: data };
 }
 
-export async function extractPhotoFeatures(photo: RgbImage): Promise<ExtractedFeatures> {
+/** With `stretchAngle`, the features are those of `stretchCenter`'s result. */
+export async function extractPhotoFeatures(photo: RgbImage, stretchAngle?: number): Promise<ExtractedFeatures> {
   const image = await readPixels(openPixels(photo).resize(PHOTO_PIXELS, PHOTO_PIXELS, { fit: 'inside' }));
-  return extractFeatures(image, MAX_PHOTO_FEATURE_COUNT);
+  return stretchAngle === undefined
+    ? extractFeatures(image, MAX_PHOTO_FEATURE_COUNT)
+    : extractFeatures(stretchCenter(image, stretchAngle), MAX_STRETCHED_FEATURE_COUNT);
 }
 
 /** Crops the white margin first, so that every product has about the same size. */

@@ -5,6 +5,12 @@ export interface Plane {
   values: Float32Array;
 }
 
+export interface ColorPlanes {
+  red: Plane;
+  green: Plane;
+  blue: Plane;
+}
+
 /** Interleaved 8-bit RGB pixels. */
 export interface RgbImage {
   width: number;
@@ -23,6 +29,10 @@ export function mixChannels({ width, height, pixels }: RgbImage, red: number, gr
       (red * (pixels[offset] ?? 0) + green * (pixels[offset + 1] ?? 0) + blue * (pixels[offset + 2] ?? 0)) / 255;
   }
   return { width, height, values };
+}
+
+export function splitChannels(image: RgbImage): ColorPlanes {
+  return { red: mixChannels(image, 1, 0, 0), green: mixChannels(image, 0, 1, 0), blue: mixChannels(image, 0, 0, 1) };
 }
 
 export function blurPlane(plane: Plane, sigma: number): Plane {

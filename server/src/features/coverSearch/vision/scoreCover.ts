@@ -1,4 +1,4 @@
-import { compareColors, splitChannels, type ColorComparison } from './compareColors.js';
+import { compareColors, type ColorComparison } from './compareColors.js';
 import { PHOTO_PIXELS, type ImageFeatures } from './extractFeatures.js';
 import {
   createSeedTransform,
@@ -11,6 +11,7 @@ import {
   type Transform,
 } from './geometry.js';
 import { matchFeatures } from './matchFeatures.js';
+import { splitChannels } from './plane.js';
 
 interface Alignment {
   transform: Transform;

@@ -12,6 +12,8 @@ export interface WordHit {
 }
 
 const SHORTLIST_LENGTH = 16;
+// A cover this far behind the first, on the scale of `scoreGeometry`, is not worth the full comparison.
+const MAX_SCORE_GAP = 3;
 const SEED_COUNT = 40;
 
 /** Returns the ids of the covers whose hits agree best on one position in the photo, best first. */
@@ -24,11 +26,12 @@ export function shortlistCovers(photoKeypoints: Keypoint[], hits: WordHit[]): nu
     matches.push({ cover: unpackKeypoint(packedKeypoint), photo, weight: 1 / Math.sqrt(rank) });
     matchesByCoverId.set(coverId, matches);
   }
-  return [...matchesByCoverId]
+  const covers = [...matchesByCoverId]
     .map(([coverId, matches]) => ({ coverId, score: scoreMatches(matches) }))
     .sort((first, second) => second.score - first.score)
-    .slice(0, SHORTLIST_LENGTH)
-    .map(({ coverId }) => coverId);
+    .slice(0, SHORTLIST_LENGTH);
+  const bestScore = covers[0]?.score ?? -Infinity;
+  return covers.filter(({ score }) => score >= bestScore - MAX_SCORE_GAP).map(({ coverId }) => coverId);
 }
 
 function scoreMatches(matches: Match[]): number {

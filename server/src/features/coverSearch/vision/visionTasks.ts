@@ -30,8 +30,12 @@ export async function describeCover(content: Uint8Array): Promise<CoverDescripti
   return encodeCover(await extractCoverFeatures(content));
 }
 
-export async function describePhoto(input: { photo: RgbImage; prefixBitCount: number }): Promise<PhotoDescription> {
-  const { features, histograms } = await extractPhotoFeatures(input.photo);
+export async function describePhoto(input: {
+  photo: RgbImage;
+  prefixBitCount: number;
+  stretchAngle?: number;
+}): Promise<PhotoDescription> {
+  const { features, histograms } = await extractPhotoFeatures(input.photo, input.stretchAngle);
   const probes = histograms
     .flatMap((histogram, featureIndex) => {
       const signature = getSignature(features.descriptors, featureIndex);
