@@ -86,7 +86,7 @@ function selectMatches({ hasPriceRange, hasListedProducts }: QueryShape): SQL {
   );
   // `offset 0` keeps the lateral subquery from being flattened. Planned on its own, without the query's text or the
   // LIMIT, it uses the GIN indexes; otherwise a wrong estimate can choose a scan of the whole table.
-  // The subqueries hide the arrays' lengths, so that PostgreSQL finds one plan as good as any and keeps it.
+  // The subqueries hide the arrays' lengths, so that PostgreSQL keeps its generic plan.
   const stagedMatches = sql`
     select document.*
     from unnest(
