@@ -72,6 +72,8 @@ export async function startLoopbackApi(declaredRoutes: ApiRoutes = {}): Promise<
     const { status, body } = reply instanceof ErrorReply ? reply : { status: 200, body: reply };
     response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(body ?? {}));
   });
+  // Closing an idle connection could reset a request that the client is sending on it.
+  server.keepAliveTimeout = 0;
   servers.push(server);
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

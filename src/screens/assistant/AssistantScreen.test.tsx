@@ -5,15 +5,16 @@ import { buildMember } from '../../../test/factories/member';
 import { buildOrderSummary } from '../../../test/factories/order';
 import { buildErrorReply, LOST_REPLY } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { fillField, pressButton } from '../../../test/support/userActions';
 import type { AssistantReply } from '../../types/discovery';
 import { AssistantScreen } from './AssistantScreen';
 
 const legalPads = buildProductSummary({ title: 'Legal Pads' });
 const proposal = { kind: 'add_to_cart' as const, products: [legalPads], selectedProductId: legalPads.id, quantity: 24 };
 
-function sendMessage(text: string) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+async function sendMessage(text: string) {
+  await fillField('Message', text);
+  await pressButton('Send');
 }
 
 async function renderWithReply(reply: Omit<AssistantReply, 'text'>, routes = {}) {
@@ -25,19 +26,15 @@ async function renderWithReply(reply: Omit<AssistantReply, 'text'>, routes = {})
       ...routes,
     },
   });
-  sendMessage('add two dozen legal pads');
+  await sendMessage('add two dozen legal pads');
   await screen.findByText('First reply');
   return rendered;
-}
-
-function pressAddToCart() {
-  fireEvent.press(screen.getByRole('button', { name: 'Add to cart' }));
 }
 
 test('a proposal changes nothing until it is accepted', async () => {
   const { api } = await renderWithReply({ proposal });
 
-  fireEvent.press(screen.getByRole('button', { name: 'No, thanks' }));
+  await pressButton('No, thanks');
 
   await screen.findByText("Okay, I've left your cart as it is.");
   expect(api.getRequests('POST /cart/lines')).toEqual([]);
@@ -46,8 +43,8 @@ test('a proposal changes nothing until it is accepted', async () => {
 test('accepting a proposal adds the quantity that the user set', async () => {
   const { api } = await renderWithReply({ proposal });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Increase quantity of Legal Pads' }));
-  pressAddToCart();
+  await pressButton('Increase quantity of Legal Pads');
+  await pressButton('Add to cart');
 
   await screen.findByText('Added 25 × Legal Pads to your cart.');
   expect(api.getRequests('POST /cart/lines')).toMatchObject([{ body: { productId: legalPads.id, quantity: 25 } }]);
@@ -65,7 +62,7 @@ test("a refused addition shows the server's message", async () => {
     { 'POST /cart/lines': buildErrorReply(409, 'insufficient_stock', 'Only 5 left.') },
   );
 
-  pressAddToCart();
+  await pressButton('Add to cart');
 
   expect(await screen.findByText('Only 5 left.')).toBeOnTheScreen();
 });
@@ -73,7 +70,7 @@ test("a refused addition shows the server's message", async () => {
 test('an addition whose reply is lost is not offered again', async () => {
   await renderWithReply({ proposal }, { 'POST /cart/lines': LOST_REPLY });
 
-  pressAddToCart();
+  await pressButton('Add to cart');
 
   await screen.findByText(/Check your cart/);
   expect(screen.queryByRole('button', { name: 'Add to cart' })).toBeNull();
@@ -83,7 +80,7 @@ test('a reorder whose reply is lost is offered again', async () => {
   const order = buildOrderSummary();
   await renderWithReply({ proposal: { kind: 'reorder', order } }, { [`POST /orders/${order.id}/reorder`]: LOST_REPLY });
 
-  pressAddToCart();
+  await pressButton('Add to cart');
 
   await screen.findByText(/We can't reach Tallycrate/);
   expect(screen.getByRole('button', { name: 'Add to cart' })).toBeOnTheScreen();
@@ -97,7 +94,7 @@ test('a reorder lists each skipped product with its reason', async () => {
     { [`POST /orders/${order.id}/reorder`]: { cart: buildCart([]), addedCount: 1, skippedItems } },
   );
 
-  pressAddToCart();
+  await pressButton('Add to cart');
 
   expect(await screen.findByText(/Skipped Chair. This product is out of stock./)).toBeOnTheScreen();
 });
@@ -106,7 +103,7 @@ test("a follow-up carries the previous reply's topic", async () => {
   const topic = { productIds: [legalPads.id] };
   const { api } = await renderWithReply({ topic, suggestions: ['Why is this blocked?'] });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Why is this blocked?' }));
+  await pressButton('Why is this blocked?');
 
   await waitFor(() => expect(screen.getAllByText('First reply')).toHaveLength(2));
   expect(api.getRequests('POST /assistant/messages')[1]?.body).toMatchObject({ topic });
@@ -117,7 +114,7 @@ test('a failed message can be retried', async () => {
   await renderScreen(AssistantScreen, {
     routes: { 'GET /cart': buildCart([]), 'POST /assistant/messages': () => replies.shift() },
   });
-  sendMessage('where is my order');
+  await sendMessage('where is my order');
 
   fireEvent.press(await screen.findByText('Retry'));
 
