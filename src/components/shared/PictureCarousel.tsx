@@ -7,6 +7,8 @@ import { spacing } from '../../theme/spacing';
 import { IconButton } from './IconButton';
 
 const SWIPE_ACTIVATION_DISTANCE = 10;
+/** A release is projected this far ahead, so that a short flick turns one page. */
+const SNAP_MOMENTUM_SECONDS = 0.15;
 
 interface PictureCarouselProps {
   urls: string[];
@@ -43,6 +45,10 @@ export function PictureCarousel({
         data={urls}
         defaultIndex={initialIndex}
         loop={false}
+        // The default mode snaps back after any drag that ends at rest, however far it went.
+        snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
+        overscrollEnabled={false}
         scrollEnabled={isScrollEnabled && hasPages}
         progress={progress}
         onConfigurePanGesture={configurePanGesture}
