@@ -18,3 +18,10 @@ export async function createSoleBuyer(server: TestServer, businessValues: Parame
   const buyer = await createMember(server.database, business);
   return { business, buyer, client: await server.signIn(buyer) };
 }
+
+/** A new business with an admin and a buyer, and their clients. */
+export async function createAdminAndBuyer(server: TestServer) {
+  const { business, admin, client: adminClient } = await createSoleAdmin(server);
+  const buyer = await createMember(server.database, business);
+  return { business, admin, adminClient, buyer, buyerClient: await server.signIn(buyer) };
+}
