@@ -6,7 +6,7 @@ import { layOutText } from './layOutText.js';
 
 export type Pdf = PDFKit.PDFDocument;
 
-export interface TextStyle {
+interface TextStyle {
   size?: number;
   isBold?: boolean;
   color?: keyof typeof BRAND_COLORS;
@@ -15,7 +15,7 @@ export interface TextStyle {
   maxHeight?: number;
 }
 
-export interface TextBox {
+interface TextBox {
   x: number;
   y: number;
   width: number;

@@ -8,7 +8,7 @@ import { createExemption } from '../../../server/test/factories/documents.js';
 import { createOrder } from '../../../server/test/factories/orders.js';
 import { addToCart } from '../../browser/support/cartSteps.js';
 
-export async function findProduct(database: Database, sku: string): Promise<{ id: string; categoryId: string }> {
+async function findProduct(database: Database, sku: string): Promise<{ id: string; categoryId: string }> {
   const { rows } = await database.$client.query('select id, category_id as "categoryId" from products where sku = $1', [sku]);
   return rows[0];
 }

@@ -11,7 +11,7 @@ import { matchText } from './matchText.js';
 import { runVisionTask } from './runVisionTask.js';
 import type { RgbImage } from './vision/plane.js';
 
-export interface CoverSearchResult {
+interface CoverSearchResult {
   matchType: 'barcode' | 'cover' | 'none';
   items: ProductSummary[];
 }
