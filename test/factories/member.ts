@@ -19,6 +19,8 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
       accountingConnected: false,
       currency: 'USD',
     },
+    termsUrl: null,
+    privacyUrl: null,
     ...overrides,
   };
 }

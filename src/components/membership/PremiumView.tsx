@@ -11,7 +11,7 @@ import { ListRow } from '../shared/ListRow';
 import { Notice } from '../shared/Notice';
 import { ScrollContent } from '../shared/ScrollContent';
 import { StickyFooter } from '../shared/StickyFooter';
-import { LegalLinks } from './LegalLinks';
+import { LegalLinks } from '../shared/LegalLinks';
 import { PlanCard } from './PlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 
@@ -30,7 +30,7 @@ export function PremiumView({ membership }: { membership: Membership }): ReactEl
         />
         {subscription && <SubscriptionDetails {...subscription} />}
         <PremiumBenefits />
-        <LegalLinks membership={membership} />
+        <LegalLinks links={membership} />
       </ScrollContent>
       <StickyFooter>
         <Button label="Open the dashboard" icon="chart-bar" onPress={() => navigation.popTo('Dashboard')} />

@@ -8,7 +8,7 @@ import { Button } from '../shared/Button';
 import { Notice } from '../shared/Notice';
 import { ScrollContent } from '../shared/ScrollContent';
 import { StickyFooter } from '../shared/StickyFooter';
-import { LegalLinks } from './LegalLinks';
+import { LegalLinks } from '../shared/LegalLinks';
 import { PlanCard } from './PlanCard';
 import { PremiumBenefits } from './PremiumBenefits';
 import { PurchaseNotice } from './PurchaseNotice';
@@ -41,7 +41,7 @@ export function UpgradeView({ membership }: { membership: Membership }): ReactEl
             store at least 24 hours before a renewal.
           </AppText>
         )}
-        <LegalLinks membership={membership} />
+        <LegalLinks links={membership} />
       </ScrollContent>
       <StickyFooter>
         {!offer && !offerQuery.isFetching && !isOffline && (

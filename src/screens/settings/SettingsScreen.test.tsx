@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { buildFailedAccountingStatus } from '../../../test/factories/finance';
 import { buildMember } from '../../../test/factories/member';
 import { renderScreen } from '../../../test/support/renderScreen';
@@ -26,6 +27,15 @@ test('a buyer sees no finance settings', async () => {
   await renderScreen(SettingsScreen, { member: buildBuyer() });
 
   expect(screen.queryByText('Finance')).not.toBeOnTheScreen();
+});
+
+test('a buyer can open the privacy policy', async () => {
+  const privacyUrl = 'https://example.com/privacy';
+  await renderScreen(SettingsScreen, { member: buildMember({ roles: ['buyer'], privacyUrl }) });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Privacy policy' }));
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(privacyUrl);
 });
 
 test('the chosen delivery preference is stored', async () => {

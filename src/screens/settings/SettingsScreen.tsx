@@ -4,6 +4,7 @@ import { DeliveryPrefRow } from '../../components/settings/DeliveryPrefRow';
 import { SignOutSheet } from '../../components/settings/SignOutSheet';
 import { ExportRow } from '../../components/dashboard/ExportRow';
 import { Avatar } from '../../components/shared/Avatar';
+import { LegalLinks } from '../../components/shared/LegalLinks';
 import { ListGroup } from '../../components/shared/ListGroup';
 import { ListRow } from '../../components/shared/ListRow';
 import { OfflineBanner } from '../../components/shared/OfflineBanner';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => setIsSignOutOpen(true)}
           />
         </ListGroup>
+        <LegalLinks links={member} />
       </ScrollContent>
       <SignOutSheet isOpen={isSignOutOpen} onClose={() => setIsSignOutOpen(false)} />
     </Screen>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema } from '../../http/schemas.js';
 import { ALL_ROLES, BUSINESS_TYPES } from '../accounts/accounts.tables.js';
+import { legalLinksSchema } from '../accounts/legalLinks.js';
 
 export const signInSchema = z.object({ email: emailSchema, password: z.string().min(1).max(200) });
 
@@ -23,6 +24,7 @@ export const signedInMemberSchema = z
       accountingConnected: z.boolean(),
       currency: z.string(),
     }),
+    ...legalLinksSchema.shape,
   })
   .meta({ id: 'SignedInMember' });
 

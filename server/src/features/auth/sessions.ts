@@ -9,6 +9,7 @@ import { createSecretToken, hashSecretToken } from '../../utils/secretTokens.js'
 import { findConnection } from '../accounting/getAccountingStatus.js';
 import { businesses, members, type Business, type Member } from '../accounts/accounts.tables.js';
 import { getPlan } from '../accounts/businesses.js';
+import { getLegalLinks } from '../accounts/legalLinks.js';
 import type { Session, SignedInMember } from './auth.schemas.js';
 import { sessions, sessionTokens } from './auth.tables.js';
 
@@ -23,7 +24,11 @@ export async function getSignedInMember(
 ): Promise<SignedInMember> {
   const plan = getPlan(business, context.clock.now());
   const accountingConnected = (await findConnection(executor, business.id)) !== undefined;
-  return { ...member, business: { ...business, plan, accountingConnected, currency: context.config.CURRENCY } };
+  return {
+    ...member,
+    ...getLegalLinks(context.config),
+    business: { ...business, plan, accountingConnected, currency: context.config.CURRENCY },
+  };
 }
 
 export async function issueTokens(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { STORES, SUBSCRIPTION_STATES } from '../../adapters/purchases/purchaseVerifier.js';
 import { createTextSchema } from '../../http/schemas.js';
+import { legalLinksSchema } from '../accounts/legalLinks.js';
 
 export const purchaseBodySchema = z.object({ store: z.enum(STORES), purchaseToken: createTextSchema(20_000) });
 
@@ -15,8 +16,7 @@ export const membershipSchema = z
         isAutoRenewing: z.boolean(),
       })
       .nullable(),
-    termsUrl: z.string().nullable(),
-    privacyUrl: z.string().nullable(),
+    ...legalLinksSchema.shape,
   })
   .meta({ id: 'Membership' });
 

@@ -40,6 +40,13 @@ test('returns the legal links that are configured', async () => {
   expect(await customer.getMembership()).toMatchObject({ termsUrl: 'https://example.com/terms', privacyUrl: null });
 });
 
+test('gives a buyer the legal links too', async () => {
+  const buyer = await createMember(server.database, await createBusiness(server.database), { roles: ['buyer'] });
+  const client = await server.signIn(buyer);
+
+  expect((await client.get('/me')).body).toMatchObject({ termsUrl: 'https://example.com/terms', privacyUrl: null });
+});
+
 test('acknowledges a granted purchase with its store', async () => {
   const customer = await createCustomer();
 

@@ -8,6 +8,7 @@ import type { MemberContext } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rateLimits.js';
 import { getPlan } from '../accounts/businesses.js';
+import { getLegalLinks } from '../accounts/legalLinks.js';
 import type { Membership } from './membership.schemas.js';
 import { subscriptions } from './membership.tables.js';
 import { recordSubscription } from './recordSubscription.js';
@@ -33,8 +34,7 @@ export async function getMembership({ database, business, clock, config }: Membe
   return {
     plan: getPlan(business, clock.now()),
     subscription: subscription ?? null,
-    termsUrl: config.TERMS_URL ?? null,
-    privacyUrl: config.PRIVACY_URL ?? null,
+    ...getLegalLinks(config),
   };
 }
 

@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openWebPage } from '../../services/core/openWebPage';
 import { spacing } from '../../theme/spacing';
-import type { Membership } from '../../types/finance';
-import { TextLink } from '../shared/TextLink';
+import { TextLink } from './TextLink';
 
-export function LegalLinks({ membership }: { membership: Membership }): ReactElement | null {
-  const { termsUrl, privacyUrl } = membership;
+interface LegalLinksProps {
+  links: { termsUrl: string | null; privacyUrl: string | null };
+}
+
+export function LegalLinks({ links }: LegalLinksProps): ReactElement | null {
+  const { termsUrl, privacyUrl } = links;
   if (!termsUrl && !privacyUrl) {
     return null;
   }
