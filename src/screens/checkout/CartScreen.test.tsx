@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildCart, buildCartLine } from '../../../test/factories/cart';
 import { buildProductSummary } from '../../../test/factories/catalog';
 import { buildMember } from '../../../test/factories/member';
 import { buildErrorReply, type ApiRoutes } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { pressButton } from '../../../test/support/userActions';
 import { CART_QUERY_KEY } from '../../hooks/cart/useCartQuery';
 import type { Cart } from '../../types/cart';
 import { CartScreen } from './CartScreen';
@@ -13,10 +14,6 @@ const LINE_PATH = `/cart/lines/${paper.id}`;
 
 function renderCart(cart: Cart, routes: ApiRoutes = {}) {
   return renderScreen(CartScreen, { routes: { 'GET /cart': cart, ...routes } });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('a line shows its tier price and savings', async () => {

@@ -13,6 +13,7 @@ import { buildOrder } from '../../../test/factories/order';
 import { SAN_FRANCISCO } from '../../../test/fakes/fakeLocationSource';
 import { buildErrorReply, LOST_REPLY, type ApiRoutes } from '../../../test/support/loopbackApi';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { pressButton } from '../../../test/support/userActions';
 import { CheckoutScreen } from './CheckoutScreen';
 
 const address = buildAddress();
@@ -32,10 +33,6 @@ function renderCheckout(routes: ApiRoutes = {}, device = createFakeDevice()) {
       ...routes,
     },
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test("the order carries the quoted total and the buyer's choices", async () => {
