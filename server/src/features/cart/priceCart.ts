@@ -10,7 +10,7 @@ import { loadCart, type StoredCart } from './loadCart.js';
 import { findPurchaseProblem } from './purchaseProblems.js';
 
 export type PricedLine = Omit<CartLine, 'preferredAlternative'>;
-export type TaxedLine = PricedLine & { taxCents: number; isTaxExempt: boolean };
+type TaxedLine = PricedLine & { taxCents: number; isTaxExempt: boolean };
 
 export interface PricedCart extends Omit<StoredCart, 'lines'> {
   lines: PricedLine[];

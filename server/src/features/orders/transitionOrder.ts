@@ -26,7 +26,7 @@ const REFUSALS: Record<OrderStatus, string> = {
   cancelled: 'This order was already cancelled.',
 };
 
-export interface OrderEventInput {
+interface OrderEventInput {
   kind: OrderEvent['kind'];
   actor?: Pick<Member, 'id' | 'displayName'>;
   note?: string | null;

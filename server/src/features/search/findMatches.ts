@@ -14,7 +14,7 @@ export interface Matches {
   hasNextWindow: boolean;
 }
 
-export interface MatchOptions {
+interface MatchOptions {
   /** With fewer full matches than this, products that lack some terms are added. */
   minFullMatchCount: number;
   windowIndex?: number;

@@ -14,7 +14,7 @@ const DESCRIPTION_PREFIX = '~';
 const CATEGORY_PREFIX = '#';
 const MAX_DESCRIPTION_TOKEN_COUNT = 200;
 
-export interface ProductText {
+interface ProductText {
   title: string;
   brand: string | null;
   description: string | null;
@@ -26,7 +26,7 @@ export interface DocumentTerm extends Token {
   isInCategory: boolean;
 }
 
-export interface SearchDocument {
+interface SearchDocument {
   lexemes: string;
   titleTermCount: number;
   terms: DocumentTerm[];
