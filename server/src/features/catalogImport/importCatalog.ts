@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { runTransaction, type Database } from '../../database/database.js';
 import { refreshCategories } from '../catalog/categories.js';
@@ -60,7 +61,9 @@ export async function importCatalog(
     const { rows, ignoredColumns } = await openCatalogFile(filePath, currency);
     const vocabularyChanges: Vocabulary = new Map();
     let rowCount = 0;
-    for await (const batch of readBatches(rows)) {
+    // The stream reads one batch ahead, so that Node parses while PostgreSQL writes.
+    const batches: AsyncIterable<CatalogRow[]> = Readable.from(readBatches(rows), { highWaterMark: 1 });
+    for await (const batch of batches) {
       const imageIdsBySource = await importImages(transaction, batch, imageLocations);
       await indexProducts(transaction, await stageRows(transaction, batch, imageIdsBySource), vocabularyChanges);
       rowCount += batch.length;

@@ -3,7 +3,6 @@ import path from 'node:path';
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { CatalogFileError } from './importErrors.js';
-import { readWorkbookRows } from './readWorkbookRows.js';
 import type { TableRow } from './tableRow.js';
 
 type TableReader = () => AsyncGenerator<TableRow>;
@@ -37,10 +36,16 @@ async function* readCsvRows(filePath: string, delimiter: string): AsyncGenerator
   }
 }
 
+async function* readXlsxRows(filePath: string): AsyncGenerator<TableRow> {
+  // Loaded on first use, because its libraries take a fifth of the command's start.
+  const { readWorkbookRows } = await import('./readWorkbookRows.js');
+  yield* readWorkbookRows(filePath);
+}
+
 /** Returns each way in which the file may be laid out. The header row decides between them. */
 export function listTableReaders(filePath: string): TableReader[] {
   if (path.extname(filePath).toLowerCase() === '.xlsx') {
-    return [() => readWorkbookRows(filePath)];
+    return [() => readXlsxRows(filePath)];
   }
   return DELIMITERS.map(delimiter => () => readCsvRows(filePath, delimiter));
 }
