@@ -8,6 +8,9 @@ import { formatNumber } from '../../utils/text';
 import { AppText } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
 
+// Keeps the date on one line when the text wraps.
+const NO_BREAK_SPACE = '\u00A0';
+
 interface ProductFactsProps {
   product: ProductSummary;
   /** Undefined until the product's details are loaded. */
@@ -15,7 +18,8 @@ interface ProductFactsProps {
 }
 
 export function ProductFacts({ product, deliveryDate }: ProductFactsProps): ReactElement {
-  const delivery = deliveryDate ? `Free delivery by ${formatWeekdayDate(deliveryDate)}` : 'Free delivery';
+  const dateText = deliveryDate && formatWeekdayDate(deliveryDate).replace(/ /g, NO_BREAK_SPACE);
+  const delivery = dateText ? `Free delivery by ${dateText}` : 'Free delivery';
   return (
     <View style={styles.facts}>
       {product.isActive && (
